@@ -1,0 +1,47 @@
+const ESM_PACKAGES = ['d3-', 'internmap', '@noble', '@scure', '@exodus'];
+const NATIVE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+const SOURCE_PATTERN = '\\.(m?js|tsx?)$';
+
+function ignorePackagesExcept(packagePrefixes) {
+  return [`/node_modules/(?!${packagePrefixes.join('|')})`];
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.tsx', '**/*.phone.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/set-up-phone.ts'],
+    transform: {
+      [SOURCE_PATTERN]: ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
+    },
+    transformIgnorePatterns: ignorePackagesExcept([...ESM_PACKAGES, ...NATIVE_PACKAGES]),
+  };
+}
+
+module.exports = {
+  // Generous, because a screen test's first run also compiles the app.
+  testTimeout: 180_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
+      modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+      transform: { [SOURCE_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transformIgnorePatterns: ignorePackagesExcept(ESM_PACKAGES),
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

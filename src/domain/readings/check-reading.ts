@@ -1,0 +1,149 @@
+import { bisectLeft } from 'd3-array';
+
+import { getCounterLog, getTariffCurve } from '../curve/meter-curve';
+import { getSeries, listExchanges, type Household } from '../household';
+import type { Meter } from '../meters/meter';
+import { countWholeDigits, toMicros, toUnits, type Micros } from '../numbers/micros';
+import type { Instant } from '../time/time-range';
+import {
+  buildCounterLog,
+  findReadingIndex,
+  getReadingDelta,
+  getStepMicros,
+  type CounterLog,
+  type ReadingDelta,
+} from './counter-log';
+import type { Reading, Tariff } from './reading';
+import {
+  buildSeries,
+  createSeries,
+  EMPTY_SERIES,
+  replaceSeriesRange,
+  type ReadingSeries,
+} from './reading-series';
+import { getPlausibleUseLimit } from './usual-rate';
+
+/** A counter is near its top in the last tenth of its range. */
+const ROLLOVER_THRESHOLD = 0.9;
+
+/** Without any history, only an extra digit on an established counter is detectable. */
+const EXTRA_DIGIT_FACTOR = 9;
+const ESTABLISHED_COUNTER_MICROS = toMicros(100);
+
+export interface CounterPoint {
+  takenAt: Instant;
+  valueMicros: Micros;
+}
+
+export type ReadingProblem =
+  | { type: 'duplicateMinute' }
+  /** `rolloverDigits` is set if a rollover would explain the value. */
+  | { type: 'lowerThanPrevious'; previous: CounterPoint; rolloverDigits: number | null }
+  | { type: 'higherThanNext'; next: CounterPoint }
+  | { type: 'unusuallyHigh'; useMicros: Micros; elapsedMs: number };
+
+export interface ReadingCheck {
+  previous: CounterPoint | null;
+  delta: ReadingDelta | null;
+  problem: ReadingProblem | null;
+}
+
+export function getCounterPoint({ points }: CounterLog, index: number): CounterPoint | null {
+  if (index < 0 || index >= points.takenAt.length) return null;
+  return { takenAt: points.takenAt[index], valueMicros: points.valueMicros[index] };
+}
+
+/** Returns the counter's last known value before `instant`, from a reading or an exchange. */
+export function findPointBefore(
+  household: Household,
+  meter: Meter,
+  tariff: Tariff,
+  instant: Instant,
+): CounterPoint | null {
+  const log = getCounterLog(household, meter, tariff);
+  return getCounterPoint(log, bisectLeft(log.points.takenAt, instant) - 1);
+}
+
+/** Returns the counter's whole digits if passing its top would explain the lower value. */
+export function inferRolloverDigits(
+  wholeDigits: number | null,
+  previousMicros: Micros,
+  valueMicros: Micros,
+): number | null {
+  const digits = wholeDigits ?? countWholeDigits(previousMicros);
+  const topMicros = toMicros(10 ** digits);
+  const wasNearTop = previousMicros >= ROLLOVER_THRESHOLD * topMicros && previousMicros < topMicros;
+  return wasNearTop && valueMicros < topMicros / 2 ? digits : null;
+}
+
+export function removeReading(series: ReadingSeries, takenAt: Instant | null): ReadingSeries {
+  if (takenAt === null) return series;
+  return replaceSeriesRange(series, { start: takenAt, end: takenAt + 1 }, EMPTY_SERIES);
+}
+
+export function upsertReading(series: ReadingSeries, reading: Reading): ReadingSeries {
+  const range = { start: reading.takenAt, end: reading.takenAt + 1 };
+  return replaceSeriesRange(series, range, createSeries([reading]));
+}
+
+/** Keeps two readings on each side, so that one remains if the other is being replaced. */
+function sliceNeighborhood(series: ReadingSeries, takenAt: Instant): ReadingSeries {
+  const index = bisectLeft(series.takenAt, takenAt);
+  return buildSeries((column) => series[column].subarray(Math.max(0, index - 2), index + 3));
+}
+
+function findOrderProblem(log: CounterLog, index: number, meter: Meter): ReadingProblem | null {
+  if (meter.mayRunBackwards) return null;
+  const previous = getCounterPoint(log, index - 1);
+  if (previous && getStepMicros(log, index) < 0) {
+    const valueMicros = log.points.valueMicros[index];
+    const rolloverDigits = inferRolloverDigits(
+      meter.wholeDigits,
+      previous.valueMicros,
+      valueMicros,
+    );
+    return { type: 'lowerThanPrevious', previous, rolloverDigits };
+  }
+  const next = getCounterPoint(log, index + 1);
+  return next && getStepMicros(log, index + 1) < 0 ? { type: 'higherThanNext', next } : null;
+}
+
+/**
+ * Checks a counter reading against its neighbors as if it were saved.
+ * `replacedTakenAt` is the stored time of the reading that is being edited.
+ */
+export function checkReading(
+  household: Household,
+  meter: Meter,
+  reading: Reading,
+  replacedTakenAt: Instant | null = null,
+): ReadingCheck {
+  const { tariff, takenAt } = reading;
+  const neighborhood = sliceNeighborhood(getSeries(household, meter.id, tariff), takenAt);
+  const neighbors = removeReading(neighborhood, replacedTakenAt);
+  const exchanges = listExchanges(household, meter.id);
+  const log = buildCounterLog(upsertReading(neighbors, reading), exchanges, tariff);
+  const index = findReadingIndex(log, takenAt);
+  const previous = getCounterPoint(log, index - 1);
+  const figures = { previous, delta: getReadingDelta(log, takenAt) };
+
+  if (neighbors.takenAt.includes(takenAt))
+    return { ...figures, problem: { type: 'duplicateMinute' } };
+  const orderProblem = findOrderProblem(log, index, meter);
+  // A reading in the minute of an exchange has no rate to compare.
+  if (orderProblem || !previous || previous.takenAt === takenAt)
+    return { ...figures, problem: orderProblem };
+
+  const useMicros = getStepMicros(log, index);
+  const elapsedMs = takenAt - previous.takenAt;
+  const curve = getTariffCurve(household, meter, tariff);
+  const limit = getPlausibleUseLimit(curve, previous.takenAt, elapsedMs);
+  const hasExtraDigit =
+    previous.valueMicros >= ESTABLISHED_COUNTER_MICROS &&
+    reading.valueMicros >= EXTRA_DIGIT_FACTOR * previous.valueMicros;
+  const isUnusual = limit === null ? hasExtraDigit : Math.abs(toUnits(useMicros)) > limit;
+  return {
+    ...figures,
+    problem: isUnusual ? { type: 'unusuallyHigh', useMicros, elapsedMs } : null,
+  };
+}

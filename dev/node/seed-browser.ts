@@ -1,0 +1,52 @@
+import { expect, type Page } from '@playwright/test';
+
+const SEED_PAGE_PATH = '/database-seed.html';
+const SEED_FILE_PATH = '/database-seed.db';
+
+/** Runs in the page. The browser's SQLite keeps each database in a pool file, after a header. */
+async function overwriteDatabaseFile(seedFilePath: string): Promise<boolean> {
+  const directory = await (
+    await navigator.storage.getDirectory()
+  ).getDirectoryHandle('expo-sqlite');
+  for await (const handle of directory.values()) {
+    if (handle.kind !== 'file') continue;
+    const head = await (await handle.getFile()).slice(0, 8192).arrayBuffer();
+    const position = new TextDecoder('latin1').decode(head).indexOf('SQLite format 3');
+    if (position < 0) continue;
+
+    // Fails until the app's worker has released the file.
+    const writable = await handle.createWritable({ keepExistingData: true }).catch(() => null);
+    if (!writable) return false;
+    await writable.truncate(position);
+    await writable.write({
+      type: 'write',
+      position,
+      data: await (await fetch(seedFilePath)).blob(),
+    });
+    await writable.close();
+    return true;
+  }
+  throw new Error('The origin has no SQLite database file');
+}
+
+/** Replaces the database of the app at `origin`. The caller then opens the app again. */
+export async function seedBrowserDatabase(
+  page: Page,
+  origin: string,
+  databaseFile: Buffer,
+): Promise<void> {
+  // The first start creates the file.
+  await page.goto(origin);
+  await page.getByRole('heading').first().waitFor();
+
+  await page.route(origin + SEED_PAGE_PATH, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '' }),
+  );
+  await page.route(origin + SEED_FILE_PATH, (route) => route.fulfill({ body: databaseFile }));
+  await page.goto(origin + SEED_PAGE_PATH);
+  await expect
+    .poll(() => page.evaluate(overwriteDatabaseFile, SEED_FILE_PATH), { timeout: 60_000 })
+    .toBe(true);
+  await page.unroute(origin + SEED_PAGE_PATH);
+  await page.unroute(origin + SEED_FILE_PATH);
+}

@@ -1,0 +1,20 @@
+import { serve } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+
+export interface WebAppServer {
+  url: string;
+  close: () => void;
+}
+
+/** Serves the production browser build on a free loopback port. */
+export function serveWebApp(): Promise<WebAppServer> {
+  const app = new Hono()
+    .use(serveStatic({ root: 'dist/web' }))
+    .use(serveStatic({ path: 'dist/web/index.html' }));
+  return new Promise((resolve) => {
+    const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 }, ({ port }) =>
+      resolve({ url: `http://127.0.0.1:${port}`, close: () => server.close() }),
+    );
+  });
+}

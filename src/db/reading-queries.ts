@@ -1,0 +1,68 @@
+import { and, asc, desc, eq, gt, not, type SQL } from 'drizzle-orm';
+
+import type { Reading, ReadingKey } from '../domain/readings/reading';
+import type { Instant } from '../domain/time/time-range';
+import type { Database } from './database';
+import { readings } from './schema';
+
+export const READING_COLUMNS = {
+  meterId: readings.meterId,
+  tariff: readings.tariff,
+  takenAt: readings.takenAt,
+  valueMicros: readings.valueMicros,
+  endsAt: readings.endsAt,
+  rolloverDigits: readings.rolloverDigits,
+  temperature: readings.temperature,
+  note: readings.note,
+  source: readings.source,
+};
+
+export function isReadingOfMeter(meterId: string): SQL | undefined {
+  return and(eq(readings.meterId, meterId), not(readings.deleted));
+}
+
+/** Newest first. */
+export function listLatestReadings(
+  database: Database,
+  meterId: string,
+  page: { offset: number; limit: number },
+): Promise<Reading[]> {
+  return database
+    .select(READING_COLUMNS)
+    .from(readings)
+    .where(isReadingOfMeter(meterId))
+    .orderBy(desc(readings.takenAt), desc(readings.tariff))
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+/** Returns the reading of each tariff that has one at `takenAt`. */
+export function listReadingsAt(
+  database: Database,
+  meterId: string,
+  takenAt: Instant,
+): Promise<Reading[]> {
+  return database
+    .select(READING_COLUMNS)
+    .from(readings)
+    .where(and(isReadingOfMeter(meterId), eq(readings.takenAt, takenAt)));
+}
+
+export async function findNextReading(
+  database: Database,
+  key: ReadingKey,
+): Promise<Reading | undefined> {
+  const rows = await database
+    .select(READING_COLUMNS)
+    .from(readings)
+    .where(
+      and(
+        isReadingOfMeter(key.meterId),
+        eq(readings.tariff, key.tariff),
+        gt(readings.takenAt, key.takenAt),
+      ),
+    )
+    .orderBy(asc(readings.takenAt))
+    .limit(1);
+  return rows.at(0);
+}

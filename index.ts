@@ -1,0 +1,4 @@
+import { platformDevice } from './src/device/platform-device';
+import { startApp } from './src/start';
+
+startApp({ device: platformDevice });

@@ -1,0 +1,1 @@
+export { EditMeterScreen as default } from '../../../features/meter-editor/meter-editor-screen';

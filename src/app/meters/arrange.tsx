@@ -1,0 +1,1 @@
+export { ArrangeMetersScreen as default } from '../../features/meters/arrange-meters-screen';

@@ -1,0 +1,1 @@
+export { NewMeterScreen as default } from '../../features/meter-editor/meter-editor-screen';

@@ -1,0 +1,123 @@
+import type { TFunction } from 'i18next';
+import type { UseFormReturn } from 'react-hook-form';
+import { object, type AnyObjectSchema } from 'yup';
+
+import type { Household } from '../../domain/household';
+import { KIND_DEFAULTS, listTariffs, type Meter, type MeterKind } from '../../domain/meters/meter';
+import { findCycle } from '../../domain/meters/meter-graph';
+import { createVirtualSource } from '../../domain/meters/virtual-source';
+import { createReading, type Reading } from '../../domain/readings/reading';
+import type { Formatter } from '../../i18n/formatter';
+import {
+  createInstantInput,
+  createPastInstantSchema,
+  getRequiredInstant,
+  type InstantInput,
+} from '../../ui/form/instant-field';
+import {
+  createNumberInput,
+  createNumberSchema,
+  type NumberInput,
+} from '../../ui/form/number-input';
+import {
+  createTariffInputs,
+  createTariffInputsSchema,
+  listEnteredValues,
+  type TariffInputs,
+} from '../readings/tariff-inputs';
+import {
+  createSourcesSchema,
+  toSourceValues,
+  toVirtualSource,
+  type SourceValues,
+} from './source-form';
+
+export interface MeterFormValues extends Omit<Meter, 'serial' | 'pricePerUnit' | 'sources'> {
+  serial: string;
+  pricePerUnit: NumberInput;
+  sources: SourceValues[];
+  startValues: TariffInputs;
+  startTime: InstantInput;
+}
+
+export type MeterForm = UseFormReturn<MeterFormValues>;
+
+export function toMeterFormValues(meter: Meter, formatter: Formatter): MeterFormValues {
+  return {
+    ...meter,
+    serial: meter.serial ?? '',
+    pricePerUnit: createNumberInput(meter.pricePerUnit, formatter),
+    sources: meter.sources.map((source) => toSourceValues(source, formatter)),
+    startValues: createTariffInputs([], formatter),
+    startTime: createInstantInput(Date.now(), formatter.timeZone),
+  };
+}
+
+export function createMeterFormSchema(
+  t: TFunction,
+  household: Household,
+  meter: Meter,
+): AnyObjectSchema {
+  const findCycleError = (sourceId: string): string | null => {
+    const cycle = findCycle(household, { ...meter, sources: [createVirtualSource(sourceId)] });
+    return cycle && t('virtualMeters.cycle', { chain: cycle.map(({ name }) => name).join(' → ') });
+  };
+  return object({
+    pricePerUnit: createNumberSchema(t),
+    sources: createSourcesSchema(t, findCycleError),
+    startValues: createTariffInputsSchema(t, []),
+    startTime: createPastInstantSchema(t),
+  });
+}
+
+/** Names a meter after its kind, with a number if that name is taken. */
+export function suggestMeterName(
+  t: TFunction,
+  kind: MeterKind,
+  otherMeters: readonly Meter[],
+): string {
+  const kindName = t(`meterEditor.kinds.${kind}`);
+  const takenNames = new Set(otherMeters.map((meter) => meter.name));
+  let name = kindName;
+  for (let number = 2; takenNames.has(name); number++) name = `${kindName} ${number}`;
+  return name;
+}
+
+export function toMeter(
+  values: MeterFormValues,
+  suggestedName: string,
+): { meter: Meter; startReadings: Reading[] } {
+  const { startValues, startTime, ...fields } = values;
+  const isVirtual = values.mode === 'virtual';
+  const meter: Meter = {
+    ...fields,
+    name: values.name.trim() || suggestedName,
+    unit: values.unit.trim(),
+    serial: values.serial.trim() || null,
+    pricePerUnit: values.pricePerUnit.value,
+    hasTariffs: values.hasTariffs && !isVirtual,
+    sources: isVirtual ? values.sources.map(toVirtualSource) : [],
+  };
+  const takenAt = getRequiredInstant(startTime);
+  const enteredValues =
+    meter.mode === 'counter' ? listEnteredValues(startValues, listTariffs(meter)) : [];
+  return {
+    meter,
+    startReadings: enteredValues.map((value) =>
+      createReading({ ...value, meterId: meter.id, takenAt }),
+    ),
+  };
+}
+
+/** Changes the kind, and with it each setting that still has the previous kind's default. */
+export function changeKind(form: MeterForm, kind: MeterKind, { keepsUnit = false } = {}): void {
+  const previousDefaults = KIND_DEFAULTS[form.getValues('kind')];
+  const fieldNames = keepsUnit
+    ? (['color', 'icon'] as const)
+    : (['color', 'icon', 'unit', 'decimals'] as const);
+  for (const name of fieldNames) {
+    if (form.getValues(name) === previousDefaults[name])
+      form.setValue(name, KIND_DEFAULTS[kind][name]);
+  }
+  form.setValue('kind', kind);
+}

@@ -1,0 +1,106 @@
+import Car from 'lucide-react-native/icons/car';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Flame from 'lucide-react-native/icons/flame';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Minus from 'lucide-react-native/icons/minus';
+import Sigma from 'lucide-react-native/icons/sigma';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { findMeter } from '../../domain/household';
+import { listActiveMeters } from '../../domain/meters/arrangement';
+import {
+  VIRTUAL_PRESET_NAMES,
+  VIRTUAL_PRESETS,
+  type VirtualPresetName,
+} from '../../domain/meters/virtual-presets';
+import { useFormatter } from '../../i18n/formatter-context';
+import { Card } from '../../ui/card';
+import type { IconSource } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { MenuSheet } from '../../ui/overlay/menu-button';
+import { createTariffInputs } from '../readings/tariff-inputs';
+import { useHousehold } from '../shell/store-context';
+import { changeKind, type MeterForm } from './meter-form';
+import { createPresetSources, toSourceValues } from './source-form';
+
+const PRESET_ICONS: Record<VirtualPresetName, IconSource> = {
+  germanGas: Flame,
+  ukGas: Flame,
+  coldPlusHot: Droplets,
+  mainMinusSub: Minus,
+  kmToLitres: Car,
+  custom: Sigma,
+};
+
+export function PresetPicker({ form }: { form: MeterForm }): ReactElement {
+  const { t } = useTranslation();
+  const household = useHousehold();
+  const formatter = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+  const isVirtual = useWatch({ control: form.control, name: 'mode' }) === 'virtual';
+
+  const getMeterName = (presetName: VirtualPresetName): string =>
+    t(`virtualMeters.presets.${presetName}.meterName`);
+  const proposeName = (name: string): void => {
+    const isUserChosen = !['', ...VIRTUAL_PRESET_NAMES.map(getMeterName)].includes(
+      form.getValues('name'),
+    );
+    if (!isUserChosen) form.setValue('name', name);
+  };
+
+  const applyPreset = (presetName: VirtualPresetName): void => {
+    const preset = VIRTUAL_PRESETS[presetName];
+    const sources = createPresetSources(t, preset, listActiveMeters(household));
+    const result = preset.result ?? findMeter(household, sources[0].meterId);
+    if (result) {
+      changeKind(form, result.kind);
+      form.setValue('unit', result.unit);
+    }
+    proposeName(getMeterName(presetName));
+    form.setValue('startValues', createTariffInputs([], formatter));
+    form.setValue(
+      'sources',
+      sources.map((source) => toSourceValues(source, formatter)),
+    );
+    form.setValue('mode', 'virtual');
+  };
+
+  const revertToCounter = (): void => {
+    proposeName('');
+    form.setValue('sources', []);
+    form.setValue('mode', 'counter');
+  };
+
+  const presetItems = VIRTUAL_PRESET_NAMES.map((name) => ({
+    label: t(`virtualMeters.presets.${name}.label`),
+    description: t(`virtualMeters.presets.${name}.description`),
+    icon: PRESET_ICONS[name],
+    onPress: () => applyPreset(name),
+  }));
+  return (
+    <Card isList>
+      <ListRow
+        icon={Sigma}
+        title={isVirtual ? t('virtualMeters.changePreset') : t('virtualMeters.title')}
+        description={isVirtual ? undefined : t('virtualMeters.description')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <MenuSheet
+          title={t('virtualMeters.title')}
+          items={[
+            ...presetItems,
+            isVirtual && {
+              label: t('virtualMeters.realMeter'),
+              icon: Gauge,
+              onPress: revertToCounter,
+            },
+          ]}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Meter } from '../../domain/meters/meter';
+import { Card } from '../../ui/card';
+import { Icon, type IconSource } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { openExchangeForm } from './meter-routes';
+
+export function MeterActions({ meter }: { meter: Meter }): ReactElement {
+  const { t } = useTranslation();
+  const hasActiveCounter = meter.mode === 'counter' && !meter.archived;
+  return (
+    <Card isList style={styles.actions}>
+      {hasActiveCounter && (
+        <Action
+          label={t('readings.exchange.action')}
+          icon={Repeat}
+          onPress={() => openExchangeForm(meter.id)}
+        />
+      )}
+    </Card>
+  );
+}
+
+interface ActionProps {
+  label: string;
+  icon: IconSource;
+  onPress: () => void;
+}
+
+function Action({ label, icon, onPress }: ActionProps): ReactElement {
+  return (
+    <Touchable onPress={onPress} style={styles.action}>
+      <Icon source={icon} />
+      <Text variant="labelMedium">{label}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  action: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,65 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getMeterCurve } from '../../domain/curve/meter-curve';
+import type { Meter } from '../../domain/meters/meter';
+import { IconButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { MeterAvatar } from '../../ui/meter-avatar';
+import { Text } from '../../ui/text';
+import { spacing, TOUCH_TARGET, useAppTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useHousehold } from '../shell/store-context';
+import { LastReadingAge, LatestValue } from './latest-value';
+import { openMeter, openReadingForm } from './meter-routes';
+import { Sparkline } from './sparkline';
+import { TrendLabel } from './trend-label';
+
+export function MeterCard({ meter }: { meter: Meter }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const curve = getMeterCurve(useHousehold(), meter);
+  return (
+    <Card isList style={styles.card}>
+      <Touchable onPress={() => openMeter(meter.id)} style={styles.content}>
+        <Row gap="md" style={styles.header}>
+          <MeterAvatar meter={meter} />
+          <Column gap="none" fill>
+            <Text variant="titleMedium" numberOfLines={2}>
+              {meter.name}
+            </Text>
+            <LastReadingAge meter={meter} />
+          </Column>
+        </Row>
+        <LatestValue meter={meter} />
+        {curve.times.length > 0 && (
+          <Row gap="md" align="flex-end">
+            <Column fill>
+              <TrendLabel curve={curve} />
+            </Column>
+            <Sparkline curve={curve} color={meter.color} />
+          </Row>
+        )}
+      </Touchable>
+      {meter.mode !== 'virtual' && (
+        <IconButton
+          label={t('meters.addReadingFor', { name: meter.name })}
+          icon={Plus}
+          onPress={() => openReadingForm(meter.id)}
+          style={[styles.addButton, { backgroundColor: colors.surfaceVariant }]}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  header: { paddingRight: TOUCH_TARGET },
+  // A sibling of the card's button, because screen readers cannot reach nested buttons.
+  addButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+});

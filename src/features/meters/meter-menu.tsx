@@ -1,0 +1,33 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Meter } from '../../domain/meters/meter';
+import { MenuButton } from '../../ui/overlay/menu-button';
+import { useMeterCommands } from './use-meter-commands';
+
+export function MeterMenu({ meter }: { meter: Meter }): ReactElement {
+  const { t } = useTranslation();
+  const { setArchived, confirmDeletion } = useMeterCommands(meter);
+  return (
+    <MenuButton
+      label={t('common.actionsFor', { name: meter.name })}
+      title={meter.name}
+      items={[
+        !meter.archived && {
+          label: t('meters.archive.action'),
+          description: t('meters.archive.description'),
+          icon: Archive,
+          onPress: () => void setArchived(true),
+        },
+        {
+          label: t('meters.deletion.action'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => void confirmDeletion(),
+        },
+      ]}
+    />
+  );
+}

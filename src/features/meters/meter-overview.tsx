@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getMeterCurve } from '../../domain/curve/meter-curve';
+import type { Meter } from '../../domain/meters/meter';
+import { findMeterProblem, type MeterProblem } from '../../domain/meters/meter-problem';
+import { useFormatter } from '../../i18n/formatter-context';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
+import { useHousehold } from '../shell/store-context';
+import { LastReadingAge, LatestValue } from './latest-value';
+import { MeterActions } from './meter-actions';
+import { TrendLabel } from './trend-label';
+import { useMeterCommands } from './use-meter-commands';
+
+export function MeterOverview({ meter }: { meter: Meter }): ReactElement {
+  const { t } = useTranslation();
+  const household = useHousehold();
+  const { setArchived } = useMeterCommands(meter);
+  const curve = getMeterCurve(household, meter);
+  const problem = findMeterProblem(household, meter);
+  return (
+    <Column gap="md">
+      {meter.archived && (
+        <Notice message={t('meters.archive.notice')}>
+          <Button label={t('meters.archive.restore')} onPress={() => void setArchived(false)} />
+        </Notice>
+      )}
+      {problem && <ProblemNotice problem={problem} />}
+      <Card>
+        <LastReadingAge meter={meter} />
+        <LatestValue meter={meter} size="large" />
+        {curve.times.length > 0 && <TrendLabel curve={curve} />}
+      </Card>
+      <MeterActions meter={meter} />
+    </Column>
+  );
+}
+
+function ProblemNotice({ problem }: { problem: MeterProblem }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  switch (problem.type) {
+    case 'cycle': {
+      const chain = problem.meters.map((meter) => meter.name).join(' → ');
+      return <Notice severity="warning" message={t('virtualMeters.cycle', { chain })} />;
+    }
+    case 'missingSource':
+      return <Notice severity="warning" message={t('virtualMeters.missingSource')} />;
+    case 'fallingCounter':
+      return (
+        <Notice
+          severity="warning"
+          message={t('meters.fallingCounter', { date: formatter.formatDateTime(problem.at) })}
+        />
+      );
+  }
+}

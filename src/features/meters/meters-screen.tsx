@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listMeterSections, type MeterSection } from '../../domain/meters/arrangement';
+import { KIND_DEFAULTS, type Meter } from '../../domain/meters/meter';
+import { sortRecords } from '../../domain/records';
+import { Button, IconButton } from '../../ui/button';
+import { Card, Section } from '../../ui/card';
+import { CounterDisplay } from '../../ui/counter-display';
+import { EmptyState } from '../../ui/empty-state';
+import { MoreSection } from '../../ui/form/more-section';
+import { ResponsiveGrid } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { MeterAvatar } from '../../ui/meter-avatar';
+import { Screen } from '../../ui/screen';
+import { useHousehold } from '../shell/store-context';
+import { MeterCard } from './meter-card';
+import { openMeter } from './meter-routes';
+
+const openNewMeterForm = (): void => router.navigate('/meters/new');
+
+export function MetersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const household = useHousehold();
+  if (household.meters.length === 0) {
+    return (
+      <Screen isTab width="wide" title={t('meters.title')}>
+        <NoMeters />
+      </Screen>
+    );
+  }
+
+  const sections = listMeterSections(household).filter(({ meters }) => meters.length > 0);
+  const archivedMeters = sortRecords(household.meters.filter((meter) => meter.archived));
+  return (
+    <Screen
+      isTab
+      width="wide"
+      title={t('meters.title')}
+      actions={
+        <IconButton
+          label={t('meters.arrange.title')}
+          icon={ArrowUpDown}
+          onPress={() => router.navigate('/meters/arrange')}
+        />
+      }
+      floatingButton={
+        <Button
+          variant="floating"
+          icon={Plus}
+          label={t('meterEditor.newTitle')}
+          onPress={openNewMeterForm}
+        />
+      }
+    >
+      {sections.map((section) => (
+        <GroupSection key={section.group?.id ?? ''} {...section} />
+      ))}
+      {archivedMeters.length > 0 && <ArchivedMeters meters={archivedMeters} />}
+    </Screen>
+  );
+}
+
+function NoMeters(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={
+        <CounterDisplay
+          size="large"
+          meter={{ ...KIND_DEFAULTS.electricity, wholeDigits: 5 }}
+          valueMicros={0}
+        />
+      }
+      title={t('meters.empty.title')}
+      message={t('meters.empty.message')}
+    >
+      <Button icon={Plus} label={t('meters.empty.addFirst')} onPress={openNewMeterForm} />
+    </EmptyState>
+  );
+}
+
+function GroupSection({ group, meters }: MeterSection): ReactElement {
+  const cards = (
+    <ResponsiveGrid>
+      {meters.map((meter) => (
+        <MeterCard key={meter.id} meter={meter} />
+      ))}
+    </ResponsiveGrid>
+  );
+  return group ? <Section title={group.name}>{cards}</Section> : cards;
+}
+
+function ArchivedMeters({ meters }: { meters: Meter[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MoreSection title={t('meters.archive.section', { meterCount: meters.length })}>
+      <Card isList>
+        {meters.map((meter) => (
+          <ListRow
+            key={meter.id}
+            title={meter.name}
+            leading={<MeterAvatar meter={meter} />}
+            onPress={() => openMeter(meter.id)}
+          />
+        ))}
+      </Card>
+    </MoreSection>
+  );
+}

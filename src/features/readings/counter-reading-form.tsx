@@ -1,0 +1,148 @@
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { replaceReadings } from '../../db/reading-writes';
+import { listTariffs, type Meter } from '../../domain/meters/meter';
+import { createReading, type Reading } from '../../domain/readings/reading';
+import { useFormatter } from '../../i18n/formatter-context';
+import { FormField } from '../../ui/form/form-field';
+import { FormScreen } from '../../ui/form/form-screen';
+import {
+  createInstantInput,
+  createPastInstantSchema,
+  getRequiredInstant,
+  InstantField,
+} from '../../ui/form/instant-field';
+import { SegmentedControl } from '../../ui/form/segmented-control';
+import { useFormSubmit } from '../../ui/form/use-form-submit';
+import { useValidatedForm } from '../../ui/form/use-validated-form';
+import { navigateBack } from '../../ui/navigate-back';
+import { useStore } from '../shell/store-context';
+import { CounterValueField } from './counter-value-field';
+import { DeleteReadingButton } from './delete-buttons';
+import { openExchangeForReadings } from './exchange-draft';
+import { NoteField } from './note-field';
+import { createTariffInputs, createTariffInputsSchema, listEnteredValues } from './tariff-inputs';
+import { useReadingReview } from './use-reading-review';
+
+interface CounterReadingFormProps {
+  meter: Meter;
+  /** The readings of one minute that are being edited. Empty for a new reading. */
+  storedReadings: Reading[];
+}
+
+export function CounterReadingForm({
+  meter,
+  storedReadings,
+}: CounterReadingFormProps): ReactElement {
+  const { t } = useTranslation();
+  const store = useStore();
+  const formatter = useFormatter();
+  const reviewReadings = useReadingReview(meter);
+  const tariffs = listTariffs(meter);
+  const [tariff, setTariff] = useState(tariffs[0]);
+  const replacedTakenAt = storedReadings.at(0)?.takenAt ?? null;
+
+  const form = useValidatedForm(
+    object({
+      values: createTariffInputsSchema(t, [], meter.mayRunBackwards ? 'any' : 'nonNegative'),
+      time: createPastInstantSchema(t),
+    }),
+    {
+      values: createTariffInputs(storedReadings, formatter),
+      time: createInstantInput(replacedTakenAt ?? Date.now(), formatter.timeZone),
+      note: storedReadings.find((reading) => reading.note)?.note ?? '',
+    },
+  );
+  const { control } = form;
+  const [inputs, time] = useWatch({ control, name: ['values', 'time'] });
+
+  const submission = useFormSubmit(form, async (values) => {
+    const enteredReadings = listEnteredValues(values.values, tariffs).map((value) =>
+      createReading({
+        ...storedReadings.find((reading) => reading.tariff === value.tariff),
+        ...value,
+        meterId: meter.id,
+        takenAt: getRequiredInstant(values.time),
+        note: values.note.trim() || null,
+      }),
+    );
+    if (enteredReadings.length === 0) {
+      form.setError(
+        `values.${tariff}`,
+        { message: t('form.numberRequired') },
+        { shouldFocus: true },
+      );
+      return null;
+    }
+
+    const review = await reviewReadings(enteredReadings, replacedTakenAt);
+    switch (review.decision) {
+      case 'save':
+        await store.write((writer) =>
+          replaceReadings(writer, meter.id, replacedTakenAt, review.readings),
+        );
+        return navigateBack;
+      case 'exchange':
+        return () => openExchangeForReadings({ ...review.draft, replacedTakenAt });
+      case 'duplicateMinute':
+        form.setError('time', { message: t('readings.duplicateMinute') });
+        return null;
+      case 'cancel':
+        return null;
+    }
+  });
+
+  const tariffOptions = tariffs.map((value) => ({
+    value,
+    label: t(`readings.tariff.${value}`),
+    description: form.formState.errors.values?.[value]
+      ? t('readings.checkValue')
+      : inputs[value].text || '–',
+  }));
+  return (
+    <FormScreen
+      title={replacedTakenAt === null ? t('readings.add') : t('readings.edit')}
+      subtitle={meter.name}
+      submission={submission}
+      actions={
+        replacedTakenAt !== null && (
+          <DeleteReadingButton readings={storedReadings} submission={submission} />
+        )
+      }
+    >
+      {meter.hasTariffs && (
+        <SegmentedControl
+          label={t('readings.tariffLabel')}
+          options={tariffOptions}
+          value={tariff}
+          onChange={setTariff}
+        />
+      )}
+      <FormField
+        key={tariff}
+        control={control}
+        name={`values.${tariff}`}
+        render={(field) => (
+          <CounterValueField
+            {...field}
+            meter={meter}
+            tariff={tariff}
+            takenAt={time.instant ?? Date.now()}
+            storedReading={storedReadings.find((reading) => reading.tariff === tariff)}
+            autoFocus={replacedTakenAt === null}
+            onSubmitEditing={tariff === 'high' ? () => setTariff('low') : submission.submit}
+          />
+        )}
+      />
+      <FormField
+        control={control}
+        name="time"
+        render={(field) => <InstantField {...field} label={t('form.date')} />}
+      />
+      <FormField control={control} name="note" render={(field) => <NoteField {...field} />} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Meter } from '../../domain/meters/meter';
+import { toMicros, toUnits } from '../../domain/numbers/micros';
+import {
+  checkReading,
+  findPointBefore,
+  type ReadingCheck,
+} from '../../domain/readings/check-reading';
+import { createReading, type Reading, type Tariff } from '../../domain/readings/reading';
+import type { Instant } from '../../domain/time/time-range';
+import { describeDuration } from '../../i18n/describe-time';
+import { useFormatter } from '../../i18n/formatter-context';
+import { NumberField, type NumberFieldProps } from '../../ui/form/number-field';
+import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useHousehold } from '../shell/store-context';
+import { appendTariffName } from './tariff-inputs';
+
+interface CounterValueFieldProps extends Omit<NumberFieldProps, 'label' | 'expectedDecimals'> {
+  meter: Meter;
+  tariff: Tariff;
+  takenAt: Instant;
+  /** The reading that is being edited. */
+  storedReading?: Reading;
+}
+
+/** The large field for a counter's value, with the previous value and the live Δ below it. */
+export function CounterValueField({
+  meter,
+  tariff,
+  takenAt,
+  storedReading,
+  ...field
+}: CounterValueFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const household = useHousehold();
+  const formatter = useFormatter();
+
+  const { value } = field.value;
+  const reading =
+    value === null
+      ? null
+      : createReading({
+          ...storedReading,
+          meterId: meter.id,
+          tariff,
+          takenAt,
+          valueMicros: toMicros(value),
+        });
+  const check = reading && checkReading(household, meter, reading, storedReading?.takenAt);
+  const previous =
+    check?.previous ??
+    findPointBefore(household, meter, tariff, storedReading ? takenAt : takenAt + 1);
+  return (
+    <Column gap="xs">
+      <NumberField
+        {...field}
+        isLarge
+        label={appendTariffName(t, t('readings.value'), tariff)}
+        suffix={meter.unit}
+        isSigned={meter.mayRunBackwards}
+        expectedDecimals={meter.decimals}
+        referenceValue={previous ? toUnits(previous.valueMicros) : undefined}
+      />
+      {previous && (
+        <Text tone="muted">
+          {t('readings.previous', {
+            value: formatter.formatReading(previous.valueMicros, meter),
+            date: formatter.formatDate(previous.takenAt),
+          })}
+        </Text>
+      )}
+      {check && <LiveDelta check={check} unit={meter.unit} />}
+    </Column>
+  );
+}
+
+function LiveDelta({
+  check: { delta, problem },
+  unit,
+}: {
+  check: ReadingCheck;
+  unit: string;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const warning =
+    problem && problem.type !== 'duplicateMinute' ? t(`readings.${problem.type}.title`) : null;
+  const difference =
+    delta &&
+    `Δ ${formatter.formatDelta(delta.useMicros, unit)} ${describeDuration(t, delta.elapsedMs)}`;
+  if (!difference && !warning) return null;
+  return (
+    <Text aria-live="polite" variant="titleMedium" tone={warning ? 'warning' : 'normal'}>
+      {[difference, warning].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}

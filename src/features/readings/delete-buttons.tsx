@@ -1,0 +1,79 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { deleteReadingsKeepingRollovers } from '../../db/reading-writes';
+import type { Writer } from '../../db/writer';
+import type { Exchange } from '../../domain/readings/exchange';
+import type { Reading } from '../../domain/readings/reading';
+import { IconButton } from '../../ui/button';
+import type { FormSubmission } from '../../ui/form/use-form-submit';
+import { navigateBack } from '../../ui/navigate-back';
+import { useSnackbar } from '../../ui/overlay/snackbar';
+import { useWrite } from '../shell/use-write';
+
+export function DeleteReadingButton({
+  readings,
+  submission,
+}: {
+  readings: Reading[];
+  submission: FormSubmission;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <UndoableDeleteButton
+      label={t('readings.delete')}
+      confirmation={t('readings.deleted')}
+      submission={submission}
+      deleteRows={(writer) => deleteReadingsKeepingRollovers(writer, readings)}
+      restoreRows={(writer) => writer.saveReadings(readings)}
+    />
+  );
+}
+
+export function DeleteExchangeButton({
+  exchange,
+  submission,
+}: {
+  exchange: Exchange;
+  submission: FormSubmission;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <UndoableDeleteButton
+      label={t('readings.exchange.delete')}
+      confirmation={t('readings.exchange.deleted')}
+      submission={submission}
+      deleteRows={(writer) => writer.deleteRecords('exchanges', [exchange.id])}
+      restoreRows={(writer) => writer.saveRecords('exchanges', [exchange])}
+    />
+  );
+}
+
+interface UndoableDeleteButtonProps {
+  label: string;
+  /** The snackbar's message. */
+  confirmation: string;
+  submission: FormSubmission;
+  deleteRows: (writer: Writer) => Promise<void>;
+  restoreRows: (writer: Writer) => Promise<void>;
+}
+
+/** Deletes what a form is editing, leaves the form, and offers Undo. */
+export function UndoableDeleteButton({
+  label,
+  confirmation,
+  submission,
+  deleteRows,
+  restoreRows,
+}: UndoableDeleteButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const showSnackbar = useSnackbar();
+  const deleteAndLeave = async (): Promise<void> => {
+    if (!(await write(deleteRows))) return;
+    showSnackbar(confirmation, { label: t('common.undo'), onPress: () => void write(restoreRows) });
+    submission.leave(navigateBack);
+  };
+  return <IconButton label={label} icon={Trash} onPress={() => void deleteAndLeave()} />;
+}

@@ -1,0 +1,40 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { listLatestReadings } from '../../db/reading-queries';
+import type { Meter } from '../../domain/meters/meter';
+import { listHistoryEntries, type HistoryEntry } from '../../domain/readings/history';
+import { HOUSEHOLD_QUERY_KEY, useHousehold, useStore } from '../shell/store-context';
+
+const PAGE_SIZE = 200;
+
+interface MeterHistoryQuery {
+  /** Newest first. Undefined until the first page has loaded. */
+  entries: HistoryEntry[] | undefined;
+  loadMore: () => void;
+}
+
+export function useMeterHistoryQuery(meter: Meter): MeterHistoryQuery {
+  const store = useStore();
+  const household = useHousehold();
+  const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+    queryKey: [HOUSEHOLD_QUERY_KEY, 'readings', meter.id],
+    queryFn: ({ pageParam: offset }) =>
+      store.read((database) =>
+        listLatestReadings(database, meter.id, { offset, limit: PAGE_SIZE }),
+      ),
+    initialPageParam: 0,
+    getNextPageParam: (page, pages) =>
+      page.length === PAGE_SIZE ? pages.length * PAGE_SIZE : undefined,
+    throwOnError: true,
+  });
+  const entries = useMemo(
+    () =>
+      data && listHistoryEntries(household, meter, data.pages.flat(), { isComplete: !hasNextPage }),
+    [household, meter, data, hasNextPage],
+  );
+  const loadMore = (): void => {
+    if (hasNextPage && !isFetching) void fetchNextPage();
+  };
+  return { entries, loadMore };
+}

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Meter } from '../../domain/meters/meter';
+import {
+  checkReading,
+  type CounterPoint,
+  type ReadingProblem,
+} from '../../domain/readings/check-reading';
+import type { Reading } from '../../domain/readings/reading';
+import type { Instant } from '../../domain/time/time-range';
+import { describeDuration } from '../../i18n/describe-time';
+import { useFormatter } from '../../i18n/formatter-context';
+import { usePrompt, type PromptOptions } from '../../ui/overlay/prompt';
+import { useStore } from '../shell/store-context';
+import type { ExchangeDraft } from './exchange-draft';
+import { appendTariffName } from './tariff-inputs';
+
+export type ReadingReview =
+  | { decision: 'save'; readings: Reading[] }
+  | { decision: 'exchange'; draft: Omit<ExchangeDraft, 'replacedTakenAt'> }
+  | { decision: 'duplicateMinute' | 'cancel' };
+
+type ReviewReadings = (
+  readings: Reading[],
+  replacedTakenAt: Instant | null,
+) => Promise<ReadingReview>;
+type Warning = Exclude<ReadingProblem, { type: 'duplicateMinute' }>;
+
+/** Checks readings against their neighbors, and asks the user about each doubtful one. */
+export function useReadingReview(meter: Meter): ReviewReadings {
+  const { t } = useTranslation();
+  const store = useStore();
+  const formatter = useFormatter();
+  const showPrompt = usePrompt();
+
+  const createPrompt = (
+    warning: Warning,
+    reading: Reading,
+  ): PromptOptions<'exchange' | 'rollover' | 'keep'> => {
+    const title = appendTariffName(t, t(`readings.${warning.type}.title`), reading.tariff);
+    const exchangeChoice = { value: 'exchange', label: t('readings.saveAsExchange') } as const;
+    const describeNeighbor = (
+      neighbor: CounterPoint,
+    ): Record<'value' | 'neighbor' | 'date', string> => ({
+      value: formatter.formatReading(reading.valueMicros, meter),
+      neighbor: formatter.formatReading(neighbor.valueMicros, meter),
+      date: formatter.formatDate(neighbor.takenAt),
+    });
+    switch (warning.type) {
+      case 'lowerThanPrevious':
+        return {
+          title,
+          message: t('readings.lowerThanPrevious.message', describeNeighbor(warning.previous)),
+          choices: [
+            warning.rolloverDigits !== null && {
+              value: 'rollover',
+              label: t('readings.rolledOver'),
+            },
+            exchangeChoice,
+          ],
+        };
+      case 'higherThanNext':
+        return {
+          title,
+          message: t('readings.higherThanNext.message', describeNeighbor(warning.next)),
+          choices: [exchangeChoice],
+        };
+      case 'unusuallyHigh':
+        return {
+          title,
+          message: t('readings.unusuallyHigh.message', {
+            use: formatter.formatDelta(warning.useMicros, meter.unit),
+            duration: describeDuration(t, warning.elapsedMs),
+          }),
+          choices: [{ value: 'keep', label: t('readings.saveAnyway') }],
+        };
+    }
+  };
+
+  return async (readings, replacedTakenAt) => {
+    const acceptedReadings: Reading[] = [];
+    for (const reading of readings) {
+      const { problem } = checkReading(store.getHousehold(), meter, reading, replacedTakenAt);
+      if (problem?.type === 'duplicateMinute') return { decision: 'duplicateMinute' };
+
+      const choice = problem ? await showPrompt(createPrompt(problem, reading)) : 'keep';
+      if (choice === null) return { decision: 'cancel' };
+      if (choice === 'exchange') {
+        return {
+          decision: 'exchange',
+          draft: { readings, isOldMeter: problem?.type === 'higherThanNext' },
+        };
+      }
+      const rolloverDigits =
+        problem?.type === 'lowerThanPrevious' ? problem.rolloverDigits : reading.rolloverDigits;
+      acceptedReadings.push({ ...reading, rolloverDigits });
+    }
+    return { decision: 'save', readings: acceptedReadings };
+  };
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ResponsiveGrid } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { RegionSettings } from './region-settings';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab width="wide" title={t('settings.title')}>
+      <ResponsiveGrid>
+        <RegionSettings />
+      </ResponsiveGrid>
+    </Screen>
+  );
+}

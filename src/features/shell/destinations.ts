@@ -1,0 +1,8 @@
+import Gauge from 'lucide-react-native/icons/gauge';
+import Settings from 'lucide-react-native/icons/settings';
+
+/** The entries of the tab bar and the navigation rail. Each has a route in `app/(tabs)`. */
+export const DESTINATIONS = [
+  { path: '/', labelKey: 'meters.title', icon: Gauge },
+  { path: '/settings', labelKey: 'settings.title', icon: Settings },
+] as const;

@@ -1,0 +1,48 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+
+import { Column, Row } from '../../ui/layout';
+import { PromptProvider } from '../../ui/overlay/prompt';
+import { SnackbarProvider } from '../../ui/overlay/snackbar';
+import { useIsWide } from '../../ui/use-is-wide';
+import { AppThemeProvider } from './app-theme-provider';
+import { LocalizationProvider } from './localization-provider';
+import { NavigationRail } from './navigation-bars';
+import { StoreGate } from './store-gate';
+
+export function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppThemeProvider>
+          <StoreGate>
+            <LocalizationProvider>
+              <Portal.Host>
+                <PromptProvider>
+                  <SnackbarProvider>
+                    <Navigation />
+                  </SnackbarProvider>
+                </PromptProvider>
+              </Portal.Host>
+            </LocalizationProvider>
+          </StoreGate>
+        </AppThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Navigation(): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <Row gap="none" align="stretch" fill>
+      {isWide && <NavigationRail />}
+      <Column role="main" fill>
+        <Stack screenOptions={{ headerShown: false }} />
+      </Column>
+    </Row>
+  );
+}

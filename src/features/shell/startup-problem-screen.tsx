@@ -1,0 +1,49 @@
+import { reloadAppAsync } from 'expo';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { createI18n } from '../../i18n/create-i18n';
+import { detectLanguage } from '../../i18n/language';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
+import { useDevice } from './services';
+
+export interface StartupProblem {
+  reason: 'openElsewhere' | 'newer' | 'damaged' | 'unavailable' | 'crashed';
+  detail?: string;
+}
+
+/** Uses the device's language, because the user's choice is in the database. */
+export function StartupProblemScreen({ reason, detail }: StartupProblem): ReactElement {
+  const device = useDevice();
+  const { t } = useMemo(
+    () => createI18n(detectLanguage(device.getRegion().languageTags)),
+    [device],
+  );
+  const isWaiting = reason === 'openElsewhere';
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <EmptyState
+        icon={isWaiting ? AppWindow : TriangleAlert}
+        title={t(`shell.${reason}.title`)}
+        message={t(`shell.${reason}.message`)}
+      >
+        {!isWaiting && (
+          <Button label={t('common.tryAgain')} onPress={() => void reloadAppAsync()} />
+        )}
+        <Text variant="bodySmall" tone="muted" selectable style={styles.detail}>
+          {detail}
+        </Text>
+      </EmptyState>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingVertical: spacing.xxl },
+  detail: { textAlign: 'center' },
+});

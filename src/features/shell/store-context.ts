@@ -1,0 +1,25 @@
+import { createContext, useSyncExternalStore } from 'react';
+
+import type { DeviceSetting } from '../../db/device-settings';
+import type { Store } from '../../db/store';
+import type { Household } from '../../domain/household';
+import { useRequiredContext } from '../../ui/use-required-context';
+
+/** A query whose key starts with this is refetched whenever household data changes. */
+export const HOUSEHOLD_QUERY_KEY = 'household';
+
+export const StoreContext = createContext<Store | null>(null);
+
+export function useStore(): Store {
+  return useRequiredContext(StoreContext, 'StoreContext');
+}
+
+export function useHousehold(): Household {
+  const store = useStore();
+  return useSyncExternalStore(store.subscribe, store.getHousehold);
+}
+
+export function useDeviceSetting<Value>(setting: DeviceSetting<Value>): Value {
+  const store = useStore();
+  return useSyncExternalStore(store.subscribe, () => store.getDeviceSetting(setting));
+}

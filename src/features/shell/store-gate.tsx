@@ -1,0 +1,74 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import { NewerDatabaseError } from '../../db/migrations';
+import { Store } from '../../db/store';
+import type { Device } from '../../device/device';
+import { HOUSEHOLD_SETTINGS_ID } from '../../domain/household-settings';
+import { getRootCauseMessage } from '../../i18n/describe-failure';
+import { useDevice } from './services';
+import { StartupProblemScreen, type StartupProblem } from './startup-problem-screen';
+import { HOUSEHOLD_QUERY_KEY, StoreContext } from './store-context';
+
+const DATABASE_NAME = 'household.db';
+
+/** SQLite's messages for SQLITE_NOTADB and SQLITE_CORRUPT, and for a schema that is not ours. */
+const DAMAGE_PATTERN = /not a database|malformed|no such (table|column)|already exists/;
+
+async function openStore(device: Device, onBlocked: () => void): Promise<Store> {
+  const { timeZone, currency } = device.getRegion();
+  return Store.open(await device.openDatabase(DATABASE_NAME, onBlocked), {
+    defaultSettings: { id: HOUSEHOLD_SETTINGS_ID, timeZone, currency },
+    getCurrentTime: Date.now,
+  });
+}
+
+function classifyOpenError(error: unknown): StartupProblem {
+  const detail = getRootCauseMessage(error);
+  if (error instanceof NewerDatabaseError) return { reason: 'newer', detail };
+  return { reason: DAMAGE_PATTERN.test(detail) ? 'damaged' : 'unavailable', detail };
+}
+
+/** Opens the database, and renders `children` once it is open. */
+export function StoreGate({ children }: { children: ReactNode }): ReactElement | null {
+  const device = useDevice();
+  const [outcome, setOutcome] = useState<Store | StartupProblem | null>(null);
+  useEffect(() => {
+    void openStore(device, () => setOutcome({ reason: 'openElsewhere' }))
+      .catch(classifyOpenError)
+      .then(setOutcome);
+  }, [device]);
+  useEffect(() => {
+    if (outcome) hideSplashScreen();
+  }, [outcome]);
+
+  if (outcome instanceof Store) return <StoreProvider store={outcome}>{children}</StoreProvider>;
+  return outcome && <StartupProblemScreen {...outcome} />;
+}
+
+function createQueryClient(store: Store): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // SQLite needs no network, and a form must never open on a cached row.
+      queries: { networkMode: 'always', retry: false, gcTime: 0 },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  let household = store.getHousehold();
+  store.subscribe(() => {
+    if (household === store.getHousehold()) return;
+    household = store.getHousehold();
+    void queryClient.invalidateQueries({ queryKey: [HOUSEHOLD_QUERY_KEY] });
+  });
+  return queryClient;
+}
+
+function StoreProvider({ store, children }: { store: Store; children: ReactNode }): ReactElement {
+  const [queryClient] = useState(() => createQueryClient(store));
+  return (
+    <StoreContext value={store}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </StoreContext>
+  );
+}

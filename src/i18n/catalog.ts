@@ -1,0 +1,22 @@
+import { common } from './messages/common';
+import { form } from './messages/form';
+import { meterEditor } from './messages/meter-editor';
+import { meters } from './messages/meters';
+import { readings } from './messages/readings';
+import { settings } from './messages/settings';
+import { shell } from './messages/shell';
+import { styling } from './messages/styling';
+import { virtualMeters } from './messages/virtual-meters';
+
+/** Each key is the first segment of its messages' keys, as in `t('common.save')`. */
+export const CATALOG = {
+  common,
+  form,
+  meterEditor,
+  meters,
+  readings,
+  settings,
+  shell,
+  styling,
+  virtualMeters,
+};

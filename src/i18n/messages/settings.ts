@@ -1,0 +1,20 @@
+import { defineMessages } from '../define-messages';
+
+export const settings = defineMessages({
+  en: {
+    title: 'Settings',
+    region: 'Language and region',
+    language: 'Language',
+    deviceLanguage: 'Same as this device',
+    currency: 'Currency',
+    timeZone: 'Time zone of your home',
+  },
+  de: {
+    title: 'Einstellungen',
+    region: 'Sprache und Region',
+    language: 'Sprache',
+    deviceLanguage: 'Wie dieses Gerät',
+    currency: 'Währung',
+    timeZone: 'Zeitzone deines Haushalts',
+  },
+});

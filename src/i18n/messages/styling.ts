@@ -1,0 +1,56 @@
+import { defineMessages } from '../define-messages';
+
+export const styling = defineMessages({
+  en: {
+    color: 'Colour',
+    icon: 'Icon',
+    colors: {
+      amber: 'Amber',
+      orange: 'Orange',
+      pink: 'Pink',
+      violet: 'Violet',
+      blue: 'Blue',
+      teal: 'Teal',
+    },
+    icons: {
+      zap: 'Lightning',
+      flame: 'Flame',
+      droplet: 'Drop',
+      heater: 'Radiator',
+      fuel: 'Fuel pump',
+      gauge: 'Gauge',
+      'shower-head': 'Shower',
+      sun: 'Sun',
+      car: 'Car',
+      house: 'House',
+      sprout: 'Plant',
+      sigma: 'Sum',
+    },
+  },
+  de: {
+    color: 'Farbe',
+    icon: 'Symbol',
+    colors: {
+      amber: 'Bernstein',
+      orange: 'Orange',
+      pink: 'Pink',
+      violet: 'Violett',
+      blue: 'Blau',
+      teal: 'Türkis',
+    },
+    icons: {
+      zap: 'Blitz',
+      flame: 'Flamme',
+      droplet: 'Tropfen',
+      heater: 'Heizkörper',
+      fuel: 'Zapfsäule',
+      gauge: 'Messgerät',
+      'shower-head': 'Dusche',
+      sun: 'Sonne',
+      car: 'Auto',
+      house: 'Haus',
+      sprout: 'Pflanze',
+      sigma: 'Summe',
+    },
+  },
+});

@@ -1,0 +1,21 @@
+import type { TFunction } from 'i18next';
+import { string, type StringSchema } from 'yup';
+
+import { EARLIEST_INSTANT, LATEST_INSTANT } from '../../domain/field-schemas';
+import { createWallClock, isLocalDate } from '../../domain/time/local-date';
+
+function isSupportedDate(date: string): boolean {
+  return (
+    isLocalDate(date) &&
+    createWallClock(date) > EARLIEST_INSTANT &&
+    createWallClock(date) < LATEST_INSTANT
+  );
+}
+
+/** Validates the value of a `DateTimeField` in date mode. */
+export function createDateSchema(t: TFunction, { isRequired = false } = {}): StringSchema<string> {
+  return string()
+    .defined()
+    .test('required', t('form.dateRequired'), (date) => date !== '' || !isRequired)
+    .test('supported', t('form.dateOutOfRange'), (date) => date === '' || isSupportedDate(date));
+}

@@ -1,0 +1,59 @@
+import { useEffect, useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { useDiscardGuard } from './use-discard-guard';
+
+/** Leaves a form whose values are saved. */
+export type LeaveForm = () => void;
+
+export interface FormSubmission {
+  submit: () => void;
+  /** Leaves without saving and without asking, as after a delete. */
+  leave: (leaveForm: LeaveForm) => void;
+  isSubmitting: boolean;
+  hasInvalidFields: boolean;
+  /** What the last save threw, or null. */
+  failure: unknown;
+}
+
+/**
+ * Validates and saves once, however often `submit` is called, and guards unsaved input.
+ * `save` returns how to leave the form, or null to stay on it. Set `hasUnsavedDraft` if the
+ * form opens with input from another screen.
+ */
+export function useFormSubmit<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  save: (values: Values) => Promise<LeaveForm | null>,
+  { hasUnsavedDraft = false } = {},
+): FormSubmission {
+  // A ref, because a second tap can arrive before React renders the disabled button.
+  const isLocked = useRef(false);
+  const [failure, setFailure] = useState<unknown>(null);
+  const [leaveForm, setLeaveForm] = useState<LeaveForm | null>(null);
+  const { isDirty, isSubmitting, errors } = form.formState;
+
+  // Leaving waits for a render, so that the guard is off by then.
+  useDiscardGuard((isDirty || hasUnsavedDraft) && leaveForm === null);
+  useEffect(() => leaveForm?.(), [leaveForm]);
+
+  const leave = (navigate: LeaveForm): void => setLeaveForm(() => navigate);
+  const unlock = (): void => {
+    isLocked.current = false;
+  };
+  const saveValues = async (values: Values): Promise<void> => {
+    const navigate = await save(values);
+    if (navigate) leave(navigate);
+    else unlock();
+  };
+  const submit = (): void => {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setFailure(null);
+    const validateAndSave = form.handleSubmit(saveValues, unlock);
+    validateAndSave().catch((error: unknown) => {
+      setFailure(error);
+      unlock();
+    });
+  };
+  return { submit, leave, isSubmitting, hasInvalidFields: Object.keys(errors).length > 0, failure };
+}

@@ -1,4 +1,4 @@
 import { platformDevice } from './src/device/platform-device';
 import { startApp } from './src/start';
 
-startApp({ device: platformDevice });
+startApp({ device: platformDevice, cloud: null });

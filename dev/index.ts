@@ -6,4 +6,5 @@ const isDemo = process.env.EXPO_PUBLIC_DEMO === '1';
 
 startApp({
   device: isDemo ? { ...platformDevice, openDatabase: openSampleDatabase } : platformDevice,
+  cloud: null,
 });

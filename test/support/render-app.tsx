@@ -33,7 +33,11 @@ export async function renderApp({
   if (fixture)
     await (await openNodeStore(connection)).write((writer) => writeFixture(writer, fixture));
 
-  const appServices = { ...services, device: { ...createTestDevice(connection), ...device } };
+  const appServices = {
+    cloud: null,
+    ...services,
+    device: { ...createTestDevice(connection), ...device },
+  };
   renderRouter('src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={appServices}>{children}</ServicesContext>,

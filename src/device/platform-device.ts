@@ -1,17 +1,23 @@
 import { randomUUID } from 'expo-crypto';
 
+import { platformCryptography } from './crypto/platform-cryptography';
 import type { Device } from './device';
+import { openDirectory } from './files/open-directory';
 import { pickFile } from './files/pick-file';
 import { shareFile } from './files/share-file';
 import { getRegion } from './region';
+import { platformSecretStore } from './secrets/platform-secret-store';
 import { openDatabase } from './sqlite/open-database';
 import { isSystemUiOpen } from './system-ui';
 
 export const platformDevice: Device = {
   createId: randomUUID,
+  cryptography: platformCryptography,
   getRegion,
   isSystemUiOpen,
   openDatabase,
+  openDirectory,
   pickFile,
+  secretStore: platformSecretStore,
   shareFile,
 };

@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
+import { createMemoryFileStorage, createMemorySecretStore } from '../../dev/node/memory-storage';
+import { nodeCryptography } from '../../dev/node/node-cryptography';
 import type { Device } from '../../src/device/device';
 import type { SqliteConnection } from '../../src/device/sqlite/sqlite-connection';
 
 export function createTestDevice(connection: SqliteConnection): Device {
   return {
     createId: randomUUID,
+    cryptography: nodeCryptography,
     getRegion: () => ({ languageTags: ['en-GB'], timeZone: 'Europe/Berlin', currency: 'EUR' }),
     isSystemUiOpen: () => false,
     openDatabase: async () => connection,
+    openDirectory: createMemoryFileStorage(),
     pickFile: async () => null,
+    secretStore: createMemorySecretStore(),
     shareFile: async () => undefined,
   };
 }

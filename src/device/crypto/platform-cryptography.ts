@@ -1,0 +1,25 @@
+import {
+  aesDecryptAsync,
+  aesEncryptAsync,
+  AESEncryptionKey,
+  AESSealedData,
+  getRandomValues,
+} from 'expo-crypto';
+
+import type { Cryptography } from './cryptography';
+
+export const platformCryptography: Cryptography = {
+  // expo-crypto's `getRandomBytes` can fall back to `Math.random`.
+  getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+
+  async encrypt(key, plaintext, additionalData) {
+    const importedKey = await AESEncryptionKey.import(key);
+    const sealedData = await aesEncryptAsync(plaintext, importedKey, { additionalData });
+    return sealedData.combined();
+  },
+
+  async decrypt(key, ciphertext, additionalData) {
+    const importedKey = await AESEncryptionKey.import(key);
+    return aesDecryptAsync(AESSealedData.fromCombined(ciphertext), importedKey, { additionalData });
+  },
+};

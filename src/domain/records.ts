@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 
+import { contractSchema } from './billing/contract';
 import { householdSettingsSchema } from './household-settings';
 import { groupSchema } from './meters/group';
 import { meterSchema } from './meters/meter';
@@ -10,6 +11,7 @@ import { exchangeSchema } from './readings/exchange';
  * and synced. A record with a `meterId` field is deleted with that meter.
  */
 export const RECORD_SCHEMAS = {
+  contracts: contractSchema,
   exchanges: exchangeSchema,
   groups: groupSchema,
   householdSettings: householdSettingsSchema,

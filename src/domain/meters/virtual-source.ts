@@ -28,7 +28,7 @@ export interface VirtualSource {
   installedOn: LocalDate | null;
 }
 
-const factorSchema: ObjectSchema<Factor> = object({
+export const factorSchema: ObjectSchema<Factor> = object({
   name: nameSchema,
   value: decimalSchema,
   changes: array(object({ from: localDateSchema, value: decimalSchema })).defined(),

@@ -1,0 +1,75 @@
+import Big from 'big.js';
+import { greatest } from 'd3-array';
+
+import { getTariffCurve } from '../curve/meter-curve';
+import { forecastUse } from '../forecast/forecast-use';
+import type { SeasonKind } from '../forecast/season-shapes';
+import type { Household } from '../household';
+import { listTariffs, type Meter } from '../meters/meter';
+import { addDays, addMonths, type LocalDate } from '../time/local-date';
+import type { Instant } from '../time/time-range';
+import { calculateBill, type Bill } from './bill';
+import { listBillingPeriods, type BillingPeriod } from './billing-periods';
+import type { Contract } from './contract';
+import { sumMoney, type Money } from './money';
+import { getPaymentSign } from './price-spans';
+
+/** `contract` need not be saved in `household`. */
+export interface BillingSubject {
+  household: Household;
+  meter: Meter;
+  contract: Contract;
+}
+
+interface ProjectionOptions {
+  /** Defaults to the period's end. */
+  until?: Instant;
+  /** The figure of the forecast that is priced. */
+  estimate?: 'total' | 'low' | 'high';
+}
+
+export function getSeasonKind({ meter, contract }: BillingSubject): SeasonKind {
+  return contract.isFeedIn && meter.kind === 'electricity' ? 'solar' : meter.kind;
+}
+
+/** Prices the measured use of a period, and forecast use where there are no readings. */
+export function projectBill(
+  subject: BillingSubject,
+  period: BillingPeriod,
+  { until = period.end, estimate = 'total' }: ProjectionOptions = {},
+): Bill {
+  const { household, meter, contract } = subject;
+  const { timeZone } = household.settings;
+  const kind = getSeasonKind(subject);
+  return calculateBill({
+    contract,
+    period,
+    until,
+    timeZone,
+    tariffs: listTariffs(meter),
+    getUse: (tariff, range) =>
+      forecastUse(getTariffCurve(household, meter, tariff), kind, timeZone, range)[estimate],
+  });
+}
+
+/** Projects the twelve months from `firstDay` at the contract's latest prices, without its bonus. */
+export function projectAnnualCost(subject: BillingSubject, firstDay: LocalDate): Money {
+  const { priceChanges, prices } = subject.contract;
+  const lastDay = addDays(addMonths(firstDay, 12), -1);
+  const contract: Contract = {
+    ...subject.contract,
+    startsOn: firstDay,
+    endsOn: lastDay,
+    prices: greatest(priceChanges, (change) => change.from)?.prices ?? prices,
+    priceChanges: [],
+    bonus: null,
+  };
+  const periods = listBillingPeriods(contract, lastDay, subject.household.settings.timeZone);
+  return sumMoney(periods.map((period) => projectBill({ ...subject, contract }, period).total));
+}
+
+/** Divides `annualCost` among the year's advances, rounding up to a whole currency unit. */
+export function suggestAdvance(contract: Contract, annualCost: Money): Money {
+  const advance = new Big(annualCost).times(getPaymentSign(contract)).div(contract.advancesPerYear);
+  return Math.max(0, advance.round(0, Big.roundUp).toNumber());
+}

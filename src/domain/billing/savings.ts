@@ -1,0 +1,92 @@
+import { least, sort, sum } from 'd3-array';
+
+import { measureUse } from '../curve/curve';
+import { getMeterCurve } from '../curve/meter-curve';
+import type { Household } from '../household';
+import type { Meter } from '../meters/meter';
+import { toMicros, toUnits } from '../numbers/micros';
+import { getPeriod, getPeriodStart, listPeriods } from '../time/periods';
+import type { Instant, TimeRange } from '../time/time-range';
+import { listContracts } from './contract-queries';
+import { measureUnitPrice } from './cost-curve';
+import { selectCostMeters } from './cost-meters';
+import { roundMoney, sumMoney, type Money } from './money';
+
+const COMPARED_YEAR_OFFSETS = [1, 2, 3];
+
+export interface MonthlySavings {
+  month: TimeRange;
+  amount: number;
+  /** The lowest complete same month of the three years before. */
+  bestMonth: TimeRange;
+  bestAmount: number;
+  /** `amount` − `bestAmount`, and never negative. */
+  excessAmount: number;
+  /** `excessAmount` at the month's unit price. Null if there is an excess but no price. */
+  potential: Money | null;
+}
+
+export interface MeterSavings {
+  meter: Meter;
+  /** The rated months, oldest first. */
+  months: MonthlySavings[];
+  excessAmount: number;
+  potential: Money;
+}
+
+/** Rates the complete months that overlap `range` and have a complete earlier counterpart. */
+export function listMonthlySavings(
+  household: Household,
+  meter: Meter,
+  range: TimeRange,
+): MonthlySavings[] {
+  // Feeding in more than in an earlier year is no waste.
+  if (listContracts(household, meter.id).some((contract) => contract.isFeedIn)) return [];
+  const { timeZone } = household.settings;
+  const curve = getMeterCurve(household, meter);
+
+  return listPeriods(range, 'month', timeZone).flatMap((month) => {
+    const { amount, coverage } = measureUse(curve, month);
+    const earlierUses = COMPARED_YEAR_OFFSETS.map((yearOffset) => {
+      const earlierMonth = getPeriod(month.start, 'month', timeZone, -12 * yearOffset);
+      return { month: earlierMonth, ...measureUse(curve, earlierMonth) };
+    }).filter((use) => use.coverage === 'complete');
+    const best = least(earlierUses, (use) => use.amount);
+    if (coverage !== 'complete' || !best) return [];
+
+    const excessAmount = toUnits(toMicros(Math.max(0, amount - best.amount)));
+    const unitPrice = excessAmount === 0 ? 0 : measureUnitPrice(household, meter, month);
+    const potential = unitPrice === null ? null : roundMoney(excessAmount * unitPrice);
+    return {
+      month,
+      amount,
+      bestMonth: best.month,
+      bestAmount: best.amount,
+      excessAmount,
+      potential,
+    };
+  });
+}
+
+/** Rates the twelve months before the current one for each priced meter, largest potential first. */
+export function listHouseholdSavings(household: Household, now: Instant): MeterSavings[] {
+  const { timeZone } = household.settings;
+  const range = {
+    start: getPeriodStart(now, 'month', timeZone, -12),
+    end: getPeriodStart(now, 'month', timeZone),
+  };
+  const activeMeters = household.meters.filter((meter) => !meter.archived);
+  const savings = selectCostMeters(household, activeMeters).map((meter) => {
+    const months = listMonthlySavings(household, meter, range);
+    return {
+      meter,
+      months,
+      excessAmount: sum(months, (month) => month.excessAmount),
+      potential: sumMoney(months.map((month) => month.potential ?? 0)),
+    };
+  });
+  return sort(
+    savings.filter(({ months }) => months.length > 0),
+    ({ potential }) => -potential,
+  );
+}

@@ -1,0 +1,93 @@
+import { bisectRight, mean, sum } from 'd3-array';
+
+import { measureUse, type Curve } from '../curve/curve';
+import type { TimeRange } from '../time/time-range';
+import {
+  buildMonthlyValues,
+  integrateRates,
+  splitByMonth,
+  type MonthlyValues,
+} from './monthly-values';
+import { getSeasonModel, type SeasonModel } from './season-model';
+import type { SeasonKind } from './season-shapes';
+
+/** 80% of a normal distribution lies within this many standard deviations. */
+const Z_SCORE_80 = 1.28;
+/** The relative standard deviation of estimated use in months with and without own history. */
+const DEVIATION_WITH_HISTORY = 0.12;
+const DEVIATION_WITHOUT_HISTORY = 0.22;
+
+export interface UseForecast {
+  /** Measured plus estimated use, in the curve's unit. */
+  total: number;
+  /** The 80% range of `total`. */
+  low: number;
+  high: number;
+  /** The time that the curve does not cover. At 0, `total` is wholly measured. */
+  estimatedMs: number;
+  /** True if the curve covers too little of a year for an estimate to be shown. */
+  isTooEarly: boolean;
+}
+
+/** Combines ordinary variation with the disagreement between the shapes that still fit. */
+function calculateDeviation(model: SeasonModel, durationsMs: MonthlyValues): number {
+  const { rates, historyShares, shapes } = model;
+  const meanRate = mean(rates, Math.abs) ?? 0;
+  const deviationRates = buildMonthlyValues((month) => {
+    const share = historyShares[month];
+    const deviation = share * DEVIATION_WITH_HISTORY + (1 - share) * DEVIATION_WITHOUT_HISTORY;
+    return (deviation * (Math.abs(rates[month]) + meanRate)) / 2;
+  });
+
+  const unobservedMs = durationsMs.map(
+    (durationMs, month) => durationMs * (1 - historyShares[month]),
+  );
+  const amounts = shapes.map((shape) => integrateRates(shape.rates, unobservedMs));
+  const meanAmount = sum(shapes, (shape, index) => shape.weight * amounts[index]);
+  const shapeVariance = sum(
+    shapes,
+    (shape, index) => shape.weight * (amounts[index] - meanAmount) ** 2,
+  );
+  return Math.sqrt(integrateRates(deviationRates, durationsMs) ** 2 + shapeVariance);
+}
+
+/** Returns the use in `range`: measured where the curve covers it, and estimated everywhere else. */
+export function forecastUse(
+  curve: Curve,
+  kind: SeasonKind,
+  timeZone: string,
+  range: TimeRange,
+): UseForecast {
+  const model = getSeasonModel(curve, kind, timeZone);
+  const uncoveredMs = buildMonthlyValues(() => 0);
+  for (const slice of splitByMonth(range, timeZone)) {
+    uncoveredMs[slice.monthIndex] += slice.end - slice.start - measureUse(curve, slice).coveredMs;
+  }
+  const measuredAmount = measureUse(curve, range).amount;
+  const total = measuredAmount + integrateRates(model.rates, uncoveredMs);
+  const margin = Z_SCORE_80 * calculateDeviation(model, uncoveredMs);
+  const canDecrease = model.rates.some((rate) => rate < 0);
+  return {
+    total,
+    low: canDecrease ? total - margin : Math.max(measuredAmount, total - margin),
+    high: total + margin,
+    estimatedMs: sum(uncoveredMs),
+    isTooEarly: model.isTooEarly,
+  };
+}
+
+/** Returns the use that the points up to `range.start` predict for `range`, ignoring later ones. */
+export function forecastFromEarlierUse(
+  curve: Curve,
+  kind: SeasonKind,
+  timeZone: string,
+  range: TimeRange,
+): UseForecast {
+  const pointCount = bisectRight(curve.times, range.start);
+  const earlierCurve = {
+    times: curve.times.subarray(0, pointCount),
+    totalMicros: curve.totalMicros.subarray(0, pointCount),
+    coveredMs: curve.coveredMs.subarray(0, pointCount),
+  };
+  return forecastUse(earlierCurve, kind, timeZone, range);
+}

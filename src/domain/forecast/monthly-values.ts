@@ -1,0 +1,34 @@
+import { listPeriods } from '../time/periods';
+import { DAY_MS, type TimeRange } from '../time/time-range';
+import { toWallClock } from '../time/time-zone';
+
+/** One number for each calendar month, January first. */
+export type MonthlyValues = readonly number[];
+
+export const YEAR_MS = 365 * DAY_MS;
+
+export const MONTH_DURATIONS_MS: MonthlyValues = [
+  31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31,
+].map((dayCount) => dayCount * DAY_MS);
+
+export interface MonthSlice extends TimeRange {
+  /** 0 for January. */
+  monthIndex: number;
+}
+
+export function buildMonthlyValues(getValue: (monthIndex: number) => number): number[] {
+  return MONTH_DURATIONS_MS.map((_, monthIndex) => getValue(monthIndex));
+}
+
+/** Returns the use at monthly `rates` (per millisecond) over monthly `durationsMs`. */
+export function integrateRates(rates: MonthlyValues, durationsMs: MonthlyValues): number {
+  return rates.reduce((total, rate, monthIndex) => total + rate * durationsMs[monthIndex], 0);
+}
+
+export function splitByMonth(range: TimeRange, timeZone: string): MonthSlice[] {
+  return listPeriods(range, 'month', timeZone).map((month) => ({
+    start: Math.max(month.start, range.start),
+    end: Math.min(month.end, range.end),
+    monthIndex: new Date(toWallClock(month.start, timeZone)).getUTCMonth(),
+  }));
+}

@@ -1,0 +1,179 @@
+import { group } from 'd3-array';
+
+import { getCounterLog } from '../curve/meter-curve';
+import { listExchanges, type Household } from '../household';
+import { listTariffs, type Meter } from '../meters/meter';
+import { toUnits } from '../numbers/micros';
+import type { DecimalMark } from '../numbers/parse-typed-number';
+import { findReadingIndex, getStepMicros, isOldCounterValue } from '../readings/counter-log';
+import type { Exchange } from '../readings/exchange';
+import type { Reading, Tariff } from '../readings/reading';
+import { getWallClockTime } from '../time/local-date';
+import type { Instant, TimeRange } from '../time/time-range';
+import { getUtcOffsetMs, toWallClock } from '../time/time-zone';
+import { writeCsv, type CsvCell } from './csv-writer';
+import {
+  READINGS_CSV_COLUMNS,
+  READINGS_CSV_LABELS,
+  type CounterEvent,
+  type CsvLanguage,
+  type ReadingsCsvColumn,
+  type ReadingsCsvLabels,
+} from './readings-csv-labels';
+
+export interface ReadingsCsvOptions {
+  language: CsvLanguage;
+  decimalMark: DecimalMark;
+  /** Limits the readings and exchanges. Defaults to all time. */
+  range?: TimeRange;
+}
+
+/** A reading, or one of the two values of an exchange. */
+interface LogRow extends Pick<Reading, 'takenAt' | 'tariff' | 'valueMicros'> {
+  reading?: Reading;
+  event: CounterEvent | null;
+  serial: string | null;
+}
+
+function listCounterRows(
+  household: Household,
+  meter: Meter,
+  tariff: Tariff,
+  readings: readonly Reading[],
+): LogRow[] {
+  const log = getCounterLog(household, meter, tariff);
+  const pendingExchanges = listExchanges(household, meter.id);
+  const rows: LogRow[] = [];
+  let { serial } = meter;
+
+  const addExchange = ({ exchangedAt: takenAt, counters, newSerial }: Exchange): void => {
+    const counter = counters.find((candidate) => candidate.tariff === tariff);
+    if (counter) {
+      rows.push(
+        { takenAt, tariff, valueMicros: counter.oldFinalMicros, event: 'oldFinal', serial },
+        {
+          takenAt,
+          tariff,
+          valueMicros: counter.newStartMicros,
+          event: 'newStart',
+          serial: newSerial,
+        },
+      );
+    }
+    serial = newSerial;
+  };
+  const findEvent = ({ takenAt, rolloverDigits }: Reading): CounterEvent | null => {
+    if (rolloverDigits !== null) return 'rollover';
+    if (meter.mode !== 'counter' || !meter.mayRunBackwards) return null;
+    return getStepMicros(log, findReadingIndex(log, takenAt)) < 0 ? 'backwards' : null;
+  };
+
+  for (const reading of [...readings].sort((first, second) => first.takenAt - second.takenAt)) {
+    while (pendingExchanges.length > 0 && isAfterExchange(reading, pendingExchanges[0])) {
+      addExchange(pendingExchanges[0]);
+      pendingExchanges.shift();
+    }
+    const { takenAt, valueMicros } = reading;
+    rows.push({ takenAt, tariff, valueMicros, reading, event: findEvent(reading), serial });
+  }
+  pendingExchanges.forEach(addExchange);
+  return rows;
+}
+
+function isAfterExchange(reading: Reading, { exchangedAt, counters }: Exchange): boolean {
+  if (reading.takenAt !== exchangedAt) return reading.takenAt > exchangedAt;
+  const counter = counters.find(({ tariff }) => tariff === reading.tariff);
+  return !counter || !isOldCounterValue(reading.valueMicros, counter);
+}
+
+/** Spreadsheets read this form as a date in every locale, but not with an offset appended. */
+function formatLocalTime(instant: Instant, timeZone: string): string {
+  return new Date(toWallClock(instant, timeZone)).toISOString().slice(0, 16).replace('T', ' ');
+}
+
+/** Names a second offset if the period's end has another one, as in `UTC+02:00/+01:00`. */
+function formatOffsets(instants: readonly Instant[], timeZone: string): string {
+  const offsets = new Set(instants.map((instant) => getUtcOffsetMs(instant, timeZone)));
+  const texts = [...offsets].map(
+    (offsetMs) => (offsetMs < 0 ? '-' : '+') + getWallClockTime(Math.abs(offsetMs)),
+  );
+  return `UTC${texts.join('/')}`;
+}
+
+function formatEvent({ event, reading }: LogRow, labels: ReadingsCsvLabels): string | null {
+  if (reading?.rolloverDigits) return `${labels.events.rollover} ${10 ** reading.rolloverDigits}`;
+  return event && labels.events[event];
+}
+
+function formatRow(
+  row: LogRow,
+  meter: Meter,
+  labels: ReadingsCsvLabels,
+  timeZone: string,
+): CsvCell[] {
+  const { takenAt, tariff, reading } = row;
+  const endsAt = reading?.endsAt ?? null;
+  const value = toUnits(row.valueMicros);
+  const cells: Record<ReadingsCsvColumn, CsvCell> = {
+    meter: meter.name,
+    date: formatLocalTime(takenAt, timeZone),
+    endDate: endsAt === null ? null : formatLocalTime(endsAt, timeZone),
+    tariff: tariff === 'single' ? null : labels.tariffs[tariff],
+    reading: endsAt === null ? value : null,
+    use: endsAt === null ? null : value,
+    unit: meter.unit,
+    temperature: reading?.temperature ?? null,
+    note: reading?.note ?? null,
+    event: formatEvent(row, labels),
+    serial: row.serial,
+    meterKind: labels.kinds[meter.kind],
+    utcOffset: formatOffsets([takenAt, endsAt ?? takenAt], timeZone),
+  };
+  return READINGS_CSV_COLUMNS.map((column) => cells[column]);
+}
+
+/** The name identifies a meter in the file, so equal names get a number. */
+function assignUniqueNames(meters: readonly Meter[]): Meter[] {
+  const usedNames = new Set<string>();
+  return meters.map((meter) => {
+    let { name } = meter;
+    for (let number = 2; usedNames.has(name); number++) name = `${meter.name} (${number})`;
+    usedNames.add(name);
+    return { ...meter, name };
+  });
+}
+
+/**
+ * Writes the readings and exchanges of `meters` in a form that imports back to the same data.
+ * `readings` may be in any order; they are passed in because `household` holds no notes.
+ */
+export function writeReadingsCsv(
+  household: Household,
+  meters: readonly Meter[],
+  readings: readonly Reading[],
+  { language, decimalMark, range }: ReadingsCsvOptions,
+): string {
+  const labels = READINGS_CSV_LABELS[language];
+  const readingsByCounter = group(
+    readings,
+    (reading) => reading.meterId,
+    (reading) => reading.tariff,
+  );
+  const namedMeters = assignUniqueNames(meters);
+  const rows = meters.flatMap((meter, index) =>
+    listTariffs(meter)
+      .flatMap((tariff) =>
+        listCounterRows(
+          household,
+          meter,
+          tariff,
+          readingsByCounter.get(meter.id)?.get(tariff) ?? [],
+        ),
+      )
+      .filter(({ takenAt }) => !range || (takenAt >= range.start && takenAt < range.end))
+      .sort((first, second) => first.takenAt - second.takenAt)
+      .map((row) => formatRow(row, namedMeters[index], labels, household.settings.timeZone)),
+  );
+  const header = READINGS_CSV_COLUMNS.map((column) => labels.columns[column]);
+  return writeCsv([header, ...rows], decimalMark);
+}

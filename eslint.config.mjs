@@ -47,7 +47,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     extends: [typescript.configs.recommendedTypeChecked],
     plugins: { 'react-hooks': reactHooks },
-    languageOptions: { parserOptions: { projectService: true } },
+    languageOptions: { parserOptions: { project: 'tsconfig.json' } },
     rules: {
       eqeqeq: 'error',
       'react-hooks/rules-of-hooks': 'error',

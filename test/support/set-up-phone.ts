@@ -15,9 +15,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-// FlashList renders no rows until it has measured a size, and Node has no layout.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
-
 configure({ asyncUtilTimeout: 20_000 });

@@ -1,15 +1,50 @@
 import { groups, sort } from 'd3-array';
 
-import { listExchanges, type Household } from '../household';
+import { getCounterLog } from '../curve/meter-curve';
+import { getSerial, listExchanges, type Household } from '../household';
 import type { Meter } from '../meters/meter';
-import type { Instant } from '../time/time-range';
-import { isOldCounterValue } from './counter-log';
+import { toUnits } from '../numbers/micros';
+import { DAY_MS, type Instant } from '../time/time-range';
+import { getReadingDelta, isOldCounterValue, type ReadingDelta } from './counter-log';
 import type { Exchange } from './exchange';
 import { TARIFFS, type Reading } from './reading';
 
-export type HistoryEntry =
-  | { type: 'readings'; at: Instant; readings: Reading[] }
-  | { type: 'exchange'; at: Instant; exchange: Exchange };
+/** The tariffs that were read in one minute. */
+export interface ReadingsEntry {
+  type: 'readings';
+  at: Instant;
+  readings: (Reading & { delta: ReadingDelta | null })[];
+}
+
+export interface ExchangeEntry {
+  type: 'exchange';
+  at: Instant;
+  exchange: Exchange;
+  oldSerial: string | null;
+}
+
+export type HistoryEntry = ReadingsEntry | ExchangeEntry;
+
+/** Over a shorter time, use per day would only repeat or extrapolate the Δ. */
+const MIN_RATE_DURATION_MS = 1.5 * DAY_MS;
+
+export function calculateDailyUse({ readings }: ReadingsEntry): number | null {
+  let dailyUse = 0;
+  for (const { delta } of readings) {
+    if (!delta || delta.elapsedMs < MIN_RATE_DURATION_MS) return null;
+    dailyUse += (toUnits(delta.useMicros) * DAY_MS) / delta.elapsedMs;
+  }
+  return dailyUse;
+}
+
+function getDelta(
+  household: Household,
+  meter: Meter,
+  { tariff, takenAt, endsAt, valueMicros }: Reading,
+): ReadingDelta | null {
+  if (endsAt !== null) return { useMicros: valueMicros, elapsedMs: endsAt - takenAt };
+  return getReadingDelta(getCounterLog(household, meter, tariff), takenAt);
+}
 
 /** Orders a reading that shares an exchange's minute by the counter that it belongs to. */
 function getSortTime(entry: HistoryEntry, exchanges: readonly Exchange[]): number {
@@ -39,11 +74,15 @@ export function listHistoryEntries(
       type: 'exchange' as const,
       at: exchange.exchangedAt,
       exchange,
+      oldSerial: getSerial(household, meter, exchange.exchangedAt),
     })),
     ...groups(latestReadings, (reading) => reading.takenAt).map(([at, readings]) => ({
       type: 'readings' as const,
       at,
-      readings: sort(readings, (reading) => TARIFFS.indexOf(reading.tariff)),
+      readings: sort(readings, (reading) => TARIFFS.indexOf(reading.tariff)).map((reading) => ({
+        ...reading,
+        delta: getDelta(household, meter, reading),
+      })),
     })),
   ];
   return sort(entries, (entry) => -getSortTime(entry, exchanges));

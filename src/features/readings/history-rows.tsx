@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getCounterLog } from '../../domain/curve/meter-curve';
-import { getSerial } from '../../domain/household';
 import type { Meter } from '../../domain/meters/meter';
-import { toUnits } from '../../domain/numbers/micros';
-import { getReadingDelta, type ReadingDelta } from '../../domain/readings/counter-log';
-import type { Exchange } from '../../domain/readings/exchange';
-import type { Reading, Tariff } from '../../domain/readings/reading';
-import { DAY_MS } from '../../domain/time/time-range';
+import {
+  calculateDailyUse,
+  type ExchangeEntry,
+  type ReadingsEntry,
+} from '../../domain/readings/history';
+import type { Tariff } from '../../domain/readings/reading';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
@@ -19,41 +18,16 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { openExchangeForm, openReadingForm } from '../meters/meter-routes';
-import { useHousehold } from '../shell/store-context';
 
-/** Over a shorter time, use per day would only repeat or extrapolate the Δ. */
-const MIN_RATE_DURATION_MS = 1.5 * DAY_MS;
-
-function calculateDailyUse(deltas: readonly (ReadingDelta | null)[]): number | null {
-  let dailyUse = 0;
-  for (const delta of deltas) {
-    if (!delta || delta.elapsedMs < MIN_RATE_DURATION_MS) return null;
-    dailyUse += (toUnits(delta.useMicros) * DAY_MS) / delta.elapsedMs;
-  }
-  return dailyUse;
-}
-
-/** `readings` holds the tariffs of one minute. */
-export function ReadingRow({
-  meter,
-  readings,
-}: {
-  meter: Meter;
-  readings: Reading[];
-}): ReactElement {
+export function ReadingRow({ meter, entry }: { meter: Meter; entry: ReadingsEntry }): ReactElement {
   const { t } = useTranslation();
-  const household = useHousehold();
   const formatter = useFormatter();
   const { onContainer } = useMeterColors(meter.color);
 
+  const { readings } = entry;
   const [{ takenAt, endsAt, temperature }] = readings;
   const note = readings.find((reading) => reading.note)?.note;
-  const deltas = readings.map(({ tariff, valueMicros }) =>
-    endsAt === null
-      ? getReadingDelta(getCounterLog(household, meter, tariff), takenAt)
-      : { useMicros: valueMicros, elapsedMs: endsAt - takenAt },
-  );
-  const dailyUse = calculateDailyUse(deltas);
+  const dailyUse = calculateDailyUse(entry);
   const details = [
     endsAt === null
       ? formatter.formatDateTime(takenAt)
@@ -66,15 +40,15 @@ export function ReadingRow({
       onPress={() => openReadingForm(meter.id, takenAt)}
       style={styles.row}
     >
-      {readings.map(({ tariff, valueMicros }, index) => (
+      {readings.map(({ tariff, valueMicros, delta }) => (
         <Row key={tariff} justify="space-between" wrap style={styles.line}>
           <Text variant="titleMedium">
             <TariffPrefix tariff={tariff} />
             {formatter.formatReading(valueMicros, meter)}
           </Text>
-          {endsAt === null && deltas[index] && (
+          {endsAt === null && delta && (
             <Text variant="titleMedium" style={{ color: onContainer }}>
-              Δ {formatter.formatDelta(deltas[index].useMicros, meter.unit)}
+              Δ {formatter.formatDelta(delta.useMicros, meter.unit)}
             </Text>
           )}
         </Row>
@@ -94,14 +68,14 @@ export function ReadingRow({
 
 export function ExchangeRow({
   meter,
-  exchange,
+  entry,
 }: {
   meter: Meter;
-  exchange: Exchange;
+  entry: ExchangeEntry;
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const oldSerial = getSerial(useHousehold(), meter, exchange.exchangedAt);
+  const { exchange, oldSerial } = entry;
   return (
     <Touchable onPress={() => openExchangeForm(meter.id, exchange.id)} style={styles.row}>
       <Row>

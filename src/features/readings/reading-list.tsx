@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Meter } from '../../domain/meters/meter';
+import type { HistoryEntry } from '../../domain/readings/history';
 import { Card, Section } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/screen';
@@ -21,20 +21,16 @@ interface ReadingListProps {
 
 export function ReadingList({ meter, header }: ReadingListProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { entries, loadMore } = useMeterHistoryQuery(meter);
   const lastEntry = entries?.at(-1);
-  const rowColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
-    <FlashList
+    <FlatList
       data={entries}
       keyExtractor={(entry) => `${entry.type} ${entry.at}`}
-      getItemType={(entry) => entry.type}
+      windowSize={5}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
-      // By default the list would scroll past a newly added first row.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: spacing.lg,
         paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE,
@@ -55,24 +51,47 @@ export function ReadingList({ meter, header }: ReadingListProps): ReactElement {
         )
       }
       renderItem={({ item: entry, index }) => (
-        <View
-          style={[
-            styles.row,
-            rowColors,
-            index === 0 && styles.firstRow,
-            entry === lastEntry && styles.lastRow,
-          ]}
-        >
-          {entry.type === 'exchange' ? (
-            <ExchangeRow meter={meter} exchange={entry.exchange} />
-          ) : (
-            <ReadingRow meter={meter} readings={entry.readings} />
-          )}
-        </View>
+        <HistoryItem
+          meter={meter}
+          entry={entry}
+          isFirst={index === 0}
+          isLast={entry === lastEntry}
+        />
       )}
     />
   );
 }
+
+interface HistoryItemProps {
+  meter: Meter;
+  entry: HistoryEntry;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** Entries are queried again after every write, so they are compared by value. */
+function hasEqualValues(previous: HistoryItemProps, next: HistoryItemProps): boolean {
+  return JSON.stringify(previous) === JSON.stringify(next);
+}
+
+const HistoryItem = memo(function HistoryItem({
+  meter,
+  entry,
+  isFirst,
+  isLast,
+}: HistoryItemProps): ReactElement {
+  const { colors } = useAppTheme();
+  const rowColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return (
+    <View style={[styles.row, rowColors, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {entry.type === 'exchange' ? (
+        <ExchangeRow meter={meter} entry={entry} />
+      ) : (
+        <ReadingRow meter={meter} entry={entry} />
+      )}
+    </View>
+  );
+}, hasEqualValues);
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },

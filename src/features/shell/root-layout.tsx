@@ -11,6 +11,7 @@ import { useIsWide } from '../../ui/use-is-wide';
 import { AppThemeProvider } from './app-theme-provider';
 import { LocalizationProvider } from './localization-provider';
 import { NavigationRail } from './navigation-bars';
+import { renderScreenScope } from './screen-scope';
 import { StoreGate } from './store-gate';
 
 export function RootLayout(): ReactElement {
@@ -41,7 +42,7 @@ function Navigation(): ReactElement {
     <Row gap="none" align="stretch" fill>
       {isWide && <NavigationRail />}
       <Column role="main" fill>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenLayout={renderScreenScope} screenOptions={{ headerShown: false }} />
       </Column>
     </Row>
   );

@@ -9,14 +9,14 @@ import { useRequiredContext } from '../../ui/use-required-context';
 export const HOUSEHOLD_QUERY_KEY = 'household';
 
 export const StoreContext = createContext<Store | null>(null);
+export const HouseholdContext = createContext<Household | null>(null);
 
 export function useStore(): Store {
   return useRequiredContext(StoreContext, 'StoreContext');
 }
 
 export function useHousehold(): Household {
-  const store = useStore();
-  return useSyncExternalStore(store.subscribe, store.getHousehold);
+  return useRequiredContext(HouseholdContext, 'HouseholdContext');
 }
 
 export function useDeviceSetting<Value>(setting: DeviceSetting<Value>): Value {

@@ -1,6 +1,12 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { NewerDatabaseError } from '../../db/migrations';
 import { Store } from '../../db/store';
@@ -9,7 +15,7 @@ import { HOUSEHOLD_SETTINGS_ID } from '../../domain/household-settings';
 import { getRootCauseMessage } from '../../i18n/describe-failure';
 import { useDevice } from './services';
 import { StartupProblemScreen, type StartupProblem } from './startup-problem-screen';
-import { HOUSEHOLD_QUERY_KEY, StoreContext } from './store-context';
+import { HOUSEHOLD_QUERY_KEY, HouseholdContext, StoreContext } from './store-context';
 
 const DATABASE_NAME = 'household.db';
 
@@ -66,9 +72,12 @@ function createQueryClient(store: Store): QueryClient {
 
 function StoreProvider({ store, children }: { store: Store; children: ReactNode }): ReactElement {
   const [queryClient] = useState(() => createQueryClient(store));
+  const household = useSyncExternalStore(store.subscribe, store.getHousehold);
   return (
     <StoreContext value={store}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <HouseholdContext value={household}>
+        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      </HouseholdContext>
     </StoreContext>
   );
 }

@@ -3,10 +3,15 @@ import type { ReactElement } from 'react';
 
 import { useIsWide } from '../../ui/use-is-wide';
 import { TabBar } from './navigation-bars';
+import { renderScreenScope } from './screen-scope';
 
 export function TabsLayout(): ReactElement {
   const isWide = useIsWide();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={() => (isWide ? null : <TabBar />)} />
+    <Tabs
+      screenLayout={renderScreenScope}
+      screenOptions={{ headerShown: false }}
+      tabBar={() => (isWide ? null : <TabBar />)}
+    />
   );
 }

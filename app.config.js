@@ -60,6 +60,8 @@ module.exports = ({ projectRoot }) => {
         { ...cameraOptions, photosPermission: permissionTexts.NSPhotoLibraryUsageDescription },
       ],
       ['expo-local-authentication', faceIdOptions],
+      require.resolve('./scripts/with-local-notifications-only'),
+      ['expo-notifications', { icon: resolveAsset('icon-notification.png') }],
       ['expo-secure-store', { ...faceIdOptions, configureAndroidBackup: false }],
       'expo-sqlite',
       '@react-native-community/datetimepicker',

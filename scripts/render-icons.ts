@@ -8,6 +8,22 @@ const BACKGROUND = '#20252c';
 /** Android's launcher masks an adaptive icon to a circle of 66/108 of its width. */
 const ADAPTIVE_MARGIN = 128;
 
+const NOTIFICATION_ICON_SIZE = 96;
+
+/** Android draws only a notification icon's alpha channel, so the digits must be transparent. */
+async function renderNotificationIcon(): Promise<void> {
+  const size = { width: NOTIFICATION_ICON_SIZE, height: NOTIFICATION_ICON_SIZE };
+  const alphaChannel = await sharp('assets/icon.svg')
+    .trim()
+    .resize({ ...size, fit: 'contain' })
+    .flatten()
+    .toColourspace('b-w')
+    .toBuffer();
+  await sharp({ create: { ...size, channels: 3, background: '#fff' } })
+    .joinChannel(alphaChannel)
+    .toFile('assets/icon-notification.png');
+}
+
 async function renderIcons(): Promise<void> {
   await sharp('assets/icon.svg')
     .resize(SIZE)
@@ -23,6 +39,7 @@ async function renderIcons(): Promise<void> {
       background: '#0000',
     })
     .toFile('assets/icon-foreground.png');
+  await renderNotificationIcon();
 }
 
 void renderIcons();

@@ -5,6 +5,7 @@ import { createFactor, createVirtualSource } from '../../src/domain/meters/virtu
 import { createExchange } from '../../src/domain/readings/exchange';
 import type { Reading } from '../../src/domain/readings/reading';
 import type { Instant } from '../../src/domain/time/time-range';
+import { writeSampleReminders } from './sample-reminders';
 import { listReadingTimes, simulateCounter, type SimulatedCounter } from './simulate-counter';
 
 export const SAMPLE_SETTINGS: HouseholdSettings = {
@@ -138,4 +139,5 @@ export async function writeSampleHousehold(writer: Writer, now: Instant): Promis
   );
   await writer.saveReadings(OTHER_COUNTERS.flatMap((counter) => simulateCounter(counter, times)));
   await writeWithExchange(writer, simulateCounter(WATER_COUNTER, times));
+  await writeSampleReminders(writer, times[0]);
 }

@@ -1,6 +1,8 @@
 import type { Cryptography } from './crypto/cryptography';
 import type { OpenDirectory } from './files/file-directory';
 import type { PickFile, ShareFile } from './files/file-types';
+import type { Biometrics, SetAppSwitcherPrivacy } from './lock/lock-types';
+import type { Notifications } from './notifications/notification-types';
 import type { SecretStore } from './secrets/secret-store';
 import type { OpenDatabase } from './sqlite/sqlite-connection';
 
@@ -11,16 +13,19 @@ export interface DeviceRegion {
   currency: string;
 }
 
-/** What the app needs of a phone or a browser. */
+/** What the app needs of a phone or a browser. A capability that it lacks is null. */
 export interface Device {
+  biometrics: Biometrics | null;
   createId: () => string;
   cryptography: Cryptography;
   getRegion: () => DeviceRegion;
   /** True while a picker, share sheet or permission prompt that the app opened is showing. */
   isSystemUiOpen: () => boolean;
+  notifications: Notifications | null;
   openDatabase: OpenDatabase;
   openDirectory: OpenDirectory;
   pickFile: PickFile;
   secretStore: SecretStore;
+  setAppSwitcherPrivacy: SetAppSwitcherPrivacy | null;
   shareFile: ShareFile;
 }

@@ -5,19 +5,25 @@ import type { Device } from './device';
 import { openDirectory } from './files/open-directory';
 import { pickFile } from './files/pick-file';
 import { shareFile } from './files/share-file';
+import { setAppSwitcherPrivacy } from './lock/app-switcher-privacy';
+import { biometrics } from './lock/biometrics';
+import { notifications } from './notifications/notifications';
 import { getRegion } from './region';
 import { platformSecretStore } from './secrets/platform-secret-store';
 import { openDatabase } from './sqlite/open-database';
 import { isSystemUiOpen } from './system-ui';
 
 export const platformDevice: Device = {
+  biometrics,
   createId: randomUUID,
   cryptography: platformCryptography,
   getRegion,
   isSystemUiOpen,
+  notifications,
   openDatabase,
   openDirectory,
   pickFile,
   secretStore: platformSecretStore,
+  setAppSwitcherPrivacy,
   shareFile,
 };

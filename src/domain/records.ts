@@ -5,6 +5,7 @@ import { householdSettingsSchema } from './household-settings';
 import { groupSchema } from './meters/group';
 import { meterSchema } from './meters/meter';
 import { exchangeSchema } from './readings/exchange';
+import { reminderSchema } from './reminders/reminder';
 
 /**
  * Every kind of household data except readings. A collection listed here is stored, backed up
@@ -16,6 +17,7 @@ export const RECORD_SCHEMAS = {
   groups: groupSchema,
   householdSettings: householdSettingsSchema,
   meters: meterSchema,
+  reminders: reminderSchema,
 };
 
 export type CollectionName = keyof typeof RECORD_SCHEMAS;

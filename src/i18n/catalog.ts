@@ -1,8 +1,10 @@
 import { common } from './messages/common';
 import { form } from './messages/form';
+import { lock } from './messages/lock';
 import { meterEditor } from './messages/meter-editor';
 import { meters } from './messages/meters';
 import { readings } from './messages/readings';
+import { reminders } from './messages/reminders';
 import { settings } from './messages/settings';
 import { shell } from './messages/shell';
 import { styling } from './messages/styling';
@@ -12,9 +14,11 @@ import { virtualMeters } from './messages/virtual-meters';
 export const CATALOG = {
   common,
   form,
+  lock,
   meterEditor,
   meters,
   readings,
+  reminders,
   settings,
   shell,
   styling,

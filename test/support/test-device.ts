@@ -7,14 +7,17 @@ import type { SqliteConnection } from '../../src/device/sqlite/sqlite-connection
 
 export function createTestDevice(connection: SqliteConnection): Device {
   return {
+    biometrics: null,
     createId: randomUUID,
     cryptography: nodeCryptography,
     getRegion: () => ({ languageTags: ['en-GB'], timeZone: 'Europe/Berlin', currency: 'EUR' }),
     isSystemUiOpen: () => false,
+    notifications: null,
     openDatabase: async () => connection,
     openDirectory: createMemoryFileStorage(),
     pickFile: async () => null,
     secretStore: createMemorySecretStore(),
+    setAppSwitcherPrivacy: null,
     shareFile: async () => undefined,
   };
 }

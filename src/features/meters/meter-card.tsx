@@ -12,6 +12,7 @@ import { MeterAvatar } from '../../ui/meter-avatar';
 import { Text } from '../../ui/text';
 import { spacing, TOUCH_TARGET, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { DueBadge } from '../reminders/due-badge';
 import { useHousehold } from '../shell/store-context';
 import { LastReadingAge, LatestValue } from './latest-value';
 import { openMeter, openReadingForm } from './meter-routes';
@@ -28,9 +29,12 @@ export function MeterCard({ meter }: { meter: Meter }): ReactElement {
         <Row gap="md" style={styles.header}>
           <MeterAvatar meter={meter} />
           <Column gap="none" fill>
-            <Text variant="titleMedium" numberOfLines={2}>
-              {meter.name}
-            </Text>
+            <Row>
+              <Text variant="titleMedium" numberOfLines={2}>
+                {meter.name}
+              </Text>
+              <DueBadge meter={meter} />
+            </Row>
             <LastReadingAge meter={meter} />
           </Column>
         </Row>

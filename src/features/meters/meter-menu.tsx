@@ -1,10 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
+import Bell from 'lucide-react-native/icons/bell';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Meter } from '../../domain/meters/meter';
+import { canHaveReminders } from '../../domain/reminders/meter-reminders';
 import { MenuButton } from '../../ui/overlay/menu-button';
+import { openMeterReminders } from '../reminders/reminder-routes';
 import { useMeterCommands } from './use-meter-commands';
 
 export function MeterMenu({ meter }: { meter: Meter }): ReactElement {
@@ -15,6 +18,11 @@ export function MeterMenu({ meter }: { meter: Meter }): ReactElement {
       label={t('common.actionsFor', { name: meter.name })}
       title={meter.name}
       items={[
+        canHaveReminders(meter) && {
+          label: t('reminders.title'),
+          icon: Bell,
+          onPress: () => openMeterReminders(meter.id),
+        },
         !meter.archived && {
           label: t('meters.archive.action'),
           description: t('meters.archive.description'),

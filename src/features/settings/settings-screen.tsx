@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ResponsiveGrid } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { LockSettings } from '../lock/lock-settings';
+import { ReminderSettings } from '../reminders/reminder-settings';
 import { RegionSettings } from './region-settings';
 
 export function SettingsScreen(): ReactElement {
@@ -10,6 +12,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen isTab width="wide" title={t('settings.title')}>
       <ResponsiveGrid>
+        <ReminderSettings />
+        <LockSettings />
         <RegionSettings />
       </ResponsiveGrid>
     </Screen>

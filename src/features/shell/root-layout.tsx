@@ -8,6 +8,8 @@ import { Column, Row } from '../../ui/layout';
 import { PromptProvider } from '../../ui/overlay/prompt';
 import { SnackbarProvider } from '../../ui/overlay/snackbar';
 import { useIsWide } from '../../ui/use-is-wide';
+import { LockGate } from '../lock/lock-gate';
+import { NotificationScheduler } from '../reminders/notification-scheduler';
 import { AppThemeProvider } from './app-theme-provider';
 import { LocalizationProvider } from './localization-provider';
 import { NavigationRail } from './navigation-bars';
@@ -21,13 +23,16 @@ export function RootLayout(): ReactElement {
         <AppThemeProvider>
           <StoreGate>
             <LocalizationProvider>
-              <Portal.Host>
-                <PromptProvider>
-                  <SnackbarProvider>
-                    <Navigation />
-                  </SnackbarProvider>
-                </PromptProvider>
-              </Portal.Host>
+              <LockGate>
+                <Portal.Host>
+                  <PromptProvider>
+                    <SnackbarProvider>
+                      <Navigation />
+                      <NotificationScheduler />
+                    </SnackbarProvider>
+                  </PromptProvider>
+                </Portal.Host>
+              </LockGate>
             </LocalizationProvider>
           </StoreGate>
         </AppThemeProvider>

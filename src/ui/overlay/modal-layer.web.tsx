@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 import type { ModalLayerProps } from './modal-layer';
+import { OverlaysHiddenContext } from './overlays-hidden-context';
 
 /** In a browser, Modal traps the keyboard focus and closes on Escape. */
 export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): ReactElement {
+  const isHidden = useContext(OverlaysHiddenContext);
   return (
-    <Modal transparent aria-label={label} onRequestClose={onDismiss}>
+    <Modal transparent visible={!isHidden} aria-label={label} onRequestClose={onDismiss}>
       {children}
     </Modal>
   );

@@ -1,0 +1,1 @@
+export { MeterRemindersScreen as default } from '../../../features/reminders/meter-reminders-screen';

@@ -1,0 +1,54 @@
+import { getCounterLog } from '../curve/meter-curve';
+import { getSeries, type Household } from '../household';
+import { listActiveMeters, listMeterSections } from '../meters/arrangement';
+import { listTariffs, type Meter } from '../meters/meter';
+import { isMeterDue } from '../reminders/due-meters';
+import type { Instant } from '../time/time-range';
+import type { CounterPoint } from './check-reading';
+import { getReadingDelta, type ReadingDelta } from './counter-log';
+import type { Tariff } from './reading';
+
+/** A `groupId` of null selects the meters without a group. */
+export type RoundScope = { type: 'due' } | { type: 'group'; groupId: string | null };
+
+/** One value to enter. A meter with two tariffs has two steps. */
+export interface RoundStep {
+  meter: Meter;
+  tariff: Tariff;
+}
+
+export interface RoundReading extends CounterPoint {
+  delta: ReadingDelta | null;
+}
+
+/** Lists only meters with a counter to read, in display order. */
+export function listRoundMeters(household: Household, scope: RoundScope, now: Instant): Meter[] {
+  const meters =
+    scope.type === 'due'
+      ? listActiveMeters(household).filter((meter) => isMeterDue(household, meter, now))
+      : listMeterSections(household)
+          .filter(({ group }) => (group?.id ?? null) === scope.groupId)
+          .flatMap((section) => section.meters);
+  return meters.filter((meter) => meter.mode === 'counter');
+}
+
+export function listRoundSteps(meters: readonly Meter[]): RoundStep[] {
+  return meters.flatMap((meter) => listTariffs(meter).map((tariff) => ({ meter, tariff })));
+}
+
+/** Returns the step's latest reading, unless it was taken before `startedAt`. */
+export function findRoundReading(
+  household: Household,
+  { meter, tariff }: RoundStep,
+  startedAt: Instant,
+): RoundReading | null {
+  const series = getSeries(household, meter.id, tariff);
+  const lastIndex = series.takenAt.length - 1;
+  if (lastIndex < 0 || series.takenAt[lastIndex] < startedAt) return null;
+  const takenAt = series.takenAt[lastIndex];
+  return {
+    takenAt,
+    valueMicros: series.valueMicros[lastIndex],
+    delta: getReadingDelta(getCounterLog(household, meter, tariff), takenAt),
+  };
+}

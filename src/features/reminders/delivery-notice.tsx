@@ -1,0 +1,80 @@
+import { createURL } from 'expo-linking';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { toFileName } from '../../domain/file-name';
+import { createCalendarFile } from '../../domain/reminders/calendar-file';
+import type { MeterReminder } from '../../domain/reminders/meter-reminders';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { useDevice } from '../shell/services';
+import { getReadingRoute } from './reminder-routes';
+import { useNotificationPermission } from './use-notification-permission';
+
+interface DeliveryNoticeProps {
+  activeReminders: readonly MeterReminder[];
+}
+
+/** Explains why this device will not show notifications, if it will not. */
+export function DeliveryNotice(props: DeliveryNoticeProps): ReactElement {
+  return useDevice().notifications ? (
+    <PermissionNotice {...props} />
+  ) : (
+    <CalendarNotice {...props} />
+  );
+}
+
+function PermissionNotice({ activeReminders }: DeliveryNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { permission, requestPermission } = useNotificationPermission();
+  // Saving the first reminder requests the permission, so until then nothing was refused.
+  const isRefused =
+    permission === 'blocked' || (permission === 'requestable' && activeReminders.length > 0);
+  if (!isRefused) return null;
+  return (
+    <Notice
+      severity="warning"
+      title={t('reminders.permission.title')}
+      message={t('reminders.permission.message')}
+    >
+      {permission === 'blocked' ? (
+        <Button
+          label={t('reminders.permission.openSettings')}
+          onPress={() => void Linking.openSettings()}
+        />
+      ) : (
+        <Button label={t('reminders.permission.allow')} onPress={requestPermission} />
+      )}
+    </Notice>
+  );
+}
+
+function CalendarNotice({ activeReminders }: DeliveryNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const saveCalendarFile = (): Promise<void> => {
+    const events = activeReminders.map(({ meter, reminder }) => ({
+      reminder,
+      summary: t('reminders.calendar.summary', { name: meter.name }),
+      url: createURL(getReadingRoute(meter.id)),
+    }));
+    return device.shareFile({
+      name: toFileName(t('reminders.calendar.fileName'), 'ics'),
+      mimeType: 'text/calendar',
+      bytes: createCalendarFile(events, Date.now(), device.getRegion().timeZone),
+    });
+  };
+  return (
+    <Notice title={t('reminders.calendar.title')} message={t('reminders.calendar.message')}>
+      {activeReminders.length > 0 && (
+        <Button
+          icon={CalendarPlus}
+          label={t('reminders.calendar.save')}
+          onPress={() => void saveCalendarFile()}
+        />
+      )}
+    </Notice>
+  );
+}

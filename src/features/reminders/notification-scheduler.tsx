@@ -1,0 +1,79 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Notifications } from '../../device/notifications/notification-types';
+import type { PlannedNotification } from '../../domain/reminders/planned-notification';
+import { useSnackbar } from '../../ui/overlay/snackbar';
+import { useHasPin, useLock } from '../lock/lock-context';
+import { useDevice } from '../shell/services';
+import { useHousehold } from '../shell/store-context';
+import { useCurrentTime } from '../shell/use-current-time';
+import { planNotifications } from './plan-notifications';
+import { useNotificationPermission } from './use-notification-permission';
+
+const RETRY_COUNT = 2;
+
+/** Keeps the device's pending notifications equal to the plan, and opens a tapped one's route. */
+export function NotificationScheduler(): ReactElement | null {
+  const { notifications } = useDevice();
+  return notifications && <NotificationEffects notifications={notifications} />;
+}
+
+function NotificationEffects({ notifications }: { notifications: Notifications }): null {
+  useScheduleReconciliation(notifications);
+  useTapNavigation(notifications);
+  return null;
+}
+
+function useScheduleReconciliation(notifications: Notifications): void {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const household = useHousehold();
+  const now = useCurrentTime();
+  const isRedacted = useHasPin();
+  const showSnackbar = useSnackbar();
+  const { permission } = useNotificationPermission();
+
+  const plan = useMemo(() => {
+    if (permission === null) return null;
+    if (permission !== 'granted') return [];
+    return planNotifications(household, {
+      t,
+      now,
+      isRedacted,
+      timeZone: device.getRegion().timeZone,
+    });
+  }, [device, household, isRedacted, now, permission, t]);
+
+  const { mutate: replaceSchedule } = useMutation({
+    mutationFn: (newPlan: PlannedNotification[]) =>
+      notifications.replaceSchedule(newPlan, t('reminders.title')),
+    // Mutations of one scope run in sequence.
+    scope: { id: 'notificationSchedule' },
+    retry: RETRY_COUNT,
+    onError: () => showSnackbar(t('reminders.schedulingFailed')),
+  });
+  const applyPlan = useEffectEvent(() => {
+    if (plan) replaceSchedule(plan);
+  });
+
+  // Also runs at each launch, because a force stop on Android cancels the app's alarms.
+  const serializedPlan = JSON.stringify(plan);
+  useEffect(() => applyPlan(), [serializedPlan]);
+}
+
+function useTapNavigation(notifications: Notifications): void {
+  const { isLocked } = useLock();
+  const pathname = usePathname();
+  const [pendingRoute, setPendingRoute] = useState<string | null>(null);
+
+  useEffect(() => notifications.subscribeToTaps(setPendingRoute), [notifications]);
+  useEffect(() => {
+    if (pendingRoute === null || isLocked) return;
+    setPendingRoute(null);
+    // `push` keeps an open form, with its input, beneath the new screen.
+    if (pendingRoute !== pathname) router.push(pendingRoute);
+  }, [isLocked, pathname, pendingRoute]);
+}

@@ -2,4 +2,10 @@ module.exports = {
   presets: ['babel-preset-expo'],
   // Bundles only the Paper components that are imported.
   env: { production: { plugins: ['react-native-paper/babel'] } },
+  overrides: [
+    {
+      test: (fileName) => Boolean(fileName?.includes('onnxruntime-web')),
+      plugins: [require.resolve('./scripts/babel-plugin-onnxruntime')],
+    },
+  ],
 };

@@ -1,8 +1,11 @@
+import type { Camera } from './camera/camera';
 import type { Cryptography } from './crypto/cryptography';
 import type { OpenDirectory } from './files/file-directory';
 import type { PickFile, ShareFile } from './files/file-types';
 import type { Biometrics, SetAppSwitcherPrivacy } from './lock/lock-types';
 import type { Notifications } from './notifications/notification-types';
+import type { PhotoTools } from './photos/photo-tools';
+import type { DigitRecognizer } from './recognition/digit-recognizer';
 import type { SecretStore } from './secrets/secret-store';
 import type { OpenDatabase } from './sqlite/sqlite-connection';
 
@@ -16,6 +19,7 @@ export interface DeviceRegion {
 /** What the app needs of a phone or a browser. A capability that it lacks is null. */
 export interface Device {
   biometrics: Biometrics | null;
+  camera: Camera;
   createId: () => string;
   cryptography: Cryptography;
   getRegion: () => DeviceRegion;
@@ -24,7 +28,9 @@ export interface Device {
   notifications: Notifications | null;
   openDatabase: OpenDatabase;
   openDirectory: OpenDirectory;
+  photos: PhotoTools;
   pickFile: PickFile;
+  recognizer: DigitRecognizer;
   secretStore: SecretStore;
   setAppSwitcherPrivacy: SetAppSwitcherPrivacy | null;
   shareFile: ShareFile;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { platformCamera } from './camera/platform-camera';
 import { platformCryptography } from './crypto/platform-cryptography';
 import type { Device } from './device';
 import { openDirectory } from './files/open-directory';
@@ -8,6 +9,8 @@ import { shareFile } from './files/share-file';
 import { setAppSwitcherPrivacy } from './lock/app-switcher-privacy';
 import { biometrics } from './lock/biometrics';
 import { notifications } from './notifications/notifications';
+import { platformPhotoTools } from './photos/platform-photo-tools';
+import { platformRecognizer } from './recognition/platform-recognizer';
 import { getRegion } from './region';
 import { platformSecretStore } from './secrets/platform-secret-store';
 import { openDatabase } from './sqlite/open-database';
@@ -15,6 +18,7 @@ import { isSystemUiOpen } from './system-ui';
 
 export const platformDevice: Device = {
   biometrics,
+  camera: platformCamera,
   createId: randomUUID,
   cryptography: platformCryptography,
   getRegion,
@@ -22,7 +26,9 @@ export const platformDevice: Device = {
   notifications,
   openDatabase,
   openDirectory,
+  photos: platformPhotoTools,
   pickFile,
+  recognizer: platformRecognizer,
   secretStore: platformSecretStore,
   setAppSwitcherPrivacy,
   shareFile,

@@ -5,6 +5,7 @@ import { meterEditor } from './messages/meter-editor';
 import { meters } from './messages/meters';
 import { readings } from './messages/readings';
 import { reminders } from './messages/reminders';
+import { scan } from './messages/scan';
 import { settings } from './messages/settings';
 import { shell } from './messages/shell';
 import { styling } from './messages/styling';
@@ -19,6 +20,7 @@ export const CATALOG = {
   meters,
   readings,
   reminders,
+  scan,
   settings,
   shell,
   styling,

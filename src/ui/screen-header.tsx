@@ -16,13 +16,21 @@ export interface ScreenHeaderProps {
   isTab?: boolean;
   /** Icon buttons. */
   actions?: ReactNode;
+  /** Defaults to leaving the current route. */
+  onBack?: () => void;
 }
 
-export function ScreenHeader({ title, subtitle, isTab, actions }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  subtitle,
+  isTab,
+  actions,
+  onBack = navigateBack,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="none" style={styles.header}>
-      {!isTab && <IconButton label={t('common.back')} icon={ArrowLeft} onPress={navigateBack} />}
+      {!isTab && <IconButton label={t('common.back')} icon={ArrowLeft} onPress={onBack} />}
       <Column gap="none" fill style={{ paddingLeft: isTab ? spacing.lg : spacing.xs }}>
         <Text role="heading" variant={isTab ? 'headlineMedium' : 'titleLarge'} numberOfLines={2}>
           {title}

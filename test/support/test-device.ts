@@ -4,10 +4,12 @@ import { createMemoryFileStorage, createMemorySecretStore } from '../../dev/node
 import { nodeCryptography } from '../../dev/node/node-cryptography';
 import type { Device } from '../../src/device/device';
 import type { SqliteConnection } from '../../src/device/sqlite/sqlite-connection';
+import { createTestScanDevice } from './test-scan-device';
 
 export function createTestDevice(connection: SqliteConnection): Device {
   return {
     biometrics: null,
+    ...createTestScanDevice(),
     createId: randomUUID,
     cryptography: nodeCryptography,
     getRegion: () => ({ languageTags: ['en-GB'], timeZone: 'Europe/Berlin', currency: 'EUR' }),

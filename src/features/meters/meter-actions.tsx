@@ -1,4 +1,5 @@
 import Repeat from 'lucide-react-native/icons/repeat';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,13 +10,16 @@ import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { openExchangeForm } from './meter-routes';
+import { openExchangeForm, openScan } from './meter-routes';
 
 export function MeterActions({ meter }: { meter: Meter }): ReactElement {
   const { t } = useTranslation();
   const hasActiveCounter = meter.mode === 'counter' && !meter.archived;
   return (
     <Card isList style={styles.actions}>
+      {hasActiveCounter && (
+        <Action label={t('scan.action')} icon={ScanLine} onPress={() => openScan(meter.id)} />
+      )}
       {hasActiveCounter && (
         <Action
           label={t('readings.exchange.action')}

@@ -26,6 +26,10 @@ export function openReadingForm(meterId: string, takenAt?: Instant): void {
   router.navigate({ pathname: `/meters/${meterId}/reading`, params: { takenAt } });
 }
 
+export function openScan(meterId: string): void {
+  router.navigate(`/meters/${meterId}/scan`);
+}
+
 /** Edits the exchange with `exchangeId`, or adds one. */
 export function openExchangeForm(meterId: string, exchangeId?: string): void {
   router.navigate({ pathname: `/meters/${meterId}/exchange`, params: { exchangeId } });

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { replaceReadings } from '../../db/reading-writes';
+import type { Photo } from '../../device/photos/photo-tools';
 import { listTariffs, type Meter } from '../../domain/meters/meter';
-import { createReading, type Reading } from '../../domain/readings/reading';
+import { createReading, type Reading, type Tariff } from '../../domain/readings/reading';
 import { useFormatter } from '../../i18n/formatter-context';
 import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -15,10 +16,14 @@ import {
   getRequiredInstant,
   InstantField,
 } from '../../ui/form/instant-field';
+import { createNumberInput } from '../../ui/form/number-input';
 import { SegmentedControl } from '../../ui/form/segmented-control';
 import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
+import { ScanButton } from '../scan/scan-button';
+import { ScannedPicture } from '../scan/scanned-picture';
+import type { ScanResult } from '../scan/scanner';
 import { useStore } from '../shell/store-context';
 import { CounterValueField } from './counter-value-field';
 import { DeleteReadingButton } from './delete-buttons';
@@ -31,11 +36,13 @@ interface CounterReadingFormProps {
   meter: Meter;
   /** The readings of one minute that are being edited. Empty for a new reading. */
   storedReadings: Reading[];
+  startsWithScan?: boolean;
 }
 
 export function CounterReadingForm({
   meter,
   storedReadings,
+  startsWithScan = false,
 }: CounterReadingFormProps): ReactElement {
   const { t } = useTranslation();
   const store = useStore();
@@ -43,6 +50,7 @@ export function CounterReadingForm({
   const reviewReadings = useReadingReview(meter);
   const tariffs = listTariffs(meter);
   const [tariff, setTariff] = useState(tariffs[0]);
+  const [scannedPictures, setScannedPictures] = useState<Partial<Record<Tariff, Photo>>>({});
   const replacedTakenAt = storedReadings.at(0)?.takenAt ?? null;
 
   const form = useValidatedForm(
@@ -64,6 +72,7 @@ export function CounterReadingForm({
       createReading({
         ...storedReadings.find((reading) => reading.tariff === value.tariff),
         ...value,
+        ...(scannedPictures[value.tariff] && { source: 'scan' }),
         meterId: meter.id,
         takenAt: getRequiredInstant(values.time),
         note: values.note.trim() || null,
@@ -95,6 +104,13 @@ export function CounterReadingForm({
     }
   });
 
+  const applyScan = ({ value, picture }: ScanResult): void => {
+    const input = createNumberInput(value, formatter);
+    form.setValue(`values.${tariff}`, input, { shouldDirty: true, shouldValidate: true });
+    setScannedPictures({ ...scannedPictures, [tariff]: picture });
+  };
+
+  const scannedPicture = scannedPictures[tariff];
   const tariffOptions = tariffs.map((value) => ({
     value,
     label: t(`readings.tariff.${value}`),
@@ -121,6 +137,7 @@ export function CounterReadingForm({
           onChange={setTariff}
         />
       )}
+      {scannedPicture && <ScannedPicture picture={scannedPicture} />}
       <FormField
         key={tariff}
         control={control}
@@ -132,10 +149,18 @@ export function CounterReadingForm({
             tariff={tariff}
             takenAt={time.instant ?? Date.now()}
             storedReading={storedReadings.find((reading) => reading.tariff === tariff)}
-            autoFocus={replacedTakenAt === null}
+            autoFocus={replacedTakenAt === null && !startsWithScan}
             onSubmitEditing={tariff === 'high' ? () => setTariff('low') : submission.submit}
           />
         )}
+      />
+      <ScanButton
+        meter={meter}
+        tariff={tariff}
+        takenAt={time.instant ?? Date.now()}
+        startsWithScan={startsWithScan}
+        onScan={applyScan}
+        onTypeValue={() => form.setFocus(`values.${tariff}`)}
       />
       <FormField
         control={control}

@@ -1,0 +1,82 @@
+import CameraIcon from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState, ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { useDevice } from '../shell/services';
+
+interface CameraPermissionGateProps {
+  /** Says what the camera is needed for. */
+  explanation: string;
+  /** Buttons for doing without the camera. */
+  alternatives?: ReactNode;
+  children: ReactNode;
+}
+
+/** Requests the camera permission, and renders `children` once it is granted. */
+export function CameraPermissionGate({
+  explanation,
+  alternatives,
+  children,
+}: CameraPermissionGateProps): ReactNode {
+  const { t } = useTranslation();
+  const { openSettings } = useDevice().camera;
+  const { status, requestPermission } = useCameraPermission();
+  if (status === 'granted') return children;
+
+  const hint = t(openSettings ? 'scan.permission.phoneHint' : 'scan.permission.browserHint');
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {status === 'pending' ? (
+        <EmptyState icon={CameraIcon} title={t('scan.permission.waiting')} message={explanation}>
+          {alternatives}
+        </EmptyState>
+      ) : (
+        <EmptyState
+          icon={CameraOff}
+          title={t('scan.permission.title')}
+          message={`${explanation} ${hint}`}
+        >
+          {openSettings ? (
+            <Button label={t('scan.permission.openSettings')} onPress={() => void openSettings()} />
+          ) : (
+            <Button label={t('common.tryAgain')} onPress={requestPermission} />
+          )}
+          {alternatives}
+        </EmptyState>
+      )}
+    </ScrollView>
+  );
+}
+
+type PermissionStatus = 'pending' | 'granted' | 'denied';
+
+function useCameraPermission(): { status: PermissionStatus; requestPermission: () => void } {
+  const { camera } = useDevice();
+  const [status, setStatus] = useState<PermissionStatus>('pending');
+  const requestPermission = useCallback(() => {
+    camera.requestPermission().then(
+      (isGranted) => setStatus(isGranted ? 'granted' : 'denied'),
+      () => setStatus('denied'),
+    );
+  }, [camera]);
+  useEffect(requestPermission, [requestPermission]);
+
+  // The user may return from the system's settings with the permission granted.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') return;
+      void camera.hasPermission().then((isGranted) => isGranted && setStatus('granted'));
+    });
+    return () => subscription.remove();
+  }, [camera]);
+
+  return { status, requestPermission };
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

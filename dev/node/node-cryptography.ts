@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
 
 import type { Cryptography } from '../../src/device/crypto/cryptography';
 
@@ -25,6 +25,8 @@ function decrypt(key: Uint8Array, ciphertext: Uint8Array, additionalData: Uint8A
 
 export const nodeCryptography: Cryptography = {
   getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
+  computeSha256: (bytes) =>
+    Promise.resolve(new Uint8Array(createHash('sha256').update(bytes).digest())),
   encrypt: (...parameters) => Promise.resolve().then(() => encrypt(...parameters)),
   decrypt: (...parameters) => Promise.resolve().then(() => decrypt(...parameters)),
 };

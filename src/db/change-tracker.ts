@@ -12,6 +12,10 @@ export class ChangeTracker {
   readonly counterRanges = new Map<string, CounterRange>();
   readonly deviceSettings = new Map<string, unknown>();
 
+  isHouseholdChanged(): boolean {
+    return this.records.size > 0 || this.counterRanges.size > 0;
+  }
+
   trackRecord(collection: CollectionName, id: string, record: { id: string } | null): void {
     const changedRecords: ChangedRecords = this.records.get(collection) ?? new Map<string, null>();
     this.records.set(collection, changedRecords.set(id, record));

@@ -74,9 +74,10 @@ export async function updateSnapshot(
   { household, deviceSettings }: Snapshot,
   changes: ChangeTracker,
 ): Promise<Snapshot> {
-  const isHouseholdChanged = changes.records.size > 0 || changes.counterRanges.size > 0;
   return {
-    household: isHouseholdChanged ? await updateHousehold(database, household, changes) : household,
+    household: changes.isHouseholdChanged()
+      ? await updateHousehold(database, household, changes)
+      : household,
     deviceSettings: new Map([...deviceSettings, ...changes.deviceSettings]),
   };
 }

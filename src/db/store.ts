@@ -6,6 +6,7 @@ import type { HouseholdSettings } from '../domain/household-settings';
 import type { Instant } from '../domain/time/time-range';
 import { createDatabase, type Database } from './database';
 import type { DeviceSetting } from './device-settings';
+import { HOUSEHOLD_REVISION } from './household-revision';
 import { migrateDatabase } from './migrations';
 import { loadSnapshot, updateSnapshot, type Snapshot } from './snapshot';
 import { runInTransaction } from './transaction';
@@ -69,6 +70,10 @@ export class Store {
       const committed = await runInTransaction(this.connection, async () => {
         const writer = new Writer(this.database, this.getCurrentTime());
         const result = await operation(writer);
+        if (writer.changes.isHouseholdChanged()) {
+          const revision = this.getDeviceSetting(HOUSEHOLD_REVISION);
+          await writer.setDeviceSetting(HOUSEHOLD_REVISION, revision + 1);
+        }
         return {
           result,
           snapshot: await updateSnapshot(this.database, this.snapshot, writer.changes),

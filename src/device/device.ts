@@ -34,4 +34,6 @@ export interface Device {
   secretStore: SecretStore;
   setAppSwitcherPrivacy: SetAppSwitcherPrivacy | null;
   shareFile: ShareFile;
+  /** Calls `listener` when the device goes online. Returns a function that unsubscribes. */
+  subscribeToReconnect: (listener: () => void) => () => void;
 }

@@ -11,6 +11,7 @@ import { biometrics } from './lock/biometrics';
 import { notifications } from './notifications/notifications';
 import { platformPhotoTools } from './photos/platform-photo-tools';
 import { platformRecognizer } from './recognition/platform-recognizer';
+import { subscribeToReconnect } from './network';
 import { getRegion } from './region';
 import { platformSecretStore } from './secrets/platform-secret-store';
 import { openDatabase } from './sqlite/open-database';
@@ -32,4 +33,5 @@ export const platformDevice: Device = {
   secretStore: platformSecretStore,
   setAppSwitcherPrivacy,
   shareFile,
+  subscribeToReconnect,
 };

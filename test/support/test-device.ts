@@ -21,5 +21,6 @@ export function createTestDevice(connection: SqliteConnection): Device {
     secretStore: createMemorySecretStore(),
     setAppSwitcherPrivacy: null,
     shareFile: async () => undefined,
+    subscribeToReconnect: () => () => undefined,
   };
 }

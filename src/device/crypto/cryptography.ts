@@ -4,6 +4,8 @@
  */
 export interface Cryptography {
   getRandomBytes: (byteCount: number) => Uint8Array;
+  /** Native, because hashing megabytes in JavaScript takes seconds on a phone. */
+  computeSha256: (bytes: Uint8Array) => Promise<Uint8Array>;
   encrypt: (
     key: Uint8Array,
     plaintext: Uint8Array,

@@ -3,6 +3,8 @@ import {
   aesEncryptAsync,
   AESEncryptionKey,
   AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
   getRandomValues,
 } from 'expo-crypto';
 
@@ -11,6 +13,10 @@ import type { Cryptography } from './cryptography';
 export const platformCryptography: Cryptography = {
   // expo-crypto's `getRandomBytes` can fall back to `Math.random`.
   getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+
+  async computeSha256(bytes) {
+    return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, new Uint8Array(bytes)));
+  },
 
   async encrypt(key, plaintext, additionalData) {
     const importedKey = await AESEncryptionKey.import(key);

@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { PromptProvider } from '../../ui/overlay/prompt';
 import { SnackbarProvider } from '../../ui/overlay/snackbar';
 import { useIsWide } from '../../ui/use-is-wide';
+import { BackupProvider } from '../backup/backup-provider';
 import { LockGate } from '../lock/lock-gate';
 import { NotificationScheduler } from '../reminders/notification-scheduler';
 import { AppThemeProvider } from './app-theme-provider';
@@ -22,18 +23,20 @@ export function RootLayout(): ReactElement {
       <KeyboardProvider>
         <AppThemeProvider>
           <StoreGate>
-            <LocalizationProvider>
-              <LockGate>
-                <Portal.Host>
-                  <PromptProvider>
-                    <SnackbarProvider>
-                      <Navigation />
-                      <NotificationScheduler />
-                    </SnackbarProvider>
-                  </PromptProvider>
-                </Portal.Host>
-              </LockGate>
-            </LocalizationProvider>
+            <BackupProvider>
+              <LocalizationProvider>
+                <LockGate>
+                  <Portal.Host>
+                    <PromptProvider>
+                      <SnackbarProvider>
+                        <Navigation />
+                        <NotificationScheduler />
+                      </SnackbarProvider>
+                    </PromptProvider>
+                  </Portal.Host>
+                </LockGate>
+              </LocalizationProvider>
+            </BackupProvider>
           </StoreGate>
         </AppThemeProvider>
       </KeyboardProvider>

@@ -1,0 +1,96 @@
+import type { Instant } from '../../domain/time/time-range';
+import { isCloudError } from '../cloud-error';
+import { CLOUD_MODE } from '../cloud-mode';
+import type { CloudServices } from '../cloud-services';
+import type { HouseholdKeys } from '../keys/household-keys';
+import type { BackupService } from './backup-service';
+import { SAVED_CODE_ID, UPLOAD_STATE } from './backup-settings';
+import { recordErasure } from './upload-queue';
+
+/** What a user can do to this device's link with the cloud. Methods reject with `CloudError`. */
+export class CloudCommands {
+  constructor(
+    private readonly backups: BackupService,
+    private readonly cloud: CloudServices,
+  ) {}
+
+  /** What is on the server stays there. */
+  turnCloudOff(): Promise<void> {
+    return this.backups.environment.store.write((writer) =>
+      writer.setDeviceSetting(CLOUD_MODE, 'off'),
+    );
+  }
+
+  /** Needs a connection only after an erasure. */
+  async turnCloudOn(): Promise<void> {
+    const { store } = this.backups.environment;
+    if (store.getDeviceSetting(CLOUD_MODE) === 'erased')
+      await this.cloud.households.reactivate(await this.getToken()).catch(ignoreRevokedToken);
+    await store.write((writer) => writer.setDeviceSetting(CLOUD_MODE, 'on'));
+    await this.backups.queueCurrentData();
+  }
+
+  /** Erases everything that the server holds of the household. The data on this device stays. */
+  eraseCloudData(): Promise<void> {
+    return this.backups.uploads.runExclusively(async () => {
+      await this.cloud.households.erase(await this.getToken());
+      await this.backups.environment.store.write(recordErasure);
+    });
+  }
+
+  changeRecoveryCode(): Promise<void> {
+    const { keyStore } = this.backups.environment;
+    return this.backups.uploads.runExclusively(() => keyStore.changeCode(this.cloud.households));
+  }
+
+  /** Moves this device, with its data, to a new household with a new code. */
+  async startNewHousehold(): Promise<void> {
+    const { keyStore } = this.backups.environment;
+    await this.backups.uploads.runExclusively(() => this.switchKeys(keyStore.generateKeys(), null));
+    await this.backups.queueCurrentData();
+  }
+
+  /**
+   * Moves this device and its subscription to the household of `keys`. The keys are adopted only
+   * after `loadData` has succeeded, so a device without the household's data never uploads to it.
+   */
+  joinHousehold<Result>(
+    keys: HouseholdKeys,
+    lastBackupAt: Instant | null,
+    loadData: () => Promise<Result>,
+  ): Promise<Result> {
+    const { store } = this.backups.environment;
+    return this.backups.uploads.runExclusively(async () => {
+      const token = await this.getToken();
+      if (token !== keys.token)
+        await this.cloud.supporters
+          .transferSubscription(token, keys.token)
+          .catch(ignoreRevokedToken);
+      const result = await loadData();
+      await this.switchKeys(keys, lastBackupAt);
+      // The user has just entered this code.
+      await store.write((writer) => writer.setDeviceSetting(SAVED_CODE_ID, keys.id));
+      return result;
+    });
+  }
+
+  /** Empties the queue first, because its backups belong to the previous household. */
+  private async switchKeys(keys: HouseholdKeys, lastBackupAt: Instant | null): Promise<void> {
+    const { store, keyStore } = this.backups.environment;
+    await store.write((writer) =>
+      writer.setDeviceSetting(UPLOAD_STATE, { ...UPLOAD_STATE.defaultValue, lastBackupAt }),
+    );
+    await keyStore.adoptKeys(keys);
+    await store.write((writer) => writer.setDeviceSetting(CLOUD_MODE, 'on'));
+  }
+
+  private async getToken(): Promise<string> {
+    const { keyStore } = this.backups.environment;
+    return (await keyStore.getConfirmedKeys(this.cloud.households)).token;
+  }
+}
+
+/** A revoked token has no household left to act on. The next upload reports that to the user. */
+function ignoreRevokedToken(error: unknown): void {
+  if (!isCloudError(error, 'tokenRevoked')) throw error;
+}

@@ -1,0 +1,24 @@
+import { sum } from 'd3-array';
+
+import type { Household } from '../household';
+import { COLLECTION_NAMES, type Collections } from '../records';
+import type { ReadingBlock } from './reading-block';
+
+/** All of a household's data, as a backup holds it. */
+export interface HouseholdData {
+  collections: Collections;
+  /** The blocks of one counter are in time order and do not overlap. */
+  readingBlocks: ReadingBlock[];
+}
+
+export function countAllReadings(household: Household): number {
+  return sum(household.seriesByCounter.values(), (series) => series.takenAt.length);
+}
+
+/** True if the household holds no more than the settings that the first launch stores. */
+export function isHouseholdEmpty(household: Household): boolean {
+  return (
+    household.seriesByCounter.size === 0 &&
+    COLLECTION_NAMES.every((name) => name === 'householdSettings' || household[name].length === 0)
+  );
+}

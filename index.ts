@@ -1,4 +1,8 @@
+import { findBackendUrl } from './backend/client/backend-url';
+import { createCloudClient } from './backend/client/cloud-client';
 import { platformDevice } from './src/device/platform-device';
 import { startApp } from './src/start';
 
-startApp({ device: platformDevice, cloud: null });
+const backendUrl = findBackendUrl();
+
+startApp({ device: platformDevice, cloud: backendUrl ? createCloudClient(backendUrl) : null });

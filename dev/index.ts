@@ -1,10 +1,16 @@
+import { findBackendUrl } from '../backend/client/backend-url';
+import { createCloudClient } from '../backend/client/cloud-client';
 import { platformDevice } from '../src/device/platform-device';
 import { startApp } from '../src/start';
+import { createLocalCloud } from './cloud/local-cloud';
 import { openSampleDatabase } from './sample/open-sample-database';
 
 const isDemo = process.env.EXPO_PUBLIC_DEMO === '1';
+const backendUrl = isDemo ? null : findBackendUrl();
 
 startApp({
   device: isDemo ? { ...platformDevice, openDatabase: openSampleDatabase } : platformDevice,
-  cloud: null,
+  cloud: backendUrl
+    ? createCloudClient(backendUrl)
+    : createLocalCloud(platformDevice.openDirectory),
 });

@@ -21,6 +21,8 @@ export interface Subscription {
 export interface SupporterStatus {
   subscription: Subscription | null;
   isFreeOfferAvailable: boolean;
+  /** The store's explanation of a purchase that just failed, or of an overdue renewal. */
+  paymentFailureMessage: string | null;
 }
 
 export interface StorePageOptions {

@@ -5,6 +5,7 @@ import { meterEditor } from './messages/meter-editor';
 import { meters } from './messages/meters';
 import { readings } from './messages/readings';
 import { reminders } from './messages/reminders';
+import { round } from './messages/round';
 import { scan } from './messages/scan';
 import { settings } from './messages/settings';
 import { shell } from './messages/shell';
@@ -20,6 +21,7 @@ export const CATALOG = {
   meters,
   readings,
   reminders,
+  round,
   scan,
   settings,
   shell,

@@ -1,9 +1,9 @@
 import { getCounterLog } from '../curve/meter-curve';
-import { getSeries, type Household } from '../household';
+import { getCounterKey, getSeries, type Household } from '../household';
 import { listActiveMeters, listMeterSections } from '../meters/arrangement';
 import { listTariffs, type Meter } from '../meters/meter';
 import { isMeterDue } from '../reminders/due-meters';
-import type { Instant } from '../time/time-range';
+import { truncateToMinute, type Instant } from '../time/time-range';
 import type { CounterPoint } from './check-reading';
 import { getReadingDelta, type ReadingDelta } from './counter-log';
 import type { Tariff } from './reading';
@@ -36,6 +36,10 @@ export function listRoundSteps(meters: readonly Meter[]): RoundStep[] {
   return meters.flatMap((meter) => listTariffs(meter).map((tariff) => ({ meter, tariff })));
 }
 
+export function getStepKey({ meter, tariff }: RoundStep): string {
+  return getCounterKey(meter.id, tariff);
+}
+
 /** Returns the step's latest reading, unless it was taken before `startedAt`. */
 export function findRoundReading(
   household: Household,
@@ -51,4 +55,16 @@ export function findRoundReading(
     valueMicros: series.valueMicros[lastIndex],
     delta: getReadingDelta(getCounterLog(household, meter, tariff), takenAt),
   };
+}
+
+/** A low-tariff value takes the time of the round's high-tariff value, so that they form a pair. */
+export function getStepTime(
+  household: Household,
+  { meter, tariff }: RoundStep,
+  startedAt: Instant,
+  now: Instant,
+): Instant {
+  const highReading =
+    tariff === 'low' ? findRoundReading(household, { meter, tariff: 'high' }, startedAt) : null;
+  return highReading?.takenAt ?? truncateToMinute(now);
 }

@@ -1,15 +1,12 @@
-import { range } from 'd3-array';
-
-import { createWallClock, toLocalDate } from '../time/local-date';
+import { createWallClock } from '../time/local-date';
 import type { Instant } from '../time/time-range';
-import { getNextOccurrence } from './occurrences';
-import { LAST_DAY_OF_MONTH, SHORTEST_MONTH_DAYS, type Reminder, type Schedule } from './reminder';
+import { listRecurrences } from './recurrence-rules';
+import type { Reminder } from './reminder';
 
 // Writes iCalendar. Section numbers refer to RFC 5545.
 
 const LINE_BREAK = '\r\n';
 const MAX_LINE_OCTETS = 75;
-const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 
 const encoder = new TextEncoder();
 
@@ -51,49 +48,32 @@ function formatDateTime(epochMs: number): string {
   return new Date(epochMs).toISOString().slice(0, 19).replace(/[-:]/g, '');
 }
 
-/** Section 3.3.10 skips days that do not exist, so 29 and 30 take the last of those that do. */
-function formatMonthDay(dayOfMonth: number): string {
-  if (dayOfMonth <= SHORTEST_MONTH_DAYS) return `BYMONTHDAY=${dayOfMonth}`;
-  if (dayOfMonth === LAST_DAY_OF_MONTH) return 'BYMONTHDAY=-1';
-  return `BYMONTHDAY=${range(SHORTEST_MONTH_DAYS, dayOfMonth + 1).join(',')};BYSETPOS=-1`;
-}
-
-function formatRecurrenceRule({ frequency, weekday, dayOfMonth }: Schedule): string {
-  switch (frequency) {
-    case 'daily':
-      return 'FREQ=DAILY';
-    case 'weekly':
-      return `FREQ=WEEKLY;BYDAY=${WEEKDAY_CODES[weekday - 1]}`;
-    case 'monthly':
-      return `FREQ=MONTHLY;${formatMonthDay(dayOfMonth)}`;
-  }
-}
-
 function listEventLines(
   { reminder, summary, url }: CalendarEvent,
   now: Instant,
   timeZone: string,
 ): string[] {
-  const startDate = toLocalDate(getNextOccurrence(reminder, now, timeZone), timeZone);
-  return [
-    'BEGIN:VEVENT',
-    `UID:${escapeText(reminder.id)}@meter-reading-tracker`,
-    `DTSTAMP:${formatDateTime(now)}Z`,
-    // A floating time (section 3.3.5) keeps its local hour across clock changes.
-    `DTSTART:${formatDateTime(createWallClock(startDate, reminder.time))}`,
-    'DURATION:PT15M',
-    `RRULE:${formatRecurrenceRule(reminder)}`,
-    `SUMMARY:${escapeText(summary)}`,
-    `DESCRIPTION:${escapeText(url)}`,
-    `URL:${url}`,
-    'TRANSP:TRANSPARENT',
-    'BEGIN:VALARM',
-    'ACTION:DISPLAY',
-    'TRIGGER:PT0S',
-    `DESCRIPTION:${escapeText(summary)}`,
-    'END:VALARM',
-    'END:VEVENT',
-  ];
+  return listRecurrences(reminder, now, timeZone).flatMap(
+    ({ startDate, rule }, recurrenceIndex) => [
+      'BEGIN:VEVENT',
+      `UID:${escapeText(reminder.id)}-${recurrenceIndex}@meter-reading-tracker`,
+      `DTSTAMP:${formatDateTime(now)}Z`,
+      // A floating time (section 3.3.5) keeps its local hour across clock changes.
+      `DTSTART:${formatDateTime(createWallClock(startDate, reminder.time))}`,
+      'DURATION:PT15M',
+      `RRULE:${rule}`,
+      `SUMMARY:${escapeText(summary)}`,
+      `DESCRIPTION:${escapeText(url)}`,
+      `URL:${url}`,
+      'TRANSP:TRANSPARENT',
+      'BEGIN:VALARM',
+      'ACTION:DISPLAY',
+      'TRIGGER:PT0S',
+      `DESCRIPTION:${escapeText(summary)}`,
+      'END:VALARM',
+      'END:VEVENT',
+    ],
+  );
 }
 
 /** `events` must not be empty: a calendar requires one component. */

@@ -15,13 +15,12 @@ function isCounterDue(
 ): boolean {
   const { timeZone } = household.settings;
   const readAt = getLastReadingTime(household, meter) ?? -Infinity;
-  const laterOccurrences = reminders
-    .map((reminder) => getOccurrence(reminder, now, timeZone, 0))
-    .filter((occurrence) => occurrence > readAt);
-  return (
-    new Set(laterOccurrences).size > 1 ||
-    laterOccurrences.some((occurrence) => getPeriodStart(occurrence, 'day', timeZone) > readAt)
-  );
+  const occurrences = reminders.map((reminder) => getOccurrence(reminder, now, timeZone, 0));
+  return occurrences.some((occurrence) => {
+    const dayStart = getPeriodStart(occurrence, 'day', timeZone);
+    const isFirstOfDay = !occurrences.some((other) => other >= dayStart && other < occurrence);
+    return readAt < (isFirstOfDay ? dayStart : occurrence);
+  });
 }
 
 /** Usage entries describe the past, so one counts if it covers the previous occurrence's next day. */

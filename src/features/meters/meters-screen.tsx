@@ -12,10 +12,11 @@ import { Card, Section } from '../../ui/card';
 import { CounterDisplay } from '../../ui/counter-display';
 import { EmptyState } from '../../ui/empty-state';
 import { MoreSection } from '../../ui/form/more-section';
-import { ResponsiveGrid } from '../../ui/layout';
+import { Column, ResponsiveGrid } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { MeterAvatar } from '../../ui/meter-avatar';
 import { Screen } from '../../ui/screen';
+import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
 import { useHousehold } from '../shell/store-context';
 import { MeterCard } from './meter-card';
 import { openMeter } from './meter-routes';
@@ -56,6 +57,7 @@ export function MetersScreen(): ReactElement {
         />
       }
     >
+      <DueRoundButton />
       {sections.map((section) => (
         <GroupSection key={section.group?.id ?? ''} {...section} />
       ))}
@@ -91,7 +93,17 @@ function GroupSection({ group, meters }: MeterSection): ReactElement {
       ))}
     </ResponsiveGrid>
   );
-  return group ? <Section title={group.name}>{cards}</Section> : cards;
+  const roundButton = <GroupRoundButton group={group} />;
+  return group ? (
+    <Section title={group.name} action={roundButton}>
+      {cards}
+    </Section>
+  ) : (
+    <Column gap="sm">
+      {roundButton}
+      {cards}
+    </Column>
+  );
 }
 
 function ArchivedMeters({ meters }: { meters: Meter[] }): ReactElement {

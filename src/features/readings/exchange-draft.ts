@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { array, boolean, object, type ObjectSchema } from 'yup';
 
 import { instantSchema } from '../../domain/field-schemas';
@@ -19,12 +19,17 @@ const draftSchema: ObjectSchema<ExchangeDraft> = object({
   replacedTakenAt: instantSchema.nullable(),
 }).json();
 
-/** Replaces the current screen. The draft is a route parameter, so it survives a reload. */
-export function openExchangeForReadings(draft: ExchangeDraft): void {
+/** The draft is a route parameter, so it survives a reload. */
+export function getExchangeHref(draft: ExchangeDraft): Href {
   const [{ meterId }] = draft.readings;
   // The router decodes a parameter twice, which would alter a note that contains "%41".
   const json = JSON.stringify(draft).replaceAll('%', '\\u0025');
-  router.replace({ pathname: `/meters/${meterId}/exchange`, params: { draft: json } });
+  return { pathname: `/meters/${meterId}/exchange`, params: { draft: json } };
+}
+
+/** Replaces the current screen. */
+export function openExchangeForReadings(draft: ExchangeDraft): void {
+  router.replace(getExchangeHref(draft));
 }
 
 export function parseExchangeDraft(parameter: string | undefined): ExchangeDraft | null {

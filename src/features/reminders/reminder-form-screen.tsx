@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
@@ -12,19 +11,17 @@ import {
 } from '../../domain/reminders/meter-reminders';
 import { DEFAULT_SCHEDULE, getScheduleKey, type Reminder } from '../../domain/reminders/reminder';
 import { isLocalTime } from '../../domain/time/local-date';
-import { IconButton } from '../../ui/button';
 import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { SwitchField } from '../../ui/form/switch-field';
-import { useFormSubmit, type FormSubmission } from '../../ui/form/use-form-submit';
+import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
-import { useSnackbar } from '../../ui/overlay/snackbar';
 import { useRouteMeter } from '../meters/meter-routes';
+import { UndoableDeleteButton } from '../readings/delete-buttons';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
-import { useWrite } from '../shell/use-write';
 import { ScheduleFields, type ReminderFormValues } from './schedule-fields';
 import { useNotificationPermission } from './use-notification-permission';
 
@@ -87,7 +84,15 @@ function ReminderForm({
       subtitle={meter.name}
       submission={submission}
       actions={
-        storedReminder && <DeleteReminderButton reminder={storedReminder} submission={submission} />
+        storedReminder && (
+          <UndoableDeleteButton
+            label={t('reminders.delete')}
+            confirmation={t('reminders.deleted')}
+            submission={submission}
+            deleteRows={(writer) => writer.deleteRecords('reminders', [storedReminder.id])}
+            restoreRows={(writer) => writer.saveRecords('reminders', [storedReminder])}
+          />
+        )
       }
     >
       <ScheduleFields control={form.control} />
@@ -112,28 +117,5 @@ function ReminderForm({
         />
       )}
     </FormScreen>
-  );
-}
-
-function DeleteReminderButton({
-  reminder,
-  submission,
-}: {
-  reminder: Reminder;
-  submission: FormSubmission;
-}): ReactElement {
-  const { t } = useTranslation();
-  const write = useWrite();
-  const showSnackbar = useSnackbar();
-  const deleteReminder = async (): Promise<void> => {
-    if (!(await write((writer) => writer.deleteRecords('reminders', [reminder.id])))) return;
-    submission.leave(navigateBack);
-    showSnackbar(t('reminders.deleted'), {
-      label: t('common.undo'),
-      onPress: () => void write((writer) => writer.saveRecords('reminders', [reminder])),
-    });
-  };
-  return (
-    <IconButton label={t('reminders.delete')} icon={Trash} onPress={() => void deleteReminder()} />
   );
 }

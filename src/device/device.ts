@@ -20,6 +20,8 @@ export interface DeviceRegion {
 export interface Device {
   biometrics: Biometrics | null;
   camera: Camera;
+  /** Resolves with whether `text` is now on the clipboard. */
+  copyText: (text: string) => Promise<boolean>;
   createId: () => string;
   cryptography: Cryptography;
   getRegion: () => DeviceRegion;

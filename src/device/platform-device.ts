@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 
 import { platformCamera } from './camera/platform-camera';
@@ -20,6 +21,7 @@ import { isSystemUiOpen } from './system-ui';
 export const platformDevice: Device = {
   biometrics,
   camera: platformCamera,
+  copyText: setStringAsync,
   createId: randomUUID,
   cryptography: platformCryptography,
   getRegion,

@@ -1,10 +1,13 @@
+import { backup } from './messages/backup';
 import { common } from './messages/common';
 import { form } from './messages/form';
 import { lock } from './messages/lock';
 import { meterEditor } from './messages/meter-editor';
 import { meters } from './messages/meters';
 import { readings } from './messages/readings';
+import { recoveryCode } from './messages/recovery-code';
 import { reminders } from './messages/reminders';
+import { restore } from './messages/restore';
 import { round } from './messages/round';
 import { scan } from './messages/scan';
 import { settings } from './messages/settings';
@@ -14,13 +17,16 @@ import { virtualMeters } from './messages/virtual-meters';
 
 /** Each key is the first segment of its messages' keys, as in `t('common.save')`. */
 export const CATALOG = {
+  backup,
   common,
   form,
   lock,
   meterEditor,
   meters,
   readings,
+  recoveryCode,
   reminders,
+  restore,
   round,
   scan,
   settings,

@@ -10,6 +10,7 @@ export function createTestDevice(connection: SqliteConnection): Device {
   return {
     biometrics: null,
     ...createTestScanDevice(),
+    copyText: async () => true,
     createId: randomUUID,
     cryptography: nodeCryptography,
     getRegion: () => ({ languageTags: ['en-GB'], timeZone: 'Europe/Berlin', currency: 'EUR' }),

@@ -68,6 +68,15 @@ export class BackupService {
     });
   }
 
+  deleteLocalBackup(name: string): Promise<void> {
+    return this.enqueue(async () => {
+      await this.localBackups.deleteBackup(name);
+      await this.environment.store.write((writer) =>
+        this.uploads.removeBackupReferences(writer, name),
+      );
+    });
+  }
+
   /** Replaces all household data in one transaction. Returns the safety copy, if there was data. */
   restoreData(data: HouseholdData, control: JobControl = {}): Promise<BackupEntry | null> {
     const { store } = this.environment;

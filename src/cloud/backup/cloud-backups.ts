@@ -3,7 +3,9 @@ import { selectBackupsToPrune } from '../../domain/backup/retention';
 import type { Instant } from '../../domain/time/time-range';
 import type { CloudBackupEntry, CloudBackupStore } from '../cloud-backup-store';
 import { isCloudError } from '../cloud-error';
+import type { CloudServices } from '../cloud-services';
 import type { HouseholdKeys } from '../keys/household-keys';
+import type { KeyStore } from '../keys/key-store';
 import { decryptContent, decryptSummary, encryptBackup } from './backup-encryption';
 import type { BackupHeader } from './backup-header';
 import { sortNewestFirst, type BackupEntry } from './local-backups';
@@ -54,4 +56,12 @@ export class CloudBackups {
     const entries = await Promise.all(files.map((file) => decryptSummary(this.keys, file)));
     return sortNewestFirst(entries.filter((entry) => entry !== null));
   }
+}
+
+/** Returns the backups of the household that this device belongs to. */
+export async function openCloudBackups(
+  cloud: CloudServices,
+  keyStore: KeyStore,
+): Promise<CloudBackups> {
+  return new CloudBackups(cloud.backups, await keyStore.getConfirmedKeys(cloud.households));
 }

@@ -8,7 +8,7 @@ import type { CloudServices } from '../cloud-services';
 import { hasValidChecksum } from './backup-document';
 import type { BackupEnvironment } from './backup-environment';
 import { LAST_BACKUP, UPLOAD_STATE, type UploadState } from './backup-settings';
-import { CloudBackups } from './cloud-backups';
+import { openCloudBackups } from './cloud-backups';
 import type { LocalBackups } from './local-backups';
 
 /** Copies local backups to the cloud. The queue is in the database, so it outlives a restart. */
@@ -27,6 +27,15 @@ export class UploadQueue {
     await this.updateState(writer, {
       pendingNames: [name, ...otherNames].slice(0, KEPT_BACKUP_COUNT),
     });
+  }
+
+  /** For a local backup that was deleted or is unreadable. */
+  async removeBackupReferences(writer: Writer, name: string): Promise<void> {
+    const pendingNames = this.getState().pendingNames.filter((pending) => pending !== name);
+    await this.updateState(writer, { pendingNames });
+    // This makes the next automatic backup due, although the data has not changed.
+    if (this.environment.store.getDeviceSetting(LAST_BACKUP)?.name === name)
+      await writer.setDeviceSetting(LAST_BACKUP, null);
   }
 
   /** Uploads the newest backup first. Never rejects: a failure is stored in `UPLOAD_STATE`. */
@@ -49,12 +58,9 @@ export class UploadQueue {
     const bytes = header && (await this.localBackups.readBackup(name));
     // A file that was damaged on disk must not displace a good cloud copy.
     if (!header || !bytes || !(await hasValidChecksum(device.cryptography, bytes)))
-      return store.write((writer) => this.discardUpload(writer, name));
+      return store.write((writer) => this.removeBackupReferences(writer, name));
 
-    const cloudBackups = new CloudBackups(
-      cloud.backups,
-      await keyStore.getConfirmedKeys(cloud.households),
-    );
+    const cloudBackups = await openCloudBackups(cloud, keyStore);
     await cloudBackups.addBackup(header, bytes);
     await cloudBackups.pruneBackups(getCurrentTime());
     await store.write((writer) => {
@@ -66,14 +72,6 @@ export class UploadQueue {
         failure: null,
       });
     });
-  }
-
-  private async discardUpload(writer: Writer, name: string): Promise<void> {
-    const pendingNames = this.getState().pendingNames.filter((pending) => pending !== name);
-    await this.updateState(writer, { pendingNames });
-    // This makes the next automatic backup due, although the data has not changed.
-    if (this.environment.store.getDeviceSetting(LAST_BACKUP)?.name === name)
-      await writer.setDeviceSetting(LAST_BACKUP, null);
   }
 
   private recordFailure(error: unknown): Promise<void> {

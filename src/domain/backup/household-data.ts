@@ -4,6 +4,9 @@ import type { Household } from '../household';
 import { COLLECTION_NAMES, type Collections } from '../records';
 import type { ReadingBlock } from './reading-block';
 
+/** A first trial of the app stays below this. */
+const MIN_READINGS_WORTH_KEEPING = 3;
+
 /** All of a household's data, as a backup holds it. */
 export interface HouseholdData {
   collections: Collections;
@@ -13,6 +16,10 @@ export interface HouseholdData {
 
 export function countAllReadings(household: Household): number {
   return sum(household.seriesByCounter.values(), (series) => series.takenAt.length);
+}
+
+export function hasDataWorthKeeping(household: Household): boolean {
+  return countAllReadings(household) >= MIN_READINGS_WORTH_KEEPING;
 }
 
 /** True if the household holds no more than the settings that the first launch stores. */

@@ -16,6 +16,8 @@ import { Column, ResponsiveGrid } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { MeterAvatar } from '../../ui/meter-avatar';
 import { Screen } from '../../ui/screen';
+import { RestoreButton } from '../backup/backup-rows';
+import { RecoveryCodeNotice } from '../backup/recovery-code-notice';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
 import { useHousehold } from '../shell/store-context';
 import { MeterCard } from './meter-card';
@@ -58,6 +60,7 @@ export function MetersScreen(): ReactElement {
       }
     >
       <DueRoundButton />
+      <RecoveryCodeNotice />
       {sections.map((section) => (
         <GroupSection key={section.group?.id ?? ''} {...section} />
       ))}
@@ -81,6 +84,7 @@ function NoMeters(): ReactElement {
       message={t('meters.empty.message')}
     >
       <Button icon={Plus} label={t('meters.empty.addFirst')} onPress={openNewMeterForm} />
+      <RestoreButton />
     </EmptyState>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ResponsiveGrid } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { BackupSettings } from '../backup/backup-settings';
 import { LockSettings } from '../lock/lock-settings';
 import { ReminderSettings } from '../reminders/reminder-settings';
 import { RegionSettings } from './region-settings';
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen isTab width="wide" title={t('settings.title')}>
       <ResponsiveGrid>
+        <BackupSettings />
         <ReminderSettings />
         <LockSettings />
         <RegionSettings />

@@ -1,15 +1,17 @@
 import { reloadAppAsync } from 'expo';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { createI18n } from '../../i18n/create-i18n';
+import { getRootCauseMessage } from '../../i18n/describe-failure';
 import { detectLanguage } from '../../i18n/language';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { markDatabaseDamaged } from './database-name';
 import { useDevice } from './services';
 
 export interface StartupProblem {
@@ -24,6 +26,12 @@ export function StartupProblemScreen({ reason, detail }: StartupProblem): ReactE
     () => createI18n(detectLanguage(device.getRegion().languageTags)),
     [device],
   );
+  const [failureDetail, setFailureDetail] = useState<string>();
+  const startNewDatabase = (): void => {
+    markDatabaseDamaged(device)
+      .then(() => reloadAppAsync())
+      .catch((error: unknown) => setFailureDetail(getRootCauseMessage(error)));
+  };
   const isWaiting = reason === 'openElsewhere';
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -35,8 +43,15 @@ export function StartupProblemScreen({ reason, detail }: StartupProblem): ReactE
         {!isWaiting && (
           <Button label={t('common.tryAgain')} onPress={() => void reloadAppAsync()} />
         )}
+        {reason === 'damaged' && (
+          <Button
+            variant="secondary"
+            label={t('shell.damaged.startNew')}
+            onPress={startNewDatabase}
+          />
+        )}
         <Text variant="bodySmall" tone="muted" selectable style={styles.detail}>
-          {detail}
+          {failureDetail ?? detail}
         </Text>
       </EmptyState>
     </ScrollView>

@@ -13,18 +13,17 @@ import { Store } from '../../db/store';
 import type { Device } from '../../device/device';
 import { HOUSEHOLD_SETTINGS_ID } from '../../domain/household-settings';
 import { getRootCauseMessage } from '../../i18n/describe-failure';
+import { getDatabaseName } from './database-name';
 import { useDevice } from './services';
 import { StartupProblemScreen, type StartupProblem } from './startup-problem-screen';
 import { HOUSEHOLD_QUERY_KEY, HouseholdContext, StoreContext } from './store-context';
-
-const DATABASE_NAME = 'household.db';
 
 /** SQLite's messages for SQLITE_NOTADB and SQLITE_CORRUPT, and for a schema that is not ours. */
 const DAMAGE_PATTERN = /not a database|malformed|no such (table|column)|already exists/;
 
 async function openStore(device: Device, onBlocked: () => void): Promise<Store> {
   const { timeZone, currency } = device.getRegion();
-  return Store.open(await device.openDatabase(DATABASE_NAME, onBlocked), {
+  return Store.open(await device.openDatabase(await getDatabaseName(device), onBlocked), {
     defaultSettings: { id: HOUSEHOLD_SETTINGS_ID, timeZone, currency },
     getCurrentTime: Date.now,
   });

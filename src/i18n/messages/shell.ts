@@ -14,7 +14,9 @@ export const shell = defineMessages({
     },
     damaged: {
       title: 'Your data cannot be read',
-      message: 'The database on this device is damaged. The app has left it as it is.',
+      message:
+        'The database on this device is damaged. The app has left it as it is. You can carry on with a new one and choose Restore there: your backups are kept separately.',
+      startNew: 'Continue with a new database',
     },
     unavailable: {
       title: 'Storage is not available',
@@ -44,7 +46,9 @@ export const shell = defineMessages({
     },
     damaged: {
       title: 'Deine Daten sind nicht lesbar',
-      message: 'Die Datenbank auf diesem Gerät ist beschädigt. Die App hat sie nicht verändert.',
+      message:
+        'Die Datenbank auf diesem Gerät ist beschädigt. Die App hat sie nicht verändert. Du kannst mit einer neuen weitermachen und dort „Wiederherstellen“ wählen: Deine Backups liegen getrennt davon.',
+      startNew: 'Mit neuer Datenbank fortfahren',
     },
     unavailable: {
       title: 'Speicher nicht verfügbar',

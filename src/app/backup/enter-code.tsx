@@ -1,0 +1,1 @@
+export { EnterCodeScreen as default } from '../../features/backup/enter-code-screen';

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BackupHeader } from '../../cloud/backup/backup-header';
+import { parseBackupFile } from '../../cloud/backup/parse-backup-file';
+import { countAllReadings, isHouseholdEmpty } from '../../domain/backup/household-data';
+import { waitUnlessCancelled } from '../../domain/job-stage';
+import { useFormatter } from '../../i18n/formatter-context';
+import { usePrompt } from '../../ui/overlay/prompt';
+import { useSnackbar } from '../../ui/overlay/snackbar';
+import { useJobDialog } from '../../ui/overlay/use-job-dialog';
+import { useDevice } from '../shell/services';
+import { useStore } from '../shell/store-context';
+import { useBackupContext } from './backup-context';
+import { describeContents } from './describe-backup';
+import { useFailurePrompt } from './use-failure-prompt';
+
+export interface RestoreSource {
+  readBytes: () => Promise<Uint8Array>;
+  /** For a backup of another recovery code: runs `restoreData` as part of adopting that code. */
+  joinHousehold?: (restoreData: () => Promise<unknown>) => Promise<unknown>;
+}
+
+interface Restore {
+  /** Validates, asks and restores. A failure is shown instead of being thrown. */
+  startRestore: (source: RestoreSource) => void;
+  /** Render this anywhere in the screen. */
+  dialog: ReactElement | null;
+}
+
+export function useRestore(): Restore {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { cryptography } = useDevice();
+  const store = useStore();
+  const { backups } = useBackupContext();
+  const { runJob, dialog } = useJobDialog();
+  const showPrompt = usePrompt();
+  const showSnackbar = useSnackbar();
+  const showFailure = useFailurePrompt(t('restore.failed'));
+
+  const confirmRestore = async (header: BackupHeader, adoptsCode: boolean): Promise<boolean> => {
+    const household = store.getHousehold();
+    const replacesData = !isHouseholdEmpty(household);
+    const currentCounts = {
+      meterCount: household.meters.length,
+      readingCount: countAllReadings(household),
+    };
+    const paragraphs = [
+      t('restore.backupContents', {
+        date: formatter.formatDateTime(header.createdAt),
+        contents: describeContents(t, formatter, header),
+      }),
+      replacesData &&
+        t('restore.replacesData', { contents: describeContents(t, formatter, currentCounts) }),
+      adoptsCode && t('restore.adoptsCode'),
+    ];
+    const choice = await showPrompt({
+      title: t('restore.confirmTitle'),
+      message: paragraphs.filter(Boolean).join('\n\n'),
+      choices: [
+        {
+          value: 'restore',
+          label: t('restore.confirm'),
+          variant: replacesData ? 'destructive' : 'primary',
+        },
+      ],
+    });
+    return choice === 'restore';
+  };
+
+  const restoreBackup = async ({ readBytes, joinHousehold }: RestoreSource): Promise<void> => {
+    const backup = await runJob(t('restore.checking'), async (control) =>
+      parseBackupFile(cryptography, await waitUnlessCancelled(control, readBytes()), control),
+    );
+    if (!backup || !(await confirmRestore(backup.header, joinHousehold !== undefined))) return;
+
+    const isRestored = await runJob(t('restore.restoring'), async (control) => {
+      const restoreData = (): Promise<unknown> => backups.restoreData(backup, control);
+      await (joinHousehold ? joinHousehold(restoreData) : restoreData());
+      return true;
+    });
+    if (!isRestored) return;
+    showSnackbar(t('restore.done'));
+    router.dismissTo('/');
+  };
+  return { startRestore: (source) => void restoreBackup(source).catch(showFailure), dialog };
+}

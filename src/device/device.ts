@@ -1,4 +1,5 @@
 import type { Camera } from './camera/camera';
+import type { CaptureView } from './capture/capture-types';
 import type { Cryptography } from './crypto/cryptography';
 import type { OpenDirectory } from './files/file-directory';
 import type { PickFile, ShareFile } from './files/file-types';
@@ -22,6 +23,7 @@ export interface Device {
   camera: Camera;
   /** Resolves with whether `text` is now on the clipboard. */
   copyText: (text: string) => Promise<boolean>;
+  captureView: CaptureView;
   createId: () => string;
   cryptography: Cryptography;
   getRegion: () => DeviceRegion;

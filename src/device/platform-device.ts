@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 
 import { platformCamera } from './camera/platform-camera';
+import { captureView } from './capture/capture-view';
 import { platformCryptography } from './crypto/platform-cryptography';
 import type { Device } from './device';
 import { openDirectory } from './files/open-directory';
@@ -22,6 +23,7 @@ export const platformDevice: Device = {
   biometrics,
   camera: platformCamera,
   copyText: setStringAsync,
+  captureView,
   createId: randomUUID,
   cryptography: platformCryptography,
   getRegion,

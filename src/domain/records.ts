@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 
 import { contractSchema } from './billing/contract';
+import { chartConfigSchema } from './charts/chart-config';
 import { householdSettingsSchema } from './household-settings';
 import { groupSchema } from './meters/group';
 import { meterSchema } from './meters/meter';
@@ -12,6 +13,7 @@ import { reminderSchema } from './reminders/reminder';
  * and synced. A record with a `meterId` field is deleted with that meter.
  */
 export const RECORD_SCHEMAS = {
+  chartConfigs: chartConfigSchema,
   contracts: contractSchema,
   exchanges: exchangeSchema,
   groups: groupSchema,

@@ -1,4 +1,6 @@
 import { backup } from './messages/backup';
+import { chartTexts } from './messages/chart-texts';
+import { charts } from './messages/charts';
 import { common } from './messages/common';
 import { form } from './messages/form';
 import { lock } from './messages/lock';
@@ -18,6 +20,8 @@ import { virtualMeters } from './messages/virtual-meters';
 /** Each key is the first segment of its messages' keys, as in `t('common.save')`. */
 export const CATALOG = {
   backup,
+  charts,
+  chartTexts,
   common,
   form,
   lock,

@@ -11,6 +11,7 @@ export function createTestDevice(connection: SqliteConnection): Device {
     biometrics: null,
     ...createTestScanDevice(),
     copyText: async () => true,
+    captureView: async () => new Uint8Array(),
     createId: randomUUID,
     cryptography: nodeCryptography,
     getRegion: () => ({ languageTags: ['en-GB'], timeZone: 'Europe/Berlin', currency: 'EUR' }),

@@ -1,6 +1,6 @@
 import { sort } from 'd3-array';
 
-import { combineCurves, type DatedWeight } from '../curve/combine-curves';
+import { combineCurves, type CurveTerm, type DatedWeight } from '../curve/combine-curves';
 import { EMPTY_CURVE, getCurveRange, measureUse, type Curve } from '../curve/curve';
 import { CurveBuilder } from '../curve/curve-builder';
 import { getMeterCurve, getTariffCurve } from '../curve/meter-curve';
@@ -32,6 +32,8 @@ interface CostCurves {
   total: Curve;
   /** Base prices and bonuses, which do not depend on use. */
   fixed: Curve;
+  /** The summands of `total`: one for each tariff, then `fixed`. */
+  terms: CurveTerm[];
 }
 
 function listContractSpans(
@@ -144,7 +146,8 @@ function buildFixedCostCurve(
 function buildCostCurves(household: Household, meter: Meter): CostCurves {
   const { timeZone } = household.settings;
   const range = getCurveRange(getMeterCurve(household, meter));
-  if (!range || !hasPrice(household, meter)) return { total: EMPTY_CURVE, fixed: EMPTY_CURVE };
+  if (!range || !hasPrice(household, meter))
+    return { total: EMPTY_CURVE, fixed: EMPTY_CURVE, terms: [] };
 
   const spans = listContractSpans(listContracts(household, meter.id), range, timeZone);
   const fixed = buildFixedCostCurve(spans, range, timeZone);
@@ -157,7 +160,8 @@ function buildCostCurves(household: Household, meter: Meter): CostCurves {
     weights: [{ from: -Infinity, weight: 1 }],
     zeroBefore: -Infinity,
   };
-  return { total: combineCurves([...tariffTerms, fixedTerm]), fixed };
+  const terms = [...tariffTerms, fixedTerm];
+  return { total: combineCurves(terms), fixed, terms };
 }
 
 const costCache = new DependencyCache<CostCurves>();
@@ -183,6 +187,22 @@ export function hasPrice(household: Household, meter: Meter): boolean {
  */
 export function getCostCurve(household: Household, meter: Meter): Curve {
   return getCostCurves(household, meter).total;
+}
+
+const componentCache = new DependencyCache<Curve[]>();
+
+/** Splits a meter's cost curve into one curve for each tariff, followed by the fixed costs. */
+export function listCostComponents(household: Household, meter: Meter): Curve[] {
+  const { total, terms } = getCostCurves(household, meter);
+  // A term of weight 0 gives each component the gaps of the total.
+  const coverageTerm = {
+    curve: total,
+    weights: [{ from: -Infinity, weight: 0 }],
+    zeroBefore: -Infinity,
+  };
+  return componentCache.getOrCompute(total, 'components', [terms], () =>
+    terms.map((term) => combineCurves([term, coverageTerm])),
+  );
 }
 
 /** Returns the mean cost of one meter unit, without base prices. Null unless all of `range` has a price and use. */

@@ -12,6 +12,11 @@ export interface Trend {
   earlierAmount: number;
 }
 
+export function classifyChange(change: number): Trend['direction'] {
+  if (Math.abs(change) < LEVEL_THRESHOLD) return 'level';
+  return change > 0 ? 'up' : 'down';
+}
+
 /** Compares the 30 days up to the last reading with the 30 before. Null unless both are covered. */
 export function calculateTrend(curve: Curve): Trend | null {
   const range = getCurveRange(curve);
@@ -24,7 +29,5 @@ export function calculateTrend(curve: Curve): Trend | null {
   const difference = recent.amount - earlier.amount;
   const change = earlier.amount === 0 ? null : difference / Math.abs(earlier.amount);
   const figures = { change, recentAmount: recent.amount, earlierAmount: earlier.amount };
-  const isLevel = change === null ? difference === 0 : Math.abs(change) < LEVEL_THRESHOLD;
-  if (isLevel) return { ...figures, direction: 'level' };
-  return { ...figures, direction: difference > 0 ? 'up' : 'down' };
+  return { ...figures, direction: classifyChange(change ?? Math.sign(difference)) };
 }

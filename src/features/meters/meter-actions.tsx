@@ -1,3 +1,4 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
@@ -10,10 +11,12 @@ import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useOpenMeterCharts } from '../charts/chart-routes';
 import { openExchangeForm, openScan } from './meter-routes';
 
 export function MeterActions({ meter }: { meter: Meter }): ReactElement {
   const { t } = useTranslation();
+  const openMeterCharts = useOpenMeterCharts();
   const hasActiveCounter = meter.mode === 'counter' && !meter.archived;
   return (
     <Card isList style={styles.actions}>
@@ -27,6 +30,11 @@ export function MeterActions({ meter }: { meter: Meter }): ReactElement {
           onPress={() => openExchangeForm(meter.id)}
         />
       )}
+      <Action
+        label={t('charts.title')}
+        icon={ChartColumn}
+        onPress={() => void openMeterCharts(meter.id)}
+      />
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { MeterChart } from '../charts/meter-chart';
 import { useHousehold } from '../shell/store-context';
 import { LastReadingAge, LatestValue } from './latest-value';
 import { MeterActions } from './meter-actions';
@@ -35,6 +36,7 @@ export function MeterOverview({ meter }: { meter: Meter }): ReactElement {
         {curve.times.length > 0 && <TrendLabel curve={curve} />}
       </Card>
       <MeterActions meter={meter} />
+      <MeterChart meter={meter} />
     </Column>
   );
 }

@@ -1,8 +1,10 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Settings from 'lucide-react-native/icons/settings';
 
 /** The entries of the tab bar and the navigation rail. Each has a route in `app/(tabs)`. */
 export const DESTINATIONS = [
   { path: '/', labelKey: 'meters.title', icon: Gauge },
+  { path: '/charts', labelKey: 'charts.title', icon: ChartColumn },
   { path: '/settings', labelKey: 'settings.title', icon: Settings },
 ] as const;

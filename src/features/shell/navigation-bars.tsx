@@ -37,7 +37,7 @@ function useSelectedPath(): string {
   return selectedPath;
 }
 
-function openDestination(path: string): void {
+export function openDestination(path: string): void {
   if (router.canDismiss()) router.dismissTo(path);
   else router.navigate(path);
 }

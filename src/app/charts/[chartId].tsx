@@ -1,0 +1,1 @@
+export { FullChartScreen as default } from '../../features/charts/full-chart-screen';

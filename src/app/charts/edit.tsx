@@ -1,0 +1,1 @@
+export { EditChartsScreen as default } from '../../features/charts/edit-charts-screen';

@@ -1,0 +1,80 @@
+import { groups as groupByKey } from 'd3-array';
+
+import { getCurveRange, type Curve } from '../curve/curve';
+import { getMeterCurve, getTariffCurve } from '../curve/meter-curve';
+import type { Household } from '../household';
+import { listMeterSections } from '../meters/arrangement';
+import type { Group } from '../meters/group';
+import { listTariffs, type Meter } from '../meters/meter';
+import { sortRecords } from '../records';
+import type { TimeRange } from '../time/time-range';
+import type { SeriesIdentity } from './chart-data';
+import { getQuantityKey, selectDistinctMeters } from './group-members';
+
+/** What the charts are about: one meter, or the meters of a group that share a quantity. */
+export interface ChartSubject {
+  /** For a meter, its id. */
+  key: string;
+  name: string;
+  /** The meters whose consumption is added. Never empty; all have the same unit. */
+  meters: Meter[];
+  /** All meters of the group, since costs add across units. Null for a single meter. */
+  groupMeters: Meter[] | null;
+}
+
+/** One layer of a stack of consumption or cost. */
+export type StackPart = SeriesIdentity & { color: string; curve: Curve };
+
+export function createMeterSubject(meter: Meter): ChartSubject {
+  return { key: meter.id, name: meter.name, meters: [meter], groupMeters: null };
+}
+
+/** Returns one subject for each quantity. A meter without consumption is left out. */
+function listGroupSubjects(household: Household, group: Group, members: Meter[]): ChartSubject[] {
+  const groupMeters = members.filter((meter) => getCurveRange(getMeterCurve(household, meter)));
+  if (groupMeters.length < 2) return [];
+  return groupByKey(groupMeters, getQuantityKey).map(([quantityKey, meters]) => ({
+    key: `${group.id}/${quantityKey}`,
+    name: group.name,
+    meters: selectDistinctMeters(household, meters),
+    groupMeters,
+  }));
+}
+
+/** In the order of the Meters screen, each group after its meters. Archived meters come last. */
+export function listChartSubjects(household: Household): ChartSubject[] {
+  const activeSubjects = listMeterSections(household).flatMap(({ group, meters }) => [
+    ...meters.map(createMeterSubject),
+    ...(group ? listGroupSubjects(household, group, meters) : []),
+  ]);
+  const archivedMeters = sortRecords(household.meters.filter((meter) => meter.archived));
+  return [...activeSubjects, ...archivedMeters.map(createMeterSubject)];
+}
+
+export function listConsumptionParts(
+  household: Household,
+  { meters, groupMeters }: ChartSubject,
+): StackPart[] {
+  return meters.flatMap((meter): StackPart[] => {
+    const { name, color } = meter;
+    if (groupMeters)
+      return [{ role: 'meter', name, color, curve: getMeterCurve(household, meter) }];
+    return listTariffs(meter).map((tariff) => ({
+      role: tariff === 'single' ? 'consumption' : tariff,
+      color,
+      curve: getTariffCurve(household, meter, tariff),
+    }));
+  });
+}
+
+/** Spans all known consumption of the subject. Null if there is none. */
+export function getSubjectRange(household: Household, subject: ChartSubject): TimeRange | null {
+  const ranges = listConsumptionParts(household, subject).flatMap(
+    (part) => getCurveRange(part.curve) ?? [],
+  );
+  if (ranges.length === 0) return null;
+  return {
+    start: Math.min(...ranges.map((range) => range.start)),
+    end: Math.max(...ranges.map((range) => range.end)),
+  };
+}

@@ -1,0 +1,83 @@
+import { getCostCurve, listCostComponents } from '../billing/cost-curve';
+import { selectCostMeters } from '../billing/cost-meters';
+import { sumMoney } from '../billing/money';
+import { listMonthlySavings } from '../billing/savings';
+import type { Meter } from '../meters/meter';
+import { getPeriodAxis, type ChartContext } from './chart-context';
+import {
+  getAxisRange,
+  QUALITY,
+  sumSeries,
+  type ChartData,
+  type ChartSeries,
+  type SeriesIdentity,
+} from './chart-data';
+import type { StackPart } from './chart-subject';
+import { createQualities, measureParts, type MeasureStack } from './period-stack';
+
+function listCostMeters({ household, subject }: ChartContext): Meter[] {
+  return selectCostMeters(household, subject.groupMeters ?? subject.meters);
+}
+
+export function listCostParts(context: ChartContext): StackPart[] {
+  const { household, subject } = context;
+  return listCostMeters(context).flatMap((meter): StackPart[] => {
+    const { name, color } = meter;
+    const curve = getCostCurve(household, meter);
+    if (subject.groupMeters) return [{ role: 'meter', name, color, curve }];
+    if (!meter.hasTariffs || curve.times.length === 0) return [{ role: 'cost', color, curve }];
+
+    const [high, low, fixed] = listCostComponents(household, meter);
+    const tariffParts: StackPart[] = [
+      { role: 'high', color, curve: high },
+      { role: 'low', color, curve: low },
+    ];
+    const hasFixedCost = fixed.totalMicros.at(-1) !== 0;
+    return hasFixedCost
+      ? [{ role: 'basePrice', color, curve: fixed }, ...tariffParts]
+      : tariffParts;
+  });
+}
+
+/** Requires a subject with a price. */
+export const measureCost: MeasureStack = (context, axis) => ({
+  valueUnit: { type: 'money' },
+  ...measureParts(
+    listCostParts(context),
+    axis,
+    createQualities(context, axis, listCostMeters(context)),
+  ),
+});
+
+/** Null if no month can be rated. */
+export function computeSavingsChart(context: ChartContext): ChartData | null {
+  const { household, subject } = context;
+  const axis = getPeriodAxis(context, 'month');
+  const range = getAxisRange(axis);
+  const meters = listCostMeters(context);
+  const qualities = createQualities(context, axis, meters);
+  const series = meters.map((meter): ChartSeries => {
+    const ratedMonths = listMonthlySavings(household, meter, range);
+    const potentials = new Map(ratedMonths.map(({ month, potential }) => [month.start, potential]));
+    const values = axis.edges
+      .subarray(0, -1)
+      .map((start, index) =>
+        qualities[index] === QUALITY.partial ? NaN : (potentials.get(start) ?? NaN),
+      );
+    const identity: SeriesIdentity = subject.groupMeters
+      ? { role: 'meter', name: meter.name }
+      : { role: 'savings' };
+    return { ...identity, color: meter.color, values, qualities };
+  });
+
+  const potentials = [...sumSeries(series).filter(Number.isFinite)];
+  if (potentials.length === 0) return null;
+  return {
+    mark: 'stackedBars',
+    axis,
+    valueUnit: { type: 'money' },
+    series,
+    range,
+    finding: { type: 'savings', total: sumMoney(potentials) },
+  };
+}

@@ -1,0 +1,80 @@
+import { bisectRight } from 'd3-array';
+
+import { isGap, type Curve } from '../curve/curve';
+import { getTariffCurve } from '../curve/meter-curve';
+import { DependencyCache } from '../dependency-cache';
+import { findMeter, type Household } from '../household';
+import { listTariffs, type Meter } from '../meters/meter';
+import { HOUR_MS, type TimeRange } from '../time/time-range';
+import type { ChartContext } from './chart-context';
+import { QUALITY } from './chart-data';
+
+const gapCache = new DependencyCache<TimeRange[]>();
+
+/** Lists the meters with readings of their own that `meters` are, or are calculated from. */
+export function listRealMeters(household: Household, meters: readonly Meter[]): Meter[] {
+  const reachedMeters = new Set(meters);
+  // Iteration over a set also visits the entries that are added meanwhile.
+  for (const meter of reachedMeters) {
+    for (const source of meter.sources) {
+      const sourceMeter = findMeter(household, source.meterId);
+      if (sourceMeter) reachedMeters.add(sourceMeter);
+    }
+  }
+  return [...reachedMeters].filter((meter) => meter.mode !== 'virtual');
+}
+
+function listCurveGaps(curve: Curve): TimeRange[] {
+  return gapCache.getOrCompute(curve, 'gaps', [], () => {
+    const { times } = curve;
+    const gaps: TimeRange[] = [];
+    for (let index = 0, segmentCount = times.length - 1; index < segmentCount; index++) {
+      if (times[index + 1] - times[index] > HOUR_MS && !isGap(curve, index)) {
+        gaps.push({ start: times[index], end: times[index + 1] });
+      }
+    }
+    return gaps;
+  });
+}
+
+/**
+ * Lists the time between two readings that `isLong` accepts, in order and without overlaps. Use
+ * in that time is interpolated. Gaps of up to an hour are never long.
+ */
+export function listLongGaps(
+  { household, subject }: ChartContext,
+  isLong: (gap: TimeRange) => boolean,
+  meters: readonly Meter[] = subject.meters,
+): TimeRange[] {
+  const gaps = listRealMeters(household, meters)
+    .flatMap((meter) =>
+      listTariffs(meter).map((tariff) => getTariffCurve(household, meter, tariff)),
+    )
+    .flatMap((curve) => listCurveGaps(curve).filter(isLong))
+    .sort((first, second) => first.start - second.start);
+  const mergedGaps: TimeRange[] = [];
+  for (const gap of gaps) {
+    const previous = mergedGaps.at(-1);
+    if (previous && gap.start <= previous.end) previous.end = Math.max(previous.end, gap.end);
+    else mergedGaps.push({ ...gap });
+  }
+  return mergedGaps;
+}
+
+/** Raises `qualities` to estimated for each period of which a gap takes more than `maxShare`. */
+export function markEstimatedPeriods(
+  qualities: Uint8Array,
+  edges: Float64Array,
+  gaps: readonly TimeRange[],
+  maxShare: number,
+): void {
+  for (const { start, end } of gaps) {
+    const firstIndex = Math.max(0, bisectRight(edges, start) - 1);
+    for (let index = firstIndex; index < qualities.length && edges[index] < end; index++) {
+      const overlapMs = Math.min(end, edges[index + 1]) - Math.max(start, edges[index]);
+      if (overlapMs > maxShare * (edges[index + 1] - edges[index])) {
+        qualities[index] = Math.max(qualities[index], QUALITY.estimated);
+      }
+    }
+  }
+}

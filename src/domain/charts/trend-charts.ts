@@ -1,0 +1,127 @@
+import { maxIndex, sum } from 'd3-array';
+
+import { measureUse } from '../curve/curve';
+import { DAY_MS, HOUR_MS, intersectRanges, type TimeRange } from '../time/time-range';
+import { getUtcOffsetMs, toWallClock } from '../time/time-zone';
+import { getPeriodAxis, type ChartContext } from './chart-context';
+import {
+  CYCLE_LENGTHS,
+  QUALITY,
+  sumSeries,
+  type ChartData,
+  type CycleAxis,
+  type PeriodAxis,
+} from './chart-data';
+import { measureConsumption } from './period-stack';
+import { listLongGaps, markEstimatedPeriods } from './reading-gaps';
+
+type Cycle = CycleAxis['type'];
+
+const MAX_WEEKDAY_GAP_MS = 36 * HOUR_MS;
+const UNIT_BY_CYCLE = { hourOfDay: 'hour', weekday: 'day', monthOfYear: 'month' } as const;
+
+/** Lists the gaps between readings that are too long to tell anything about `cycle`. */
+function listExcludedGaps(context: ChartContext, cycle: Cycle): TimeRange[] {
+  const { timeZone } = context;
+  switch (cycle) {
+    case 'hourOfDay':
+      // Wall-clock time keeps the 23-hour day of a meter that is read every midnight out.
+      return listLongGaps(
+        context,
+        ({ start, end }) => toWallClock(end, timeZone) - toWallClock(start, timeZone) >= DAY_MS,
+      );
+    case 'weekday':
+      return listLongGaps(context, ({ start, end }) => end - start > MAX_WEEKDAY_GAP_MS);
+    case 'monthOfYear':
+      return [];
+  }
+}
+
+/** Returns how much of the context's range lies between readings close enough for `cycle`. */
+export function measureCloselyReadMs(context: ChartContext, cycle: Cycle): number {
+  const gaps = listExcludedGaps(context, cycle).flatMap(
+    (gap) => intersectRanges(gap, context.range) ?? [],
+  );
+  return Math.max(
+    ...context.parts.map(
+      ({ curve }) =>
+        measureUse(curve, context.range).coveredMs -
+        sum(gaps, (gap) => measureUse(curve, gap).coveredMs),
+    ),
+  );
+}
+
+/** Looks the UTC offset up once a day, and for each hour only around a clock change. */
+function listHoursOfDay(edges: Float64Array, timeZone: string): Uint8Array {
+  const hours = new Uint8Array(edges.length - 1);
+  const getHour = (index: number): number =>
+    Math.floor(toWallClock(edges[index], timeZone) / HOUR_MS) % 24;
+  for (let startIndex = 0; startIndex < hours.length; startIndex += 24) {
+    const endIndex = Math.min(startIndex + 24, hours.length);
+    const hasClockChange =
+      getUtcOffsetMs(edges[startIndex], timeZone) !== getUtcOffsetMs(edges[endIndex], timeZone);
+    const startHour = getHour(startIndex);
+    for (let index = startIndex; index < endIndex; index++) {
+      hours[index] = hasClockChange ? getHour(index) : (startHour + index - startIndex) % 24;
+    }
+  }
+  return hours;
+}
+
+function listCyclePositions({ edges }: PeriodAxis, cycle: Cycle, timeZone: string): Uint8Array {
+  if (cycle === 'hourOfDay') return listHoursOfDay(edges, timeZone);
+  return Uint8Array.from(edges.subarray(0, -1), (start) => {
+    const date = new Date(toWallClock(start, timeZone));
+    return cycle === 'weekday' ? (date.getUTCDay() + 6) % 7 : date.getUTCMonth();
+  });
+}
+
+/** A season needs several years, so the month trend starts at the first reading. */
+export function getTrendRange(
+  { range, dataRange, interval }: ChartContext,
+  cycle: Cycle,
+): TimeRange {
+  if (cycle !== 'monthOfYear' || interval.type === 'custom') return range;
+  return { start: dataRange.start, end: Math.min(range.end, dataRange.end) };
+}
+
+/** Averages the complete periods at each position of `cycle`. Null if there are none. */
+export function computeTrendChart(context: ChartContext, cycle: Cycle): ChartData | null {
+  const range = getTrendRange(context, cycle);
+  const axis = getPeriodAxis(context, UNIT_BY_CYCLE[cycle], range);
+  const stack = measureConsumption(context, axis);
+  const positions = listCyclePositions(axis, cycle, context.timeZone);
+  const periodCount = positions.length;
+  const exclusions = new Uint8Array(periodCount);
+  markEstimatedPeriods(exclusions, axis.edges, listExcludedGaps(context, cycle), 0);
+
+  const { measured, estimated, partial } = QUALITY;
+  const series = stack.series.map(({ values, qualities, ...identity }) => {
+    const sums = new Float64Array(CYCLE_LENGTHS[cycle]);
+    const counts = new Uint32Array(sums.length);
+    // An average is estimated only if every period in it is.
+    const averageQualities = new Uint8Array(sums.length).fill(estimated);
+    for (let index = 0; index < periodCount; index++) {
+      const quality = qualities[index];
+      if (quality === partial || exclusions[index] !== measured) continue;
+      const position = positions[index];
+      sums[position] += values[index];
+      counts[position]++;
+      if (quality === measured) averageQualities[position] = measured;
+    }
+    const averages = sums.map((total, position) => total / counts[position]);
+    return { ...identity, values: averages, qualities: averageQualities };
+  });
+
+  const totals = sumSeries(series);
+  const index = maxIndex(totals);
+  if (index < 0) return null;
+  return {
+    mark: 'stackedBars',
+    axis: { type: cycle },
+    valueUnit: stack.valueUnit,
+    series,
+    range,
+    finding: { type: 'peak', cycle, index, average: totals[index] },
+  };
+}

@@ -1,0 +1,124 @@
+import { range as listIntegers } from 'd3-array';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { sumSeries, type ChartData } from '../../domain/charts/chart-data';
+import { IconButton } from '../../ui/button';
+import { Card, Section } from '../../ui/card';
+import { describeValues } from '../../ui/chart/describe-chart';
+import { useChartLocale } from '../../ui/chart/use-chart-locale';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { spacing, useAppTheme } from '../../ui/theme';
+
+const PAGE_SIZE = 31;
+
+interface TableCellProps {
+  role: 'columnheader' | 'rowheader' | 'cell';
+  text: string;
+  note?: string | null;
+  isNumeric?: boolean;
+}
+
+function TableCell({ role, text, note, isNumeric }: TableCellProps): ReactElement {
+  const isHeader = role === 'columnheader';
+  const textStyle = isNumeric && styles.numericText;
+  return (
+    <View role={role} style={isNumeric ? styles.numericCell : styles.periodCell}>
+      <Text
+        variant={isHeader ? 'labelMedium' : 'bodyMedium'}
+        tone={isHeader ? 'muted' : 'normal'}
+        style={textStyle}
+      >
+        {text}
+      </Text>
+      {note && (
+        <Text variant="bodySmall" tone="muted" style={textStyle}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Lists a chart's values from its first to its last, a page at a time. */
+export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }): ReactElement {
+  const locale = useChartLocale();
+  const { t, formatter } = locale;
+  const borderColor = useAppTheme().colors.outlineVariant;
+  const [page, setPage] = useState({ data, offset: 0 });
+
+  const totals = sumSeries(data.series);
+  const firstIndex = totals.findIndex(Number.isFinite);
+  const rowCount = totals.findLastIndex(Number.isFinite) - firstIndex + 1;
+  const offset = page.data === data ? page.offset : 0;
+  const endOffset = Math.min(offset + PAGE_SIZE, rowCount);
+  const rows = listIntegers(offset, endOffset).map((index) =>
+    describeValues(locale, data, firstIndex + index),
+  );
+
+  const pager = rowCount > PAGE_SIZE && (
+    <Row gap="none">
+      <Text tone="muted">
+        {t('charts.table.page', {
+          first: formatter.formatNumber(offset + 1),
+          last: formatter.formatNumber(endOffset),
+          total: formatter.formatNumber(rowCount),
+        })}
+      </Text>
+      <IconButton
+        label={t('charts.table.previous')}
+        icon={ChevronLeft}
+        disabled={offset === 0}
+        onPress={() => setPage({ data, offset: offset - PAGE_SIZE })}
+      />
+      <IconButton
+        label={t('charts.table.next')}
+        icon={ChevronRight}
+        disabled={endOffset === rowCount}
+        onPress={() => setPage({ data, offset: endOffset })}
+      />
+    </Row>
+  );
+  return (
+    <Section title={t('charts.table.title')} action={pager}>
+      <Card isList>
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
+          <View role="table" aria-label={t('charts.table.title')} style={styles.table}>
+            <Row role="row" style={styles.row}>
+              <TableCell role="columnheader" text={t('charts.table.period')} />
+              {rows[0].cells.map(({ label }, index) => (
+                <TableCell key={index} role="columnheader" text={label} isNumeric />
+              ))}
+            </Row>
+            {rows.map(({ title, note, cells }, rowIndex) => (
+              <Row key={rowIndex} role="row" style={[styles.row, styles.bodyRow, { borderColor }]}>
+                <TableCell role="rowheader" text={title} note={note} />
+                {cells.map((cell, index) => (
+                  <TableCell
+                    key={index}
+                    role="cell"
+                    text={cell.text ?? t('charts.table.noData')}
+                    note={cell.note}
+                    isNumeric
+                  />
+                ))}
+              </Row>
+            ))}
+          </View>
+        </ScrollView>
+      </Card>
+    </Section>
+  );
+});
+
+const styles = StyleSheet.create({
+  table: { flexGrow: 1 },
+  row: { minHeight: 40, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  bodyRow: { borderTopWidth: StyleSheet.hairlineWidth },
+  periodCell: { width: 112, flexGrow: 3 },
+  numericCell: { width: 84, flexGrow: 1 },
+  numericText: { textAlign: 'right' },
+});

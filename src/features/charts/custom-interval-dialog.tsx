@@ -1,0 +1,61 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object, type AnyObjectSchema } from 'yup';
+
+import type { CustomInterval } from '../../domain/charts/chart-interval';
+import { Button } from '../../ui/button';
+import { createDateSchema } from '../../ui/form/date-schema';
+import { DateTimeField } from '../../ui/form/date-time-field';
+import { FormField } from '../../ui/form/form-field';
+import { useValidatedForm } from '../../ui/form/use-validated-form';
+import { Dialog } from '../../ui/overlay/dialog';
+
+function createIntervalSchema(t: TFunction): AnyObjectSchema {
+  const dateSchema = createDateSchema(t, { isRequired: true });
+  return object({
+    firstDay: dateSchema,
+    lastDay: dateSchema.test(
+      'order',
+      t('form.endBeforeStart'),
+      (lastDay, { parent }) => lastDay === '' || lastDay >= (parent as CustomInterval).firstDay,
+    ),
+  });
+}
+
+interface CustomIntervalDialogProps {
+  initialInterval: CustomInterval;
+  onSubmit: (interval: CustomInterval) => void;
+  onDismiss: () => void;
+}
+
+export function CustomIntervalDialog({
+  initialInterval,
+  onSubmit,
+  onDismiss,
+}: CustomIntervalDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useValidatedForm(createIntervalSchema(t), initialInterval);
+  const submitInterval = handleSubmit((interval) => {
+    onDismiss();
+    onSubmit(interval);
+  });
+  const buttons = (
+    <>
+      <Button label={t('charts.interval.apply')} onPress={() => void submitInterval()} />
+      <Button label={t('common.cancel')} variant="text" onPress={onDismiss} />
+    </>
+  );
+  return (
+    <Dialog title={t('charts.interval.choose')} buttons={buttons} onDismiss={onDismiss}>
+      {(['firstDay', 'lastDay'] as const).map((name) => (
+        <FormField
+          key={name}
+          control={control}
+          name={name}
+          render={(field) => <DateTimeField {...field} mode="date" label={t(`form.${name}`)} />}
+        />
+      ))}
+    </Dialog>
+  );
+}

@@ -5,6 +5,7 @@ import { createFactor, createVirtualSource } from '../../src/domain/meters/virtu
 import { createExchange } from '../../src/domain/readings/exchange';
 import type { Reading } from '../../src/domain/readings/reading';
 import type { Instant } from '../../src/domain/time/time-range';
+import { createSampleContracts } from './sample-contracts';
 import { writeSampleReminders } from './sample-reminders';
 import { listReadingTimes, simulateCounter, type SimulatedCounter } from './simulate-counter';
 
@@ -137,6 +138,7 @@ export async function writeSampleHousehold(writer: Writer, now: Instant): Promis
     'meters',
     METERS.map((meter, sortIndex) => createMeter({ ...meter, sortIndex, createdAt: times[0] })),
   );
+  await writer.saveRecords('contracts', createSampleContracts(now, SAMPLE_SETTINGS.timeZone));
   await writer.saveReadings(OTHER_COUNTERS.flatMap((counter) => simulateCounter(counter, times)));
   await writeWithExchange(writer, simulateCounter(WATER_COUNTER, times));
   await writeSampleReminders(writer, times[0]);

@@ -1,7 +1,9 @@
 import { backup } from './messages/backup';
+import { billing } from './messages/billing';
 import { chartTexts } from './messages/chart-texts';
 import { charts } from './messages/charts';
 import { common } from './messages/common';
+import { contracts } from './messages/contracts';
 import { form } from './messages/form';
 import { lock } from './messages/lock';
 import { meterEditor } from './messages/meter-editor';
@@ -11,6 +13,7 @@ import { recoveryCode } from './messages/recovery-code';
 import { reminders } from './messages/reminders';
 import { restore } from './messages/restore';
 import { round } from './messages/round';
+import { savings } from './messages/savings';
 import { scan } from './messages/scan';
 import { settings } from './messages/settings';
 import { shell } from './messages/shell';
@@ -20,9 +23,11 @@ import { virtualMeters } from './messages/virtual-meters';
 /** Each key is the first segment of its messages' keys, as in `t('common.save')`. */
 export const CATALOG = {
   backup,
-  charts,
+  billing,
   chartTexts,
+  charts,
   common,
+  contracts,
   form,
   lock,
   meterEditor,
@@ -32,6 +37,7 @@ export const CATALOG = {
   reminders,
   restore,
   round,
+  savings,
   scan,
   settings,
   shell,

@@ -38,6 +38,8 @@ export interface Bill {
   lines: BillLine[];
   /** The use of all tariffs, in the billed unit. */
   quantity: number;
+  /** The same use in the meter's own unit. */
+  meterUse: number;
   /** The sum of `lines`. */
   subtotal: Money;
   tax: Money;
@@ -124,7 +126,7 @@ function mergeLines(lines: readonly UnpricedLine[]): UnpricedLine[] {
 }
 
 export function calculateBill(request: BillRequest): Bill {
-  const { contract, period, until } = request;
+  const { contract, period, until, tariffs, getUse } = request;
   const lines = mergeLines(listSpanLines(request)).map((line) => {
     const sign = line.item.type === 'base' ? 1 : getPaymentSign(contract);
     return { ...line, amount: roundMoney(new Big(line.unitPrice).times(sign * line.quantity)) };
@@ -135,6 +137,7 @@ export function calculateBill(request: BillRequest): Bill {
   return {
     lines,
     quantity: sum(lines, (line) => (line.item.type === 'use' ? line.quantity : 0)),
+    meterUse: sum(tariffs, (tariff) => getUse(tariff, { start: period.start, end: until })),
     subtotal,
     tax,
     bonus,

@@ -1,6 +1,7 @@
 import { greatest, sort } from 'd3-array';
 
 import type { Household } from '../household';
+import type { Meter } from '../meters/meter';
 import type { LocalDate } from '../time/local-date';
 import type { Contract } from './contract';
 
@@ -53,4 +54,8 @@ export function findChangeInForce<Change extends { from: LocalDate }>(
     changes.filter((change) => change.from <= date),
     (change) => change.from,
   );
+}
+
+export function getBilledUnit(contract: Contract, meter: Meter): string {
+  return contract.conversion?.unit ?? meter.unit;
 }

@@ -6,13 +6,16 @@ import type { Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { toMicros, toUnits } from '../numbers/micros';
 import { getPeriod, getPeriodStart, listPeriods } from '../time/periods';
-import type { Instant, TimeRange } from '../time/time-range';
+import { DAY_MS, type Instant, type TimeRange } from '../time/time-range';
 import { listContracts } from './contract-queries';
 import { measureUnitPrice } from './cost-curve';
 import { selectCostMeters } from './cost-meters';
+import { hasReadingsNearEdges } from './estimates';
 import { roundMoney, sumMoney, type Money } from './money';
 
 const COMPARED_YEAR_OFFSETS = [1, 2, 3];
+/** With monthly readings, every month's edge has one this near. */
+const MONTHLY_READING_TOLERANCE_MS = 20 * DAY_MS;
 
 export interface MonthlySavings {
   month: TimeRange;
@@ -24,6 +27,8 @@ export interface MonthlySavings {
   excessAmount: number;
   /** `excessAmount` at the month's unit price. Null if there is an excess but no price. */
   potential: Money | null;
+  /** True if either month is interpolated between readings that lie far outside it. */
+  isEstimated: boolean;
 }
 
 export interface MeterSavings {
@@ -57,6 +62,10 @@ export function listMonthlySavings(
     const excessAmount = toUnits(toMicros(Math.max(0, amount - best.amount)));
     const unitPrice = excessAmount === 0 ? 0 : measureUnitPrice(household, meter, month);
     const potential = unitPrice === null ? null : roundMoney(excessAmount * unitPrice);
+    const isEstimated = [month, best.month].some(
+      (comparedMonth) =>
+        !hasReadingsNearEdges(household, meter, comparedMonth, MONTHLY_READING_TOLERANCE_MS),
+    );
     return {
       month,
       amount,
@@ -64,6 +73,7 @@ export function listMonthlySavings(
       bestAmount: best.amount,
       excessAmount,
       potential,
+      isEstimated,
     };
   });
 }

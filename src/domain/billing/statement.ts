@@ -3,10 +3,11 @@ import { getMeterCurve } from '../curve/meter-curve';
 import { DependencyCache } from '../dependency-cache';
 import { getSeasonModel } from '../forecast/season-model';
 import { getStartOfDate } from '../time/local-date';
-import { DAY_MS, type Instant, type TimeRange } from '../time/time-range';
+import type { Instant, TimeRange } from '../time/time-range';
 import { listAdvances, type Advance } from './advances';
 import type { Bill } from './bill';
 import type { BillingPeriod } from './billing-periods';
+import { findMissingStart, hasUncoveredDays } from './estimates';
 import { sumMoney, type Money } from './money';
 import { getPaymentSign } from './price-spans';
 import {
@@ -16,9 +17,6 @@ import {
   suggestAdvance,
   type BillingSubject,
 } from './projected-cost';
-
-/** A reading this close to a date counts as a reading for it, so nothing is marked as estimated. */
-export const READING_TOLERANCE_MS = 3 * DAY_MS;
 
 /** A bill set against the advances due before `until`. */
 export interface Settlement {
@@ -94,22 +92,17 @@ function calculateSuggestion(
 function calculateStatement(subject: BillingSubject, period: BillingPeriod): Statement {
   const { household, meter } = subject;
   const curve = getMeterCurve(household, meter);
-  const curveRange = getCurveRange(curve);
-  if (!curveRange)
-    return { period, toDate: null, projection: null, missingStart: null, suggestion: null };
-
   const { isTooEarly } = getSeasonModel(curve, getSeasonKind(subject), household.settings.timeZone);
   const { start } = period;
-  const until = Math.min(curveRange.end, period.end);
-  const uncoveredMs = until - start - measureUse(curve, { start, end: until }).coveredMs;
-  const canSettleToDate = until > start && (!isTooEarly || uncoveredMs <= READING_TOLERANCE_MS);
+  const until = Math.min(getCurveRange(curve)?.end ?? start, period.end);
+  const canSettleToDate =
+    until > start && !(isTooEarly && hasUncoveredDays(household, meter, { start, end: until }));
   const isFinal = measureUse(curve, period).coverage === 'complete';
-  const isStartMissing = curveRange.start - start > READING_TOLERANCE_MS;
   return {
     period,
     toDate: canSettleToDate ? calculateSettlement(subject, period, until) : null,
     projection: isFinal || !isTooEarly ? calculateProjection(subject, period, isFinal) : null,
-    missingStart: isStartMissing ? { start, end: Math.min(curveRange.start, period.end) } : null,
+    missingStart: findMissingStart(household, meter, period),
     suggestion: isTooEarly ? null : calculateSuggestion(subject, period),
   };
 }

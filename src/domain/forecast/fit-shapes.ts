@@ -5,9 +5,11 @@ import { getRecencyWeight, type Observation } from './observations';
 import type { SeasonShape } from './season-shapes';
 
 /** How far one month's use typically deviates from the shape that suits the household. */
-const MONTHLY_DEVIATION = 0.2;
+export const MONTHLY_DEVIATION = 0.15;
 
 export interface FittedShape {
+  /** Use per millisecond in each month, scaled to a yearly total of 1. */
+  unitRates: MonthlyValues;
   /** Use per millisecond in each month, scaled to the meter's observations. */
   rates: MonthlyValues;
   /** The share of the shape's year that the observations cover; above 1 for several years. */
@@ -25,8 +27,16 @@ function scaleRates(rates: MonthlyValues, observations: readonly Observation[]):
   return rates.map((rate) => (share > 0 ? (rate * amount) / share : 0));
 }
 
-/** Sums the squared relative residuals. An observation shorter than a month counts in part. */
-function measureMisfit(rates: MonthlyValues, observations: readonly Observation[]): number {
+/** An observation shorter than a month counts in part. */
+export function getEvidenceWeight(observation: Observation): number {
+  return getRecencyWeight(observation) * Math.min(1, (12 * observation.coveredMs) / YEAR_MS);
+}
+
+/** Sums the squared relative residuals of the observations, each with its evidence weight. */
+export function sumSquaredResiduals(
+  rates: MonthlyValues,
+  observations: readonly Observation[],
+): number {
   const meanRate =
     sum(observations, (item) => Math.abs(item.amount)) /
     sum(observations, (item) => item.coveredMs);
@@ -35,8 +45,7 @@ function measureMisfit(rates: MonthlyValues, observations: readonly Observation[
     const expectedAmount = integrateRates(rates, item.durationsMs);
     // The mean keeps a summer month near zero from dominating the fit.
     const scale = (Math.abs(expectedAmount) + meanRate * item.coveredMs) / 2;
-    const weight = getRecencyWeight(item) * Math.min(1, (12 * item.coveredMs) / YEAR_MS);
-    return weight * ((item.amount - expectedAmount) / scale / MONTHLY_DEVIATION) ** 2;
+    return getEvidenceWeight(item) * ((item.amount - expectedAmount) / scale) ** 2;
   });
 }
 
@@ -46,18 +55,31 @@ export function fitShapes(
   observations: readonly Observation[],
 ): FittedShape[] {
   const scaledRates = shapes.map((shape) => scaleRates(shape.rates, observations));
-  const misfits = scaledRates.map((rates) => measureMisfit(rates, observations));
+  const misfits = scaledRates.map(
+    (rates) => sumSquaredResiduals(rates, observations) / MONTHLY_DEVIATION ** 2,
+  );
   const leastMisfit = Math.min(...misfits);
   const weights = shapes.map(
     (shape, index) => shape.priorWeight * Math.exp((leastMisfit - misfits[index]) / 2),
   );
   return shapes.map((shape, index) => ({
+    unitRates: shape.rates,
     rates: scaledRates[index],
     coveredShare: sum(observations, (item) => integrateRates(shape.rates, item.durationsMs)),
     weight: weights[index] / sum(weights),
   }));
 }
 
-export function averageShapes(shapes: readonly FittedShape[]): MonthlyValues {
-  return buildMonthlyValues((month) => sum(shapes, (shape) => shape.weight * shape.rates[month]));
+/**
+ * Mixes the shapes by their weights, and then scales the mix to the observations. Averaging the
+ * scaled shapes instead would let the one with the quietest summer inflate the whole winter.
+ */
+export function mixShapes(
+  shapes: readonly FittedShape[],
+  observations: readonly Observation[],
+): MonthlyValues {
+  const rates = buildMonthlyValues((month) =>
+    sum(shapes, (shape) => shape.weight * shape.unitRates[month]),
+  );
+  return scaleRates(rates, observations);
 }

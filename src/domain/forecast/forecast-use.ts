@@ -13,8 +13,7 @@ import type { SeasonKind } from './season-shapes';
 
 /** 80% of a normal distribution lies within this many standard deviations. */
 const Z_SCORE_80 = 1.28;
-/** The relative standard deviation of estimated use in months with and without own history. */
-const DEVIATION_WITH_HISTORY = 0.12;
+/** The relative standard deviation of estimated use in months without own history. */
 const DEVIATION_WITHOUT_HISTORY = 0.22;
 
 export interface UseForecast {
@@ -31,11 +30,11 @@ export interface UseForecast {
 
 /** Combines ordinary variation with the disagreement between the shapes that still fit. */
 function calculateDeviation(model: SeasonModel, durationsMs: MonthlyValues): number {
-  const { rates, historyShares, shapes } = model;
+  const { rates, historyShares, shapes, variability } = model;
   const meanRate = mean(rates, Math.abs) ?? 0;
   const deviationRates = buildMonthlyValues((month) => {
     const share = historyShares[month];
-    const deviation = share * DEVIATION_WITH_HISTORY + (1 - share) * DEVIATION_WITHOUT_HISTORY;
+    const deviation = share * variability + (1 - share) * DEVIATION_WITHOUT_HISTORY;
     return (deviation * (Math.abs(rates[month]) + meanRate)) / 2;
   });
 

@@ -2,7 +2,14 @@ import { sum } from 'd3-array';
 
 import type { Curve } from '../curve/curve';
 import { DependencyCache } from '../dependency-cache';
-import { averageShapes, fitShapes, type FittedShape } from './fit-shapes';
+import {
+  fitShapes,
+  getEvidenceWeight,
+  mixShapes,
+  MONTHLY_DEVIATION,
+  sumSquaredResiduals,
+  type FittedShape,
+} from './fit-shapes';
 import {
   buildMonthlyValues,
   integrateRates,
@@ -19,9 +26,9 @@ const TYPICAL_SHAPE_WEIGHT = 0.15;
 /** The span that shows how this year runs against earlier ones. */
 const RECENT_YEARS = 0.5;
 /** The part of a recent change that is expected to last. The rest is taken to be weather. */
-const CHANGE_PERSISTENCE = 0.5;
+const CHANGE_PERSISTENCE = 0.7;
 
-export interface SeasonModel {
+interface SeasonFit {
   /** Expected use per millisecond in each calendar month. */
   rates: MonthlyValues;
   /** For each month, the share of its rate that comes from the meter's own readings of that month. */
@@ -30,13 +37,18 @@ export interface SeasonModel {
   isTooEarly: boolean;
 }
 
+export interface SeasonModel extends SeasonFit {
+  /** The relative standard deviation of a month's use from one year to another. */
+  variability: number;
+}
+
 /** Averages each month's own observations with the fitted typical shapes. */
 function blendHistory(
   typicalShapes: readonly SeasonShape[],
   observations: readonly Observation[],
-): SeasonModel {
+): SeasonFit {
   const shapes = fitShapes(typicalShapes, observations);
-  const typicalRates = averageShapes(shapes);
+  const typicalRates = mixShapes(shapes, observations);
   const typicalMs = MONTH_DURATIONS_MS.map((durationMs) => TYPICAL_SHAPE_WEIGHT * durationMs);
   const weightedMs = [...typicalMs];
   const weightedAmounts = buildMonthlyValues((month) => typicalRates[month] * typicalMs[month]);
@@ -60,9 +72,9 @@ function blendHistory(
   };
 }
 
-/** Returns the factor that brings `earlierModel` towards the level of the `recent` observations. */
-function calculateLevelFactor(earlierModel: SeasonModel, recent: readonly Observation[]): number {
-  const { rates, historyShares } = earlierModel;
+/** Returns the factor that brings `earlierFit` towards the level of the `recent` observations. */
+function calculateLevelFactor(earlierFit: SeasonFit, recent: readonly Observation[]): number {
+  const { rates, historyShares } = earlierFit;
   const meanRate = sum(rates) / rates.length;
   let excessAmount = 0;
   let scale = 0;
@@ -77,6 +89,15 @@ function calculateLevelFactor(earlierModel: SeasonModel, recent: readonly Observ
   return 1 + CHANGE_PERSISTENCE * Math.max(-1, Math.min(1, excessAmount / scale));
 }
 
+/** Starts from the typical deviation, and moves to the meter's own as its years repeat. */
+function estimateVariability(rates: MonthlyValues, observations: readonly Observation[]): number {
+  // The latest year dominates `rates`, so its own residuals would understate the deviation.
+  const earlierYears = observations.filter((item) => item.ageYears >= 1);
+  const squaredTotal = MONTHLY_DEVIATION ** 2 + sumSquaredResiduals(rates, earlierYears);
+  const ownDeviation = Math.sqrt(squaredTotal / (1 + sum(earlierYears, getEvidenceWeight)));
+  return (ownDeviation + MONTHLY_DEVIATION) / 2;
+}
+
 function fitSeasonModel(curve: Curve, kind: SeasonKind, timeZone: string): SeasonModel {
   const shapes = listSeasonShapes(kind, timeZone);
   const observations = listObservations(curve, timeZone);
@@ -84,7 +105,8 @@ function fitSeasonModel(curve: Curve, kind: SeasonKind, timeZone: string): Seaso
   const earlier = observations.filter((item) => item.ageYears >= RECENT_YEARS);
   const levelFactor = calculateLevelFactor(blendHistory(shapes, earlier), recent);
   const adjusted = earlier.map((item) => ({ ...item, amount: item.amount * levelFactor }));
-  return blendHistory(shapes, [...adjusted, ...recent]);
+  const fit = blendHistory(shapes, [...adjusted, ...recent]);
+  return { ...fit, variability: estimateVariability(fit.rates, observations) };
 }
 
 const modelCache = new DependencyCache<SeasonModel>();

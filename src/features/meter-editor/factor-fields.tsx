@@ -3,8 +3,15 @@ import Divide from 'lucide-react-native/icons/divide';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import {
+  FormProvider,
+  useFieldArray,
+  useFormContext,
+  useWatch,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,37 +19,49 @@ import { toLocalDate } from '../../domain/time/local-date';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button, IconButton } from '../../ui/button';
 import { DateTimeField } from '../../ui/form/date-time-field';
+import { FieldsWithAction } from '../../ui/form/fields-with-action';
 import { FormField } from '../../ui/form/form-field';
 import { NameDialog } from '../../ui/form/name-dialog';
 import { NumberField } from '../../ui/form/number-field';
 import { EMPTY_NUMBER_INPUT } from '../../ui/form/number-input';
-import { Column, Row } from '../../ui/layout';
 import { MenuButton } from '../../ui/overlay/menu-button';
 import { spacing } from '../../ui/theme';
-import type { MeterForm } from './meter-form';
+import type { FactorValues } from './factor-form';
 
 const FACTOR_DECIMALS = 4;
 
-interface FactorFieldsProps {
-  form: MeterForm;
-  sourceIndex: number;
+/** The two paths at which a form can hold factors: a contract's, and a virtual meter's. */
+interface FactorFormValues {
+  factors: FactorValues[];
+  sources: { factors: FactorValues[] }[];
 }
 
-export function FactorFields({ form, sourceIndex }: FactorFieldsProps): ReactElement {
+type FactorsPath = 'factors' | `sources.${number}.factors`;
+
+interface FactorFieldsProps<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  path: FactorsPath;
+}
+
+export function FactorFields<Values extends Partial<FactorFormValues>>({
+  form,
+  path,
+}: FactorFieldsProps<Values>): ReactElement {
+  return (
+    <FormProvider {...form}>
+      <FactorList path={path} />
+    </FormProvider>
+  );
+}
+
+function FactorList({ path }: { path: FactorsPath }): ReactElement {
   const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray({
-    control: form.control,
-    name: `sources.${sourceIndex}.factors`,
-  });
+  const { control } = useFormContext<FactorFormValues>();
+  const { fields, append, remove } = useFieldArray({ control, name: path });
   return (
     <>
       {fields.map((field, index) => (
-        <FactorEditor
-          key={field.id}
-          form={form}
-          path={`sources.${sourceIndex}.factors.${index}`}
-          onRemove={() => remove(index)}
-        />
+        <FactorEditor key={field.id} path={`${path}.${index}`} onRemove={() => remove(index)} />
       ))}
       <Button
         variant="secondary"
@@ -56,14 +75,14 @@ export function FactorFields({ form, sourceIndex }: FactorFieldsProps): ReactEle
 }
 
 interface FactorEditorProps {
-  form: MeterForm;
-  path: `sources.${number}.factors.${number}`;
+  path: `${FactorsPath}.${number}`;
   onRemove: () => void;
 }
 
-function FactorEditor({ form, path, onRemove }: FactorEditorProps): ReactElement {
+function FactorEditor({ path, onRemove }: FactorEditorProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone } = useFormatter();
+  const form = useFormContext<FactorFormValues>();
   const { control } = form;
   const [isRenaming, setIsRenaming] = useState(false);
   const [name, isDivisor] = useWatch({ control, name: [`${path}.name`, `${path}.isDivisor`] });
@@ -156,25 +175,6 @@ function FactorEditor({ form, path, onRemove }: FactorEditorProps): ReactElement
   );
 }
 
-function FieldsWithAction({
-  action,
-  children,
-}: {
-  action: ReactNode;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <Row align="flex-start">
-      <Column gap="sm" fill>
-        {children}
-      </Column>
-      <View style={styles.action}>{action}</View>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   change: { paddingLeft: spacing.lg },
-  // Aligns the button with the input below the field's label.
-  action: { marginTop: spacing.xl },
 });

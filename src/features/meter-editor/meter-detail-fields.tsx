@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../domain/field-schemas';
 import { listExchanges } from '../../domain/household';
 import { MAX_DECIMALS, MAX_WHOLE_DIGITS } from '../../domain/numbers/micros';
-import { useFormatter } from '../../i18n/formatter-context';
 import { FormField } from '../../ui/form/form-field';
 import { MoreSection } from '../../ui/form/more-section';
-import { NumberField } from '../../ui/form/number-field';
 import { EMPTY_NUMBER_INPUT } from '../../ui/form/number-input';
+import { PriceField } from '../../ui/form/price-field';
 import { SelectField } from '../../ui/form/select-field';
 import type { Option } from '../../ui/form/select-sheet';
 import { SwitchField } from '../../ui/form/switch-field';
@@ -22,7 +21,6 @@ import { GroupField } from './group-field';
 import type { MeterForm } from './meter-form';
 
 const SELECTABLE_MODES = ['counter', 'usage'] as const;
-const PRICE_DECIMALS = 4;
 
 function listIntegerOptions(minimum: number, maximum: number): Option<number>[] {
   return listIntegers(minimum, maximum + 1).map((value) => ({ value, label: String(value) }));
@@ -36,7 +34,7 @@ interface DetailFieldsProps {
 
 export function MeterDetailFields({ form, hasHistory }: DetailFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { currencySymbol } = useFormatter();
+  const { currency } = useHousehold().settings;
   const { control } = form;
   const [mode, unit] = useWatch({ control, name: ['mode', 'unit'] });
   return (
@@ -51,12 +49,11 @@ export function MeterDetailFields({ form, hasHistory }: DetailFieldsProps): Reac
         control={control}
         name="pricePerUnit"
         render={(field) => (
-          <NumberField
+          <PriceField
             {...field}
             label={t('meterEditor.price')}
             hint={t('meterEditor.priceHint')}
-            suffix={unit ? `${currencySymbol}/${unit}` : currencySymbol}
-            expectedDecimals={PRICE_DECIMALS}
+            priceUnit={{ currency, unit }}
           />
         )}
       />

@@ -55,9 +55,10 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
   const store = useStore();
   const household = useHousehold();
   const formatter = useFormatter();
+  const { currency } = household.settings;
   const form = useValidatedForm(
     createMeterFormSchema(t, household, meter),
-    toMeterFormValues(meter, formatter),
+    toMeterFormValues(meter, formatter, currency),
   );
   const [kind, mode] = useWatch({ control: form.control, name: ['kind', 'mode'] });
   const otherMeters = household.meters.filter(({ id }) => id !== meter.id);
@@ -66,7 +67,7 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
     countReadings(household, meter) > 0 || listExchanges(household, meter.id).length > 0;
 
   const submission = useFormSubmit(form, async (values) => {
-    const saved = toMeter(values, suggestedName);
+    const saved = toMeter(values, suggestedName, currency);
     await store.write(async (writer) => {
       await writer.saveRecords('meters', [saved.meter]);
       await writer.saveReadings(saved.startReadings);

@@ -14,11 +14,8 @@ import {
   getRequiredInstant,
   type InstantInput,
 } from '../../ui/form/instant-field';
-import {
-  createNumberInput,
-  createNumberSchema,
-  type NumberInput,
-} from '../../ui/form/number-input';
+import { createNumberSchema } from '../../ui/form/number-input';
+import { createPriceInput, getOptionalPrice, type PriceInput } from '../../ui/form/price-input';
 import {
   createTariffInputs,
   createTariffInputsSchema,
@@ -34,7 +31,7 @@ import {
 
 export interface MeterFormValues extends Omit<Meter, 'serial' | 'pricePerUnit' | 'sources'> {
   serial: string;
-  pricePerUnit: NumberInput;
+  pricePerUnit: PriceInput;
   sources: SourceValues[];
   startValues: TariffInputs;
   startTime: InstantInput;
@@ -42,11 +39,15 @@ export interface MeterFormValues extends Omit<Meter, 'serial' | 'pricePerUnit' |
 
 export type MeterForm = UseFormReturn<MeterFormValues>;
 
-export function toMeterFormValues(meter: Meter, formatter: Formatter): MeterFormValues {
+export function toMeterFormValues(
+  meter: Meter,
+  formatter: Formatter,
+  currency: string,
+): MeterFormValues {
   return {
     ...meter,
     serial: meter.serial ?? '',
-    pricePerUnit: createNumberInput(meter.pricePerUnit, formatter),
+    pricePerUnit: createPriceInput(meter.pricePerUnit, { currency, unit: meter.unit }, formatter),
     sources: meter.sources.map((source) => toSourceValues(source, formatter)),
     startValues: createTariffInputs([], formatter),
     startTime: createInstantInput(Date.now(), formatter.timeZone),
@@ -86,6 +87,7 @@ export function suggestMeterName(
 export function toMeter(
   values: MeterFormValues,
   suggestedName: string,
+  currency: string,
 ): { meter: Meter; startReadings: Reading[] } {
   const { startValues, startTime, ...fields } = values;
   const isVirtual = values.mode === 'virtual';
@@ -94,7 +96,7 @@ export function toMeter(
     name: values.name.trim() || suggestedName,
     unit: values.unit.trim(),
     serial: values.serial.trim() || null,
-    pricePerUnit: values.pricePerUnit.value,
+    pricePerUnit: getOptionalPrice(values.pricePerUnit, { currency, unit: values.unit }),
     hasTariffs: values.hasTariffs && !isVirtual,
     sources: isVirtual ? values.sources.map(toVirtualSource) : [],
   };

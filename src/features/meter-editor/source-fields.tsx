@@ -131,7 +131,7 @@ function SourceCard({ form, index, isOnlySource, onRemove }: SourceCardProps): R
           )}
         />
       )}
-      <FactorFields form={form} sourceIndex={index} />
+      <FactorFields form={form} path={`${path}.factors`} />
       {(!isOnlySource || installedOn !== '') && (
         <FormField
           control={control}

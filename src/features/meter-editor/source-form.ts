@@ -3,25 +3,16 @@ import { array, object, string, type Schema } from 'yup';
 
 import type { Meter } from '../../domain/meters/meter';
 import type { VirtualPreset } from '../../domain/meters/virtual-presets';
-import {
-  createFactor,
-  createVirtualSource,
-  type Factor,
-  type VirtualSource,
-} from '../../domain/meters/virtual-source';
+import { createVirtualSource, type VirtualSource } from '../../domain/meters/virtual-source';
 import type { Formatter } from '../../i18n/formatter';
 import { createDateSchema } from '../../ui/form/date-schema';
 import {
-  createNumberInput,
-  createNumberSchema,
-  getRequiredNumber,
-  type NumberInput,
-} from '../../ui/form/number-input';
-
-export interface FactorValues extends Omit<Factor, 'value' | 'changes'> {
-  value: NumberInput;
-  changes: { from: string; value: NumberInput }[];
-}
+  createFactorsSchema,
+  createPresetFactors,
+  toFactor,
+  toFactorValues,
+  type FactorValues,
+} from './factor-form';
 
 export interface SourceValues extends Omit<VirtualSource, 'factors' | 'installedOn'> {
   factors: FactorValues[];
@@ -32,14 +23,7 @@ export function toSourceValues(source: VirtualSource, formatter: Formatter): Sou
   return {
     ...source,
     installedOn: source.installedOn ?? '',
-    factors: source.factors.map((factor) => ({
-      ...factor,
-      value: createNumberInput(factor.value, formatter),
-      changes: factor.changes.map(({ from, value }) => ({
-        from,
-        value: createNumberInput(value, formatter),
-      })),
-    })),
+    factors: source.factors.map((factor) => toFactorValues(factor, formatter)),
   };
 }
 
@@ -47,12 +31,7 @@ export function toVirtualSource(values: SourceValues): VirtualSource {
   return {
     ...values,
     installedOn: values.installedOn || null,
-    factors: values.factors.map((factor) => ({
-      ...factor,
-      name: factor.name.trim(),
-      value: getRequiredNumber(factor.value),
-      changes: factor.changes.map(({ from, value }) => ({ from, value: getRequiredNumber(value) })),
-    })),
+    factors: values.factors.map(toFactor),
   };
 }
 
@@ -65,13 +44,10 @@ export function createPresetSources(
   const likelyMeters = meters.filter(
     (meter) => meter.mode !== 'virtual' && preset.isLikelySource(meter),
   );
-  return preset.sources.map(({ sign, factors }, index) =>
+  return preset.sources.map((source, index) =>
     createVirtualSource(likelyMeters.at(index)?.id ?? '', {
-      sign,
-      factors: factors.map(({ name, value, isDivisor = false }) => ({
-        ...createFactor(t(`virtualMeters.factorNames.${name}`), value),
-        isDivisor,
-      })),
+      sign: source.sign,
+      factors: createPresetFactors(t, source),
     }),
   );
 }
@@ -81,8 +57,6 @@ export function createSourcesSchema(
   t: TFunction,
   findCycleError: (meterId: string) => string | null,
 ): Schema {
-  const factorValue = createNumberSchema(t, { isRequired: true, sign: 'positive' });
-  const change = object({ from: createDateSchema(t, { isRequired: true }), value: factorValue });
   const meterId = string()
     .required(t('virtualMeters.meterRequired'))
     .test('acyclic', (id, context) => {
@@ -94,7 +68,7 @@ export function createSourcesSchema(
     object({
       meterId,
       installedOn: createDateSchema(t),
-      factors: array(object({ value: factorValue, changes: array(change) })),
+      factors: createFactorsSchema(t),
     }),
   );
 }

@@ -9,6 +9,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
+import { MeterBillCard } from '../billing/meter-bill-card';
 import { MeterChart } from '../charts/meter-chart';
 import { useHousehold } from '../shell/store-context';
 import { LastReadingAge, LatestValue } from './latest-value';
@@ -36,6 +37,7 @@ export function MeterOverview({ meter }: { meter: Meter }): ReactElement {
         {curve.times.length > 0 && <TrendLabel curve={curve} />}
       </Card>
       <MeterActions meter={meter} />
+      <MeterBillCard meter={meter} />
       <MeterChart meter={meter} />
     </Column>
   );

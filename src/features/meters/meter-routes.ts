@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { instantSchema } from '../../domain/field-schemas';
 import { findMeter } from '../../domain/household';
 import type { Meter } from '../../domain/meters/meter';
 import type { Instant } from '../../domain/time/time-range';
@@ -24,6 +25,16 @@ export function openMeterEditor(meterId: string): void {
 /** Edits the reading at `takenAt`, or adds one. */
 export function openReadingForm(meterId: string, takenAt?: Instant): void {
   router.navigate({ pathname: `/meters/${meterId}/reading`, params: { takenAt } });
+}
+
+/** Adds a reading whose time is preset to `backdatedTo`. */
+export function openBackdatedReadingForm(meterId: string, backdatedTo: Instant): void {
+  router.navigate({ pathname: `/meters/${meterId}/reading`, params: { backdatedTo } });
+}
+
+export function useRouteBackdatedTime(): Instant | null {
+  const instant = Number(useLocalSearchParams<{ backdatedTo?: string }>().backdatedTo);
+  return instantSchema.isValidSync(instant) ? instant : null;
 }
 
 export function openScan(meterId: string): void {

@@ -18,6 +18,7 @@ import { MeterAvatar } from '../../ui/meter-avatar';
 import { Screen } from '../../ui/screen';
 import { RestoreButton } from '../backup/backup-rows';
 import { RecoveryCodeNotice } from '../backup/recovery-code-notice';
+import { HouseholdBalanceCard } from '../billing/household-balance-card';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
 import { useHousehold } from '../shell/store-context';
 import { MeterCard } from './meter-card';
@@ -59,6 +60,7 @@ export function MetersScreen(): ReactElement {
         />
       }
     >
+      <HouseholdBalanceCard onPress={() => router.navigate('/bills')} />
       <DueRoundButton />
       <RecoveryCodeNotice />
       {sections.map((section) => (

@@ -21,6 +21,7 @@ import { SegmentedControl } from '../../ui/form/segmented-control';
 import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
+import { useRouteBackdatedTime } from '../meters/meter-routes';
 import { ScanButton } from '../scan/scan-button';
 import { ScannedPicture } from '../scan/scanned-picture';
 import type { ScanResult } from '../scan/scanner';
@@ -51,6 +52,7 @@ export function CounterReadingForm({
   const tariffs = listTariffs(meter);
   const [tariff, setTariff] = useState(tariffs[0]);
   const [scannedPictures, setScannedPictures] = useState<Partial<Record<Tariff, Photo>>>({});
+  const backdatedTime = useRouteBackdatedTime();
   const replacedTakenAt = storedReadings.at(0)?.takenAt ?? null;
 
   const form = useValidatedForm(
@@ -60,7 +62,7 @@ export function CounterReadingForm({
     }),
     {
       values: createTariffInputs(storedReadings, formatter),
-      time: createInstantInput(replacedTakenAt ?? Date.now(), formatter.timeZone),
+      time: createInstantInput(replacedTakenAt ?? backdatedTime ?? Date.now(), formatter.timeZone),
       note: storedReadings.find((reading) => reading.note)?.note ?? '',
     },
   );

@@ -7,7 +7,7 @@ import type { Writer } from '../../db/writer';
 import type { Exchange } from '../../domain/readings/exchange';
 import type { Reading } from '../../domain/readings/reading';
 import { IconButton } from '../../ui/button';
-import type { FormSubmission } from '../../ui/form/use-form-submit';
+import type { FormSubmission, LeaveForm } from '../../ui/form/use-form-submit';
 import { navigateBack } from '../../ui/navigate-back';
 import { useSnackbar } from '../../ui/overlay/snackbar';
 import { useWrite } from '../shell/use-write';
@@ -57,6 +57,8 @@ interface UndoableDeleteButtonProps {
   submission: FormSubmission;
   deleteRows: (writer: Writer) => Promise<void>;
   restoreRows: (writer: Writer) => Promise<void>;
+  /** Defaults to going back. */
+  leaveForm?: LeaveForm;
 }
 
 /** Deletes what a form is editing, leaves the form, and offers Undo. */
@@ -66,6 +68,7 @@ export function UndoableDeleteButton({
   submission,
   deleteRows,
   restoreRows,
+  leaveForm = navigateBack,
 }: UndoableDeleteButtonProps): ReactElement {
   const { t } = useTranslation();
   const write = useWrite();
@@ -73,7 +76,7 @@ export function UndoableDeleteButton({
   const deleteAndLeave = async (): Promise<void> => {
     if (!(await write(deleteRows))) return;
     showSnackbar(confirmation, { label: t('common.undo'), onPress: () => void write(restoreRows) });
-    submission.leave(navigateBack);
+    submission.leave(leaveForm);
   };
   return <IconButton label={label} icon={Trash} onPress={() => void deleteAndLeave()} />;
 }

@@ -1,0 +1,1 @@
+export { NewContractScreen as default } from '../../features/billing/contract-editor/contract-editor-screen';

@@ -1,0 +1,168 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createContract, createPrices, type Contract } from '../../../domain/billing/contract';
+import {
+  countsGasVolume,
+  ENERGY_UNIT,
+  suggestStartDate,
+} from '../../../domain/billing/new-contract';
+import { MAX_NAME_LENGTH } from '../../../domain/field-schemas';
+import type { Meter } from '../../../domain/meters/meter';
+import { useFormatter } from '../../../i18n/formatter-context';
+import { Card } from '../../../ui/card';
+import { FormField } from '../../../ui/form/form-field';
+import { FormScreen } from '../../../ui/form/form-screen';
+import { TextField } from '../../../ui/form/text-field';
+import { useFormSubmit } from '../../../ui/form/use-form-submit';
+import { useValidatedForm } from '../../../ui/form/use-validated-form';
+import { navigateBack } from '../../../ui/navigate-back';
+import { Notice } from '../../../ui/notice';
+import { Text } from '../../../ui/text';
+import { FactorFields } from '../../meter-editor/factor-fields';
+import { useRouteMeter } from '../../meters/meter-routes';
+import { UndoableDeleteButton } from '../../readings/delete-buttons';
+import { NotFoundScreen } from '../../shell/not-found-screen';
+import { useDevice } from '../../shell/services';
+import { useHousehold, useStore } from '../../shell/store-context';
+import { useRouteContract } from '../billing-routes';
+import { useToday } from '../use-today';
+import { ContractAmountField, ContractDateField } from './bound-fields';
+import {
+  getPriceUnit,
+  toContract,
+  toContractFormValues,
+  toNewContractFormValues,
+  type ContractFieldsProps,
+} from './contract-form';
+import { createContractFormSchema } from './contract-schema';
+import { MoreContractFields } from './more-contract-fields';
+import { MainPriceFields } from './prices-fields';
+import { SegmentedField } from './segmented-field';
+
+export function NewContractScreen(): ReactElement {
+  const household = useHousehold();
+  const meter = useRouteMeter();
+  const today = useToday();
+  const [id] = useState(useDevice().createId);
+  if (!meter) return <NotFoundScreen />;
+  const startsOn = suggestStartDate(household, meter.id, today);
+  const contract = createContract({ id, meterId: meter.id, startsOn, prices: createPrices('0') });
+  return <ContractEditor meter={meter} contract={contract} isNew />;
+}
+
+export function EditContractScreen(): ReactElement {
+  // Read once, so that the form stays mounted to navigate away after it deletes the contract.
+  const [subject] = useState(useRouteContract());
+  if (!subject) return <NotFoundScreen />;
+  return <ContractEditor meter={subject.meter} contract={subject.contract} isNew={false} />;
+}
+
+interface ContractEditorProps {
+  meter: Meter;
+  contract: Contract;
+  isNew: boolean;
+}
+
+function ContractEditor({ meter, contract, isNew }: ContractEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const store = useStore();
+  const formatter = useFormatter();
+  const subject = { household: useHousehold(), meter, contract };
+  const form = useValidatedForm(
+    createContractFormSchema(t, formatter, subject),
+    isNew
+      ? toNewContractFormValues(t, formatter, subject)
+      : toContractFormValues(t, formatter, subject),
+  );
+  const priceUnit = getPriceUnit(subject, useWatch({ control: form.control, name: 'isConverted' }));
+  const fieldProps = { form, meter, priceUnit };
+
+  const submission = useFormSubmit(form, async (values) => {
+    await store.write((writer) => writer.saveRecords('contracts', [toContract(values, priceUnit)]));
+    return isNew ? () => router.replace(`/contracts/${contract.id}`) : navigateBack;
+  });
+
+  const deleteButton = (
+    <UndoableDeleteButton
+      label={t('contracts.delete')}
+      confirmation={t('contracts.deleted')}
+      submission={submission}
+      deleteRows={(writer) => writer.deleteRecords('contracts', [contract.id])}
+      restoreRows={(writer) => writer.saveRecords('contracts', [contract])}
+      leaveForm={() => router.dismissTo('/bills')}
+    />
+  );
+  return (
+    <FormScreen
+      title={isNew ? t('contracts.newTitle') : t('contracts.editTitle')}
+      subtitle={meter.name}
+      submission={submission}
+      actions={!isNew && deleteButton}
+    >
+      {!isNew && <Notice message={t('contracts.editNotice')} />}
+      {(countsGasVolume(meter) || contract.conversion) && <ConversionFields {...fieldProps} />}
+      <MainPriceFields {...fieldProps} path="prices" />
+      <ContractAmountField
+        form={form}
+        name="advance"
+        label={t('contracts.advance')}
+        periodName={t('contracts.baseUnits.month')}
+      />
+      <ContractDateField
+        form={form}
+        name="startsOn"
+        label={t('form.firstDay')}
+        hint={t('contracts.firstDayHint')}
+      />
+      <ContractDateField
+        form={form}
+        name="endsOn"
+        isOptional
+        label={t('form.lastDay')}
+        hint={t('contracts.lastDayHint')}
+      />
+      <FormField
+        control={form.control}
+        name="name"
+        render={(field) => (
+          <TextField
+            {...field}
+            label={t('form.name')}
+            placeholder={t('contracts.nameExample')}
+            maxLength={MAX_NAME_LENGTH}
+          />
+        )}
+      />
+      <MoreContractFields {...fieldProps} />
+    </FormScreen>
+  );
+}
+
+function ConversionFields({ form, meter }: ContractFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const isConverted = useWatch({ control: form.control, name: 'isConverted' });
+  const options = [
+    { value: true, label: ENERGY_UNIT },
+    { value: false, label: meter.unit },
+  ];
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="isConverted"
+        render={(field) => (
+          <SegmentedField {...field} label={t('contracts.billedUnit')} options={options} />
+        )}
+      />
+      {isConverted && (
+        <Card>
+          <Text tone="muted">{t('contracts.conversionHint', { unit: meter.unit })}</Text>
+          <FactorFields form={form} path="factors" />
+        </Card>
+      )}
+    </>
+  );
+}

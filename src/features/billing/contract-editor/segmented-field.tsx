@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { FieldFrame, type ValueFieldProps } from '../../../ui/form/field-frame';
+import { SegmentedControl } from '../../../ui/form/segmented-control';
+import type { Option } from '../../../ui/form/select-sheet';
+
+interface SegmentedFieldProps<Value> extends ValueFieldProps<Value> {
+  options: Option<Value>[];
+}
+
+/** A segmented control with a visible label. */
+export function SegmentedField<Value>({
+  label,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+}: SegmentedFieldProps<Value>): ReactElement {
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getPaymentSign } from '../../domain/billing/price-spans';
+import type { BillingSubject } from '../../domain/billing/projected-cost';
+import type { Projection } from '../../domain/billing/statement';
+import { useFormatter } from '../../i18n/formatter-context';
+import { Column, Row } from '../../ui/layout';
+import { useMeterColors } from '../../ui/meter-colors';
+import { Text } from '../../ui/text';
+import { radius, spacing, useAppTheme } from '../../ui/theme';
+import { getDirection } from './bill-rows';
+
+interface CostBarsProps {
+  subject: BillingSubject;
+  projection: Projection;
+}
+
+/** Compares a period's cost with its advances. The difference in length is the balance. */
+export function CostBars({
+  subject: { meter, contract },
+  projection,
+}: CostBarsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatter();
+  const { colors } = useAppTheme();
+  const meterColors = useMeterColors(meter.color);
+  const direction = getDirection(contract);
+  const cost = getPaymentSign(contract) * projection.bill.total;
+  const paid = getPaymentSign(contract) * projection.paid;
+  if (cost <= 0 || paid <= 0) return null;
+
+  const bars = [
+    {
+      label: t(`billing.${direction}.${projection.isFinal ? 'cost' : 'expectedCost'}`),
+      amount: cost,
+      backgroundColor: meterColors.mark,
+    },
+    { label: t('billing.advances'), amount: paid, backgroundColor: colors.outline },
+  ];
+  return (
+    <Column gap="sm">
+      {bars.map(({ label, amount, backgroundColor }) => (
+        <Column key={label} gap="xs">
+          <Row justify="space-between">
+            <Text tone="muted">{label}</Text>
+            <Text>{formatMoney(amount, 0)}</Text>
+          </Row>
+          <View
+            style={[
+              styles.bar,
+              { backgroundColor, width: `${(100 * amount) / Math.max(cost, paid)}%` },
+            ]}
+          />
+        </Column>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: spacing.sm, borderRadius: radius.wheel },
+});

@@ -1,0 +1,46 @@
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findCurrentBilling } from '../../domain/billing/household-balance';
+import type { Meter } from '../../domain/meters/meter';
+import { useFormatter } from '../../i18n/formatter-context';
+import { Card } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { useHousehold } from '../shell/store-context';
+import { openBilling, openNewContractForm } from './billing-routes';
+import { describeOutlook } from './describe-billing';
+import { useToday } from './use-today';
+
+/** Summarizes the meter's current bill, or offers to add a contract. */
+export function MeterBillCard({ meter }: { meter: Meter }): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const billing = findCurrentBilling(useHousehold(), meter, useToday());
+  if (!billing) {
+    return (
+      <Card isList>
+        <ListRow
+          icon={ReceiptText}
+          title={t('contracts.add')}
+          description={t('contracts.addDescription')}
+          onPress={() => openNewContractForm(meter.id)}
+        />
+      </Card>
+    );
+  }
+
+  const { contract, statement } = billing;
+  const { text, tone } = describeOutlook(t, formatter, contract, statement);
+  return (
+    <Card isList>
+      <ListRow
+        icon={ReceiptText}
+        tone={tone}
+        title={text}
+        description={contract.name || t('billing.subtitle')}
+        onPress={() => openBilling(contract.id)}
+      />
+    </Card>
+  );
+}

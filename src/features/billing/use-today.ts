@@ -1,0 +1,7 @@
+import { toLocalDate, type LocalDate } from '../../domain/time/local-date';
+import { useFormatter } from '../../i18n/formatter-context';
+import { useCurrentTime } from '../shell/use-current-time';
+
+export function useToday(): LocalDate {
+  return toLocalDate(useCurrentTime(), useFormatter().timeZone);
+}

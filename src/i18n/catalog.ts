@@ -5,6 +5,8 @@ import { charts } from './messages/charts';
 import { common } from './messages/common';
 import { contracts } from './messages/contracts';
 import { form } from './messages/form';
+import { importMessages } from './messages/import';
+import { importProblems } from './messages/import-problems';
 import { lock } from './messages/lock';
 import { meterEditor } from './messages/meter-editor';
 import { meters } from './messages/meters';
@@ -29,6 +31,8 @@ export const CATALOG = {
   common,
   contracts,
   form,
+  import: importMessages,
+  importProblems,
   lock,
   meterEditor,
   meters,

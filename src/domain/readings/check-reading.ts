@@ -76,6 +76,13 @@ export function inferRolloverDigits(
   return wasNearTop && valueMicros < topMicros / 2 ? digits : null;
 }
 
+export function isExtraDigit(previousMicros: Micros, valueMicros: Micros): boolean {
+  return (
+    previousMicros >= ESTABLISHED_COUNTER_MICROS &&
+    valueMicros >= EXTRA_DIGIT_FACTOR * previousMicros
+  );
+}
+
 export function removeReading(series: ReadingSeries, takenAt: Instant | null): ReadingSeries {
   if (takenAt === null) return series;
   return replaceSeriesRange(series, { start: takenAt, end: takenAt + 1 }, EMPTY_SERIES);
@@ -138,9 +145,7 @@ export function checkReading(
   const elapsedMs = takenAt - previous.takenAt;
   const curve = getTariffCurve(household, meter, tariff);
   const limit = getPlausibleUseLimit(curve, previous.takenAt, elapsedMs);
-  const hasExtraDigit =
-    previous.valueMicros >= ESTABLISHED_COUNTER_MICROS &&
-    reading.valueMicros >= EXTRA_DIGIT_FACTOR * previous.valueMicros;
+  const hasExtraDigit = isExtraDigit(previous.valueMicros, reading.valueMicros);
   const isUnusual = limit === null ? hasExtraDigit : Math.abs(toUnits(useMicros)) > limit;
   return {
     ...figures,

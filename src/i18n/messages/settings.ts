@@ -3,6 +3,7 @@ import { defineMessages } from '../define-messages';
 export const settings = defineMessages({
   en: {
     title: 'Settings',
+    data: 'Your data',
     region: 'Language and region',
     language: 'Language',
     deviceLanguage: 'Same as this device',
@@ -11,6 +12,7 @@ export const settings = defineMessages({
   },
   de: {
     title: 'Einstellungen',
+    data: 'Deine Daten',
     region: 'Sprache und Region',
     language: 'Sprache',
     deviceLanguage: 'Wie dieses Gerät',

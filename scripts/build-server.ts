@@ -24,8 +24,6 @@ buildSync({
   platform: 'node',
   target: 'node20',
   sourcemap: true,
-  // Stripe's errors take their type from the name of their class.
-  keepNames: true,
 });
 
 const webOutputDirectory = join(outputDirectory, 'web');

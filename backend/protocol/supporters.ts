@@ -9,7 +9,7 @@ const tierSchema = string().oneOf(TIERS).required();
 
 const priceSchema = object({
   tier: tierSchema,
-  amount: number().integer().required(),
+  amount: number().required(),
   currency: string().length(3).required(),
 });
 export type Price = InferType<typeof priceSchema>;

@@ -7,7 +7,7 @@ import {
 import { findOrAddHousehold, type LocalHousehold, type LocalState } from './local-state';
 
 const PERIOD_MS = 30 * 24 * 60 * 60_000;
-const EURO_CENTS_BY_TIER = { XXS: 99, XS: 199, S: 299, M: 499, L: 799, XL: 1199, XXL: 1999 };
+const EUROS_BY_TIER = { XXS: 0.99, XS: 1.99, S: 2.99, M: 4.99, L: 7.99, XL: 11.99, XXL: 19.99 };
 
 function findPaidSubscription({ paidSubscription }: LocalHousehold): Subscription | null {
   const hasEnded =
@@ -32,7 +32,7 @@ export function createLocalSupporterStore(localState: LocalState): SupporterStor
       Promise.resolve(
         SUPPORTER_TIERS.map((tier) => ({
           tier,
-          amount: EURO_CENTS_BY_TIER[tier],
+          amount: EUROS_BY_TIER[tier],
           currency: 'EUR',
         })),
       ),

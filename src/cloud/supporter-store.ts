@@ -4,7 +4,7 @@ export type SupporterTier = (typeof SUPPORTER_TIERS)[number];
 
 export interface TierPrice {
   tier: SupporterTier;
-  /** For one month, in the currency's minor unit. */
+  /** For one month, as in 0.99. */
   amount: number;
   /** An upper-case ISO 4217 code. */
   currency: string;

@@ -9,6 +9,7 @@ import type { PhotoTools } from './photos/photo-tools';
 import type { DigitRecognizer } from './recognition/digit-recognizer';
 import type { SecretStore } from './secrets/secret-store';
 import type { OpenDatabase } from './sqlite/sqlite-connection';
+import type { StorePageOpener } from './store-page/store-page-opener';
 
 export interface DeviceRegion {
   /** BCP 47 tags, the preferred one first. */
@@ -38,6 +39,7 @@ export interface Device {
   secretStore: SecretStore;
   setAppSwitcherPrivacy: SetAppSwitcherPrivacy | null;
   shareFile: ShareFile;
+  storePage: StorePageOpener;
   /** Calls `listener` when the device goes online. Returns a function that unsubscribes. */
   subscribeToReconnect: (listener: () => void) => () => void;
 }

@@ -17,6 +17,7 @@ import { subscribeToReconnect } from './network';
 import { getRegion } from './region';
 import { platformSecretStore } from './secrets/platform-secret-store';
 import { openDatabase } from './sqlite/open-database';
+import { platformStorePage } from './store-page/platform-store-page';
 import { isSystemUiOpen } from './system-ui';
 
 export const platformDevice: Device = {
@@ -37,5 +38,6 @@ export const platformDevice: Device = {
   secretStore: platformSecretStore,
   setAppSwitcherPrivacy,
   shareFile,
+  storePage: platformStorePage,
   subscribeToReconnect,
 };

@@ -20,6 +20,7 @@ import { scan } from './messages/scan';
 import { settings } from './messages/settings';
 import { shell } from './messages/shell';
 import { styling } from './messages/styling';
+import { supporter } from './messages/supporter';
 import { virtualMeters } from './messages/virtual-meters';
 
 /** Each key is the first segment of its messages' keys, as in `t('common.save')`. */
@@ -46,5 +47,6 @@ export const CATALOG = {
   settings,
   shell,
   styling,
+  supporter,
   virtualMeters,
 };

@@ -21,7 +21,7 @@ describeImplementations((cloud, completeStorePage) => {
   test('the seven tiers are listed in order, with prices', async () => {
     const prices = await cloud.supporters.listPrices();
     expect(prices.map(({ tier }) => tier)).toEqual(SUPPORTER_TIERS);
-    expect(prices[0]).toEqual({ tier: 'XXS', amount: 99, currency: 'EUR' });
+    expect(prices[0]).toEqual({ tier: 'XXS', amount: 0.99, currency: 'EUR' });
   });
 
   test('a new household has no tier and may take the free offer', async () => {

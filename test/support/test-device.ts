@@ -23,6 +23,7 @@ export function createTestDevice(connection: SqliteConnection): Device {
     secretStore: createMemorySecretStore(),
     setAppSwitcherPrivacy: null,
     shareFile: async () => undefined,
+    storePage: { returnTo: 'phoneApp', openPage: async () => undefined },
     subscribeToReconnect: () => () => undefined,
   };
 }

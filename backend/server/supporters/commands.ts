@@ -42,6 +42,17 @@ async function findOrCreateCustomerId(
   return id;
 }
 
+/** Expiring comes first, so that no earlier session can complete after the look-up. */
+async function expireCheckoutsAndReconcile(
+  transaction: Transaction,
+  gateway: StripeGateway,
+  householdId: string,
+): Promise<{ unpaidIds: string[] }> {
+  for (const customerId of await listCustomerIds(transaction, householdId))
+    await gateway.expireCheckouts(customerId);
+  return reconcileSubscriptions(transaction, gateway, householdId);
+}
+
 /** Returns the URL of a Checkout Session, which is then the household's only way to be billed. */
 export async function startCheckout(
   billing: Billing,
@@ -54,10 +65,7 @@ export async function startCheckout(
   await refreshSubscription(billing.pool, gateway, householdId);
 
   return runWithBillingLock(billing.pool, [householdId], async (transaction) => {
-    // Expiring comes first, so that no earlier session can complete after the look-up.
-    for (const customerId of await listCustomerIds(transaction, householdId))
-      await gateway.expireCheckouts(customerId);
-    const { unpaidIds } = await reconcileSubscriptions(transaction, gateway, householdId);
+    const { unpaidIds } = await expireCheckoutsAndReconcile(transaction, gateway, householdId);
     await assertNotSubscribed(transaction, householdId);
     for (const subscriptionId of unpaidIds) await gateway.cancelSubscription(subscriptionId);
 
@@ -88,7 +96,8 @@ export async function transferSubscription(
       [sourceId, targetId],
     );
     await recordSubscription(transaction, sourceId, null);
-    if (gateway && movedCustomerCount) await reconcileSubscriptions(transaction, gateway, targetId);
+    if (gateway && movedCustomerCount)
+      await expireCheckoutsAndReconcile(transaction, gateway, targetId);
     await transaction.query(
       `UPDATE households
        SET free_offer_ends_at = (SELECT free_offer_ends_at FROM households WHERE id = $1)

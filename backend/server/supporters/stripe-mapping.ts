@@ -5,6 +5,12 @@ import { ApiError } from '../api-error';
 
 const STATUSES_WITH_TIER: Stripe.Subscription.Status[] = ['active', 'trialing', 'past_due'];
 
+/** From https://docs.stripe.com/currencies, which differs from ISO 4217. */
+const ZERO_DECIMAL_CURRENCIES = 'bif clp djf gnf jpy kmf krw mga pyg rwf vnd vuv xaf xof xpf'.split(
+  ' ',
+);
+const THREE_DECIMAL_CURRENCIES = ['bhd', 'jod', 'kwd', 'omr', 'tnd'];
+
 export interface Offer {
   priceId: string;
   price: Price;
@@ -13,6 +19,11 @@ export interface Offer {
 /** A tier is identified by its product, so that subscribers keep it when its price changes. */
 export function getProductId(tier: Tier): string {
   return `supporter_${tier.toLowerCase()}`;
+}
+
+function getMinorUnitsPerUnit(currency: string): number {
+  if (ZERO_DECIMAL_CURRENCIES.includes(currency)) return 1;
+  return THREE_DECIMAL_CURRENCIES.includes(currency) ? 1000 : 100;
 }
 
 /** Returns null unless the tier's product is on sale at a fixed monthly price. */
@@ -24,7 +35,11 @@ export function toOffer(tier: Tier, products: Stripe.Product[]): Offer | null {
   if (price.recurring?.interval !== 'month' || price.recurring.interval_count !== 1) return null;
   return {
     priceId: price.id,
-    price: { tier, amount: price.unit_amount, currency: price.currency.toUpperCase() },
+    price: {
+      tier,
+      amount: price.unit_amount / getMinorUnitsPerUnit(price.currency),
+      currency: price.currency.toUpperCase(),
+    },
   };
 }
 

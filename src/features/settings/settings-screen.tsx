@@ -6,6 +6,7 @@ import { Screen } from '../../ui/screen';
 import { BackupSettings } from '../backup/backup-settings';
 import { LockSettings } from '../lock/lock-settings';
 import { ReminderSettings } from '../reminders/reminder-settings';
+import { SupporterSettings } from '../supporter/supporter-settings';
 import { RegionSettings } from './region-settings';
 
 export function SettingsScreen(): ReactElement {
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
         <ReminderSettings />
         <LockSettings />
         <RegionSettings />
+        <SupporterSettings />
       </ResponsiveGrid>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { SupporterScreen as default } from '../features/supporter/supporter-screen';

@@ -73,11 +73,15 @@ async function replaceSchedule(
   channelName: string,
 ): Promise<void> {
   await registerChannel(channelName);
-  const identifiers = plan.map((_, index) => `planned-${index}`);
+  // iOS rejects a date that has passed since `plan` was computed.
+  const upcoming = plan.filter(
+    ({ trigger }) => trigger.type === 'repeating' || trigger.firesAt > Date.now(),
+  );
+  const identifiers = upcoming.map((_, index) => `planned-${index}`);
   for (const { identifier } of await getAllScheduledNotificationsAsync()) {
     if (!identifiers.includes(identifier)) await cancelScheduledNotificationAsync(identifier);
   }
-  for (const [index, { title, body, route, trigger }] of plan.entries()) {
+  for (const [index, { title, body, route, trigger }] of upcoming.entries()) {
     await scheduleNotificationAsync({
       identifier: identifiers[index],
       content: { title, body, sound: true, data: { route } },

@@ -1,13 +1,4 @@
-import { number, object, string, type ObjectSchema } from 'yup';
-
-import {
-  idSchema,
-  instantSchema,
-  integerSchema,
-  MAX_NOTE_LENGTH,
-  microsSchema,
-} from '../field-schemas';
-import { MAX_WHOLE_DIGITS, type Micros } from '../numbers/micros';
+import type { Micros } from '../numbers/micros';
 import type { Instant } from '../time/time-range';
 
 export const TARIFFS = ['single', 'high', 'low'] as const;
@@ -36,18 +27,6 @@ export interface Reading extends ReadingKey {
   note: string | null;
   source: ReadingSource;
 }
-
-export const readingSchema: ObjectSchema<Reading> = object({
-  meterId: idSchema,
-  tariff: string().defined().oneOf(TARIFFS),
-  takenAt: instantSchema,
-  valueMicros: microsSchema,
-  endsAt: instantSchema.nullable(),
-  rolloverDigits: integerSchema.min(1).max(MAX_WHOLE_DIGITS).nullable(),
-  temperature: number().defined().nullable(),
-  note: string().defined().max(MAX_NOTE_LENGTH).nullable(),
-  source: string().defined().oneOf(READING_SOURCES),
-});
 
 export type NewReading = Pick<Reading, 'meterId' | 'takenAt' | 'valueMicros'> & Partial<Reading>;
 

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { createLocalCloud } from '../../../dev/cloud/local-cloud';
+import { createMemoryFileStorage } from '../../../dev/node/memory-storage';
 import { installAppStateEmitter } from '../../../test/support/app-state';
 import { buildMeter, parseLocal } from '../../../test/support/household-fixture';
 import { enterPin, openDatabaseWithPin, PIN } from '../../../test/support/pin-fixture';
@@ -38,10 +40,19 @@ test('check 9: reopening shows the lock screen, and five wrong PINs start a 30 s
   expect(screen.getByText('Power')).toBeVisible();
 });
 
-test('setting a PIN warns first, and then hides the app from the app switcher', async () => {
+test('before a PIN is set, the app warns and offers the recovery code and a backup file', async () => {
+  await renderApp({
+    url: '/lock/pin',
+    services: { cloud: createLocalCloud(createMemoryFileStorage()) },
+  });
+  expect(await screen.findByText('A forgotten PIN cannot be reset')).toBeVisible();
+  expect(screen.getByRole('button', { name: /recovery code/i })).toBeVisible();
+  expect(screen.getByRole('button', { name: /Save a backup file/ })).toBeVisible();
+});
+
+test('setting a PIN hides the app from the app switcher', async () => {
   const setAppSwitcherPrivacy = jest.fn(async () => undefined);
   await renderApp({ url: '/lock/pin', device: { setAppSwitcherPrivacy } });
-  expect(await screen.findByText('A forgotten PIN cannot be reset')).toBeVisible();
   await pressControl('Continue');
   await enterPin(PIN, 'Continue');
   await enterPin(PIN, 'Save');

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ import type { ScanResult } from '../scan/scanner';
 import { useStore } from '../shell/store-context';
 import { CounterValueField } from './counter-value-field';
 import { DeleteReadingButton } from './delete-buttons';
-import { openExchangeForReadings } from './exchange-draft';
+import { useSaveExchangeDraft } from './exchange-draft';
 import { NoteField } from './note-field';
 import { createTariffInputs, createTariffInputsSchema, listEnteredValues } from './tariff-inputs';
 import { useReadingReview } from './use-reading-review';
@@ -48,6 +49,7 @@ export function CounterReadingForm({
   const { t } = useTranslation();
   const store = useStore();
   const formatter = useFormatter();
+  const saveExchangeDraft = useSaveExchangeDraft();
   const reviewReadings = useReadingReview(meter);
   const tariffs = listTariffs(meter);
   const [tariff, setTariff] = useState(tariffs[0]);
@@ -96,8 +98,10 @@ export function CounterReadingForm({
           replaceReadings(writer, meter.id, replacedTakenAt, review.readings),
         );
         return navigateBack;
-      case 'exchange':
-        return () => openExchangeForReadings({ ...review.draft, replacedTakenAt });
+      case 'exchange': {
+        const exchangeRoute = await saveExchangeDraft({ ...review.draft, replacedTakenAt });
+        return () => router.replace(exchangeRoute);
+      }
       case 'duplicateMinute':
         form.setError('time', { message: t('readings.duplicateMinute') });
         return null;

@@ -1,9 +1,11 @@
-import { router, type Href } from 'expo-router';
-import { array, boolean, object, type ObjectSchema } from 'yup';
+import { useLocalSearchParams, type Href } from 'expo-router';
+import { useState } from 'react';
 
-import { instantSchema } from '../../domain/field-schemas';
-import { readingSchema, type Reading } from '../../domain/readings/reading';
+import type { DeviceSetting } from '../../db/device-settings';
+import type { Reading } from '../../domain/readings/reading';
 import type { Instant } from '../../domain/time/time-range';
+import { useDevice } from '../shell/services';
+import { useDeviceSetting, useStore } from '../shell/store-context';
 
 /** Unsaved readings that only an exchange explains. They are saved together with it. */
 export interface ExchangeDraft {
@@ -13,27 +15,26 @@ export interface ExchangeDraft {
   replacedTakenAt: Instant | null;
 }
 
-const draftSchema: ObjectSchema<ExchangeDraft> = object({
-  readings: array(readingSchema).defined().min(1),
-  isOldMeter: boolean().defined(),
-  replacedTakenAt: instantSchema.nullable(),
-}).json();
+/** A route parameter would show the values in the browser's history, also while the app is locked. */
+const DRAFT_SETTING: DeviceSetting<{ id: string; draft: ExchangeDraft } | null> = {
+  key: 'exchangeDraft',
+  defaultValue: null,
+};
 
-/** The draft is a route parameter, so it survives a reload. */
-export function getExchangeHref(draft: ExchangeDraft): Href {
-  const [{ meterId }] = draft.readings;
-  // The router decodes a parameter twice, which would alter a note that contains "%41".
-  const json = JSON.stringify(draft).replaceAll('%', '\\u0025');
-  return { pathname: `/meters/${meterId}/exchange`, params: { draft: json } };
+/** The returned function resolves with the route of the exchange form for `draft`. */
+export function useSaveExchangeDraft(): (draft: ExchangeDraft) => Promise<Href> {
+  const device = useDevice();
+  const store = useStore();
+  return async (draft) => {
+    const id = device.createId();
+    await store.write((writer) => writer.setDeviceSetting(DRAFT_SETTING, { id, draft }));
+    return { pathname: `/meters/${draft.readings[0].meterId}/exchange`, params: { draftId: id } };
+  };
 }
 
-/** Replaces the current screen. */
-export function openExchangeForReadings(draft: ExchangeDraft): void {
-  router.replace(getExchangeHref(draft));
-}
-
-export function parseExchangeDraft(parameter: string | undefined): ExchangeDraft | null {
-  return parameter !== undefined && draftSchema.isValidSync(parameter)
-    ? draftSchema.cast(parameter)
-    : null;
+export function useRouteExchangeDraft(): ExchangeDraft | null {
+  const { draftId } = useLocalSearchParams<{ draftId?: string }>();
+  // Read once, because a later draft replaces the stored one.
+  const [stored] = useState(useDeviceSetting(DRAFT_SETTING));
+  return stored && stored.id === draftId ? stored.draft : null;
 }

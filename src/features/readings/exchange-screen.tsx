@@ -26,7 +26,7 @@ import { useRouteMeter } from '../meters/meter-routes';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useHousehold, useStore } from '../shell/store-context';
 import { DeleteExchangeButton } from './delete-buttons';
-import { parseExchangeDraft, type ExchangeDraft } from './exchange-draft';
+import { useRouteExchangeDraft, type ExchangeDraft } from './exchange-draft';
 import {
   createExchangeFormSchema,
   createExchangeFormValues,
@@ -38,13 +38,12 @@ import { appendTariffName } from './tariff-inputs';
 export function ExchangeScreen(): ReactElement {
   const meter = useRouteMeter();
   const { exchanges } = useHousehold();
-  const { exchangeId, draft } = useLocalSearchParams<{ exchangeId?: string; draft?: string }>();
+  const { exchangeId } = useLocalSearchParams<{ exchangeId?: string }>();
+  const draft = useRouteExchangeDraft();
   // Looked up once, because saving a new date replaces the record.
   const [storedExchange] = useState(() => exchanges.find(({ id }) => id === exchangeId));
   if (!meter || (exchangeId && !storedExchange)) return <NotFoundScreen />;
-  return (
-    <ExchangeForm meter={meter} storedExchange={storedExchange} draft={parseExchangeDraft(draft)} />
-  );
+  return <ExchangeForm meter={meter} storedExchange={storedExchange} draft={draft} />;
 }
 
 interface ExchangeFormProps {

@@ -45,7 +45,7 @@ function PermissionNotice({ activeReminders }: DeliveryNoticeProps): ReactElemen
           onPress={() => void Linking.openSettings()}
         />
       ) : (
-        <Button label={t('reminders.permission.allow')} onPress={requestPermission} />
+        <Button label={t('reminders.permission.allow')} onPress={() => requestPermission()} />
       )}
     </Notice>
   );

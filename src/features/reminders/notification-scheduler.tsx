@@ -11,7 +11,10 @@ import { useDevice } from '../shell/services';
 import { useHousehold } from '../shell/store-context';
 import { useCurrentTime } from '../shell/use-current-time';
 import { planNotifications } from './plan-notifications';
-import { useNotificationPermission } from './use-notification-permission';
+import {
+  useFirstPermissionRequest,
+  useNotificationPermission,
+} from './use-notification-permission';
 
 const RETRY_COUNT = 2;
 
@@ -22,31 +25,32 @@ export function NotificationScheduler(): ReactElement | null {
 }
 
 function NotificationEffects({ notifications }: { notifications: Notifications }): null {
-  useScheduleReconciliation(notifications);
+  const plan = useNotificationPlan();
+  useFirstPermissionRequest(plan.length > 0);
+  useScheduleReconciliation(notifications, plan);
   useTapNavigation(notifications);
   return null;
 }
 
-function useScheduleReconciliation(notifications: Notifications): void {
+function useNotificationPlan(): PlannedNotification[] {
   const { t } = useTranslation();
-  const device = useDevice();
+  const { timeZone } = useDevice().getRegion();
   const household = useHousehold();
   const now = useCurrentTime();
   const isRedacted = useHasPin();
+  return useMemo(
+    () => planNotifications(household, { t, now, isRedacted, timeZone }),
+    [household, isRedacted, now, t, timeZone],
+  );
+}
+
+function useScheduleReconciliation(
+  notifications: Notifications,
+  plan: PlannedNotification[],
+): void {
+  const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const { permission } = useNotificationPermission();
-
-  const plan = useMemo(() => {
-    if (permission === null) return null;
-    if (permission !== 'granted') return [];
-    return planNotifications(household, {
-      t,
-      now,
-      isRedacted,
-      timeZone: device.getRegion().timeZone,
-    });
-  }, [device, household, isRedacted, now, permission, t]);
-
   const { mutate: replaceSchedule } = useMutation({
     mutationFn: (newPlan: PlannedNotification[]) =>
       notifications.replaceSchedule(newPlan, t('reminders.title')),
@@ -56,12 +60,12 @@ function useScheduleReconciliation(notifications: Notifications): void {
     onError: () => showSnackbar(t('reminders.schedulingFailed')),
   });
   const applyPlan = useEffectEvent(() => {
-    if (plan) replaceSchedule(plan);
+    if (permission !== null) replaceSchedule(permission === 'granted' ? plan : []);
   });
 
   // Also runs at each launch, because a force stop on Android cancels the app's alarms.
   const serializedPlan = JSON.stringify(plan);
-  useEffect(() => applyPlan(), [serializedPlan]);
+  useEffect(() => applyPlan(), [permission, serializedPlan]);
 }
 
 function useTapNavigation(notifications: Notifications): void {

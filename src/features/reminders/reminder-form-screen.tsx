@@ -23,7 +23,6 @@ import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
 import { ScheduleFields, type ReminderFormValues } from './schedule-fields';
-import { useNotificationPermission } from './use-notification-permission';
 
 export function ReminderFormScreen(): ReactElement {
   const meter = useRouteMeter();
@@ -49,7 +48,6 @@ function ReminderForm({
   const device = useDevice();
   const store = useStore();
   const household = useHousehold();
-  const { permission, requestPermission } = useNotificationPermission();
   const otherMeters = listMetersWithoutReminders(household).filter(({ id }) => id !== meter.id);
   const otherReminders = listReminders(household, meter.id).filter(
     ({ id }) => id !== storedReminder?.id,
@@ -74,7 +72,6 @@ function ReminderForm({
       savedAt: Date.now(),
     }));
     await store.write((writer) => writer.saveRecords('reminders', reminders));
-    if (values.enabled && permission === 'requestable') requestPermission();
     return navigateBack;
   });
 

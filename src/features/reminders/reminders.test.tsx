@@ -61,6 +61,13 @@ describe('reminders', () => {
     expect(await listPendingRequests()).toEqual([]);
   });
 
+  test('deleting a reminder cancels its notification', async () => {
+    await renderApp({ url: '/meters/Power/reminders', fixture, device });
+    await pressControl(/Monthly on day 1/);
+    await pressControl('Delete reminder');
+    expect(await listPendingRequests()).toEqual([]);
+  });
+
   test('a tap opens the meter’s Add reading', async () => {
     await renderApp({ fixture, device });
     const [request] = await listPendingRequests();
@@ -139,6 +146,18 @@ describe('reading round', () => {
     expect([...getSeries(household, 'Power', 'low').takenAt]).toEqual([
       getSeries(household, 'Power', 'high').takenAt[0],
     ]);
+  });
+
+  test('Scan fills in the value of the current meter', async () => {
+    const recognizer = {
+      loadModel: async () => undefined,
+      recognizeDigits: async () => [{ text: '01234.5', weight: 1 }],
+    };
+    await renderApp({ url, fixture: { meters: [power, water] }, device: { recognizer } });
+    await pressControl('Scan');
+    await pressControl('Take photo');
+    await pressControl(/1,234\.5/);
+    expect(screen.getByLabelText('Meter reading')).toHaveDisplayValue('1234.5');
   });
 
   test('the round continues after a lower value is saved as an exchange', async () => {

@@ -21,7 +21,7 @@ import {
 } from '../../ui/form/number-input';
 import { useFormSubmit, type FormSubmission } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
-import { getExchangeHref } from '../readings/exchange-draft';
+import { useSaveExchangeDraft } from '../readings/exchange-draft';
 import { useReadingReview } from '../readings/use-reading-review';
 import type { ScanResult } from '../scan/scanner';
 import { useStore } from '../shell/store-context';
@@ -50,6 +50,7 @@ export function useStepForm({ step, startedAt, onComplete }: StepFormOptions): S
   const { t } = useTranslation();
   const store = useStore();
   const reviewReadings = useReadingReview(meter);
+  const saveExchangeDraft = useSaveExchangeDraft();
   const isExchangeOpen = useRef(false);
 
   const sign = meter.mayRunBackwards ? 'any' : 'nonNegative';
@@ -75,7 +76,7 @@ export function useStepForm({ step, startedAt, onComplete }: StepFormOptions): S
       onComplete();
     } else if (review.decision === 'exchange') {
       isExchangeOpen.current = true;
-      router.push(getExchangeHref({ ...review.draft, replacedTakenAt: null }));
+      router.push(await saveExchangeDraft({ ...review.draft, replacedTakenAt: null }));
     } else if (review.decision === 'duplicateMinute') {
       form.setError('input', { message: t('round.duplicateMinute') });
     }

@@ -6,6 +6,7 @@ import { AppState, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { useLock } from '../lock/lock-context';
 import { useDevice } from '../shell/services';
 
 interface CameraPermissionGateProps {
@@ -25,6 +26,9 @@ export function CameraPermissionGate({
   const { t } = useTranslation();
   const { openSettings } = useDevice().camera;
   const { status, requestPermission } = useCameraPermission();
+  const { isLocked } = useLock();
+  // The camera and its torch must not keep running beneath the lock screen.
+  if (isLocked) return null;
   if (status === 'granted') return children;
 
   const hint = t(openSettings ? 'scan.permission.phoneHint' : 'scan.permission.browserHint');

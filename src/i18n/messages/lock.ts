@@ -31,7 +31,7 @@ export const lock = defineMessages({
       title: 'A forgotten PIN cannot be reset',
       message:
         'You would have to reinstall the app or, in a browser, clear this site’s data. That deletes all meters and readings on this device. Only your recovery code or a backup file brings them back.',
-      precautions: 'Save these first',
+      precautions: 'Before you continue',
     },
     forgotten: {
       title: 'Forgotten your PIN?',
@@ -69,13 +69,13 @@ export const lock = defineMessages({
     warning: {
       title: 'Eine vergessene PIN lässt sich nicht zurücksetzen',
       message:
-        'Du müsstest die App neu installieren oder im Browser die Daten dieser Website löschen. Das löscht alle Zähler und Stände auf diesem Gerät. Nur dein Wiederherstellungscode oder eine Sicherungsdatei bringt sie zurück.',
+        'Du müsstest die App neu installieren oder im Browser die Daten dieser Website löschen. Das löscht alle Zähler und Stände auf diesem Gerät. Nur dein Wiederherstellungscode oder eine Backup-Datei bringt sie zurück.',
       precautions: 'Vorher sichern',
     },
     forgotten: {
       title: 'PIN vergessen?',
       message:
-        'Installiere die App neu oder lösche im Browser die Daten dieser Website. Das entfernt die PIN, aber auch alle Zähler und Stände auf diesem Gerät. Hole sie danach mit deinem Wiederherstellungscode oder einer Sicherungsdatei zurück.',
+        'Installiere die App neu oder lösche im Browser die Daten dieser Website. Das entfernt die PIN, aber auch alle Zähler und Stände auf diesem Gerät. Hole sie danach mit deinem Wiederherstellungscode oder einer Backup-Datei zurück.',
     },
     biometrics: { label: 'Mit Gesicht oder Finger entsperren', prompt: 'Zählerstände entsperren' },
   },

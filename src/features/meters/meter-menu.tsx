@@ -1,5 +1,6 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import type { Meter } from '../../domain/meters/meter';
 import { canHaveReminders } from '../../domain/reminders/meter-reminders';
 import { MenuButton } from '../../ui/overlay/menu-button';
 import { openMeterReminders } from '../reminders/reminder-routes';
+import { openImport } from '../import/import-routes';
 import { useMeterCommands } from './use-meter-commands';
 
 export function MeterMenu({ meter }: { meter: Meter }): ReactElement {
@@ -18,6 +20,11 @@ export function MeterMenu({ meter }: { meter: Meter }): ReactElement {
       label={t('common.actionsFor', { name: meter.name })}
       title={meter.name}
       items={[
+        meter.mode !== 'virtual' && {
+          label: t('import.action'),
+          icon: FileInput,
+          onPress: () => openImport(meter.id),
+        },
         canHaveReminders(meter) && {
           label: t('reminders.title'),
           icon: Bell,

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,7 @@ import { RestoreButton } from '../backup/backup-rows';
 import { RecoveryCodeNotice } from '../backup/recovery-code-notice';
 import { HouseholdBalanceCard } from '../billing/household-balance-card';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
+import { openImport } from '../import/import-routes';
 import { useHousehold } from '../shell/store-context';
 import { MeterCard } from './meter-card';
 import { openMeter } from './meter-routes';
@@ -86,6 +88,12 @@ function NoMeters(): ReactElement {
       message={t('meters.empty.message')}
     >
       <Button icon={Plus} label={t('meters.empty.addFirst')} onPress={openNewMeterForm} />
+      <Button
+        variant="secondary"
+        icon={FileInput}
+        label={t('import.action')}
+        onPress={() => openImport()}
+      />
       <RestoreButton />
     </EmptyState>
   );

@@ -7,6 +7,7 @@ import { BackupSettings } from '../backup/backup-settings';
 import { LockSettings } from '../lock/lock-settings';
 import { ReminderSettings } from '../reminders/reminder-settings';
 import { SupporterSettings } from '../supporter/supporter-settings';
+import { DataSettings } from './data-settings';
 import { RegionSettings } from './region-settings';
 
 export function SettingsScreen(): ReactElement {
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
     <Screen isTab width="wide" title={t('settings.title')}>
       <ResponsiveGrid>
         <BackupSettings />
+        <DataSettings />
         <ReminderSettings />
         <LockSettings />
         <RegionSettings />

@@ -1,0 +1,190 @@
+import { countDaysInMonth } from '../../time/local-date';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/time-range';
+import type { WallClock } from '../../time/time-zone';
+import type { Cell } from './cell';
+import { parseMonthName } from './month-names';
+
+export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export type DatePrecision = 'year' | 'month' | 'day' | 'time';
+
+/** The three numbers of a date, as written. They may not form a valid date. */
+export interface DateFields {
+  numbers: [number, number, number];
+  /** Null if only the whole column can tell the order. */
+  order: DateOrder | null;
+  precision: DatePrecision;
+  text: string;
+}
+
+export interface TimeOfDay {
+  /** Whole minutes since midnight, in milliseconds. */
+  elapsedMs: number;
+  utcOffsetMs: number | null;
+}
+
+const MAX_DATE_LENGTH = 70;
+const CENTURY_PIVOT = 70;
+
+const TIME_START_PATTERN =
+  /(?:T|_|,? +(?:(?:um|at|om|à|-) +)?)\d{1,2}(?::\d|h\d\d|\.\d\d(?: ?Uhr)?$| ?[ap]m\b| Uhr)/i;
+const TIME_PATTERN =
+  /^(?:T|_|,? *(?:(?:um|at|om|à|-) +)?)(\d{1,2})(?:[:h.](\d\d?))?(?::\d\d?(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?|uhr|h)?(?: ?[-–] \d\d?:\d\d)? ?(.*)$/i;
+const OFFSET_PATTERN = /^(?:UTC|GMT)? ?([+-])(\d\d?)(?::?(\d\d))?(?: [A-Z]{3,4}| \(.*\)|\[.*\])?$/;
+const OFFSET_HOURS_BY_ZONE = new Map(
+  Object.entries({
+    Z: 0,
+    UTC: 0,
+    GMT: 0,
+    BST: 1,
+    CET: 1,
+    MEZ: 1,
+    CEST: 2,
+    MESZ: 2,
+    EST: -5,
+    EDT: -4,
+    CST: -6,
+    CDT: -5,
+    MST: -7,
+    MDT: -6,
+    PST: -8,
+    PDT: -7,
+  }),
+);
+
+export function parseUtcOffset(text: string): number | null {
+  const zoneHours = OFFSET_HOURS_BY_ZONE.get(text.toUpperCase());
+  if (zoneHours !== undefined) return zoneHours * HOUR_MS;
+  const match = OFFSET_PATTERN.exec(text);
+  if (!match || Number(match[2]) > 14) return null;
+  const offsetMs = Number(match[2]) * HOUR_MS + Number(match[3] ?? 0) * MINUTE_MS;
+  return match[1] === '-' ? -offsetMs : offsetMs;
+}
+
+/** Accepts `24:00`, and ignores seconds and the end of a range such as `00:00 - 00:15`. */
+export function parseTimeOfDay(text: string): TimeOfDay | null {
+  const match = TIME_PATTERN.exec(text);
+  if (!match) return null;
+  const [, hourText, minuteText = '0', dayHalf, zoneText] = match;
+  const hour = dayHalf ? (Number(hourText) % 12) + (/p/i.test(dayHalf) ? 12 : 0) : Number(hourText);
+  const elapsedMs = hour * HOUR_MS + Number(minuteText) * MINUTE_MS;
+  const utcOffsetMs = zoneText ? parseUtcOffset(zoneText) : null;
+  const isValid =
+    Number(minuteText) < 60 && elapsedMs <= DAY_MS && (!zoneText || utcOffsetMs !== null);
+  return isValid ? { elapsedMs, utcOffsetMs } : null;
+}
+
+/** Returns the length of the part of `text` before the time of day. */
+export function findDateLength(text: string): number {
+  const index = text.length > MAX_DATE_LENGTH ? -1 : text.search(TIME_START_PATTERN);
+  return index < 0 ? text.length : index;
+}
+
+function createFields(
+  text: string,
+  year: string,
+  month?: string | number,
+  day?: string,
+): DateFields {
+  const precision = day ? 'day' : month ? 'month' : 'year';
+  const numbers: DateFields['numbers'] = [Number(year), Number(month ?? 1), Number(day ?? 1)];
+  return { numbers, order: 'ymd', precision, text };
+}
+
+function parseNamedMonthDate(text: string): DateFields | null {
+  const withoutOrdinals = text.replace(/(\d)(st|nd|rd|th|er)\b/i, '$1').replace(/ (de|of) /g, ' ');
+  const words = withoutOrdinals.match(/[^\d\s.,/'-]+/g) ?? [];
+  const numbers: string[] = withoutOrdinals.match(/\d+/g) ?? [];
+  // A word before the month is a weekday.
+  const month = words.length <= 2 ? parseMonthName(words.at(-1) ?? '') : null;
+  if (month === null || numbers.length > 2) return null;
+  const [year = '', day] = numbers.at(0)?.length === 4 ? numbers : numbers.reverse();
+  const isComplete = /^(\d\d){1,2}$/.test(year) && (words.length === 1 || day !== undefined);
+  return isComplete ? createFields(text, year, month, day) : null;
+}
+
+/** `text` holds no time of day. */
+export function parseDateFields(text: string): DateFields | null {
+  if (text.length > MAX_DATE_LENGTH) return null;
+  const numeric = /^(?:[a-z]{2,10}\.?,? )?(\d{1,4})([-./ ]) ?(\d\d?)\2 ?(\d{4}|\d\d?)\.?$/i.exec(
+    text,
+  );
+  if (numeric) {
+    const [, first, , second, third] = numeric;
+    const numbers: DateFields['numbers'] = [Number(first), Number(second), Number(third)];
+    if (first.length === 3 || (first.length < 2 && third.length < 2)) return null;
+    return { numbers, order: first.length === 4 ? 'ymd' : null, precision: 'day', text };
+  }
+  const yearFirst =
+    /^((?:19|20)\d\d)(?:[-/](\d\d?))?$/.exec(text) ??
+    /^((?:19|20)\d\d)([01]\d)([0-3]\d)?$/.exec(text);
+  if (yearFirst) return createFields(text, yearFirst[1], yearFirst[2], yearFirst[3]);
+  const monthFirst = /^(\d\d?)[-./]((?:19|20)\d\d)$/.exec(text);
+  return monthFirst ? createFields(text, monthFirst[2], monthFirst[1]) : parseNamedMonthDate(text);
+}
+
+const FIELD_INDEXES: Record<DateOrder, [year: number, month: number, day: number]> = {
+  dmy: [2, 1, 0],
+  mdy: [2, 0, 1],
+  ymd: [0, 1, 2],
+};
+
+/** Returns NaN for a date that does not exist, such as 31 February. */
+export function resolveDate({ numbers, order }: DateFields, columnOrder: DateOrder): WallClock {
+  const [yearIndex, monthIndex, dayIndex] = FIELD_INDEXES[order ?? columnOrder];
+  const month = numbers[monthIndex];
+  const day = numbers[dayIndex];
+  let year = numbers[yearIndex];
+  if (year < 100) year += year < CENTURY_PIVOT ? 2000 : 1900;
+  const isValid =
+    month >= 1 && month <= 12 && day >= 1 && (day <= 28 || day <= countDaysInMonth(year, month));
+  return isValid ? Date.UTC(year, month - 1, day) : NaN;
+}
+
+/** True for text in the form of a date that could not be a plain number. */
+export function isDateCell(cell: Cell): boolean {
+  if (typeof cell === 'number') return false;
+  const text = cell.trim();
+  if (/^\d*[.,]?\d*$/.test(text) && !/^(0[1-9]|1[0-2])\.20[0-4]\d$/.test(text)) return false;
+  if (!/\d/.test(text)) return false;
+  const dateLength = findDateLength(text);
+  const hasValidTime =
+    dateLength === text.length ||
+    parseTimeOfDay(text.slice(dateLength).replace(/\s/g, ' ')) !== null;
+  return hasValidTime && parseDateFields(text.slice(0, dateLength)) !== null;
+}
+
+export function isTimeCell(cell: Cell): boolean {
+  const text = String(cell).trim();
+  return text.length < MAX_DATE_LENGTH && /^\d\d?(:\d\d|h\d\d| ?[ap]m$|(\.\d\d)? Uhr$)/i.test(text);
+}
+
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
+
+/** Returns ISO text, without a time for a whole day. */
+export function formatSerialDate(serial: number): string {
+  const seconds = Math.round((serial * DAY_MS) / 1000);
+  const text = new Date(SPREADSHEET_EPOCH + seconds * 1000).toISOString();
+  return text.slice(0, Number.isInteger(serial) ? 10 : 16);
+}
+
+/** Rewrites a spreadsheet serial, a Unix time or `YYYYMMDDhhmm` as ISO text. Null for other text. */
+export function convertNumericDate(text: string): string | null {
+  if (!/^\d{5,14}([.,]\d+)?$/.test(text)) return null;
+  const compact = /^(20\d\d)(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)?$/.exec(text);
+  if (compact) return `${compact.slice(1, 4).join('-')}T${compact[4]}:${compact[5]}`;
+  const value = Number(text.replace(',', '.'));
+  // Each range spans about the years 1980 to 2070.
+  if (value >= 29_000 && value < 62_000) return formatSerialDate(value);
+  if (value >= 3e8 && value < 3.2e9) return new Date(value * 1000).toISOString();
+  return value >= 3e11 && value < 3.2e12 ? new Date(value).toISOString() : null;
+}
+
+/** True for a number that can be a date, which only its column's header or position can confirm. */
+export function isNumericDateCell(cell: Cell): boolean {
+  const text = String(cell).trim();
+  return (
+    convertNumericDate(text) !== null || (/^\d{6,8}$/.test(text) && parseDateFields(text) !== null)
+  );
+}

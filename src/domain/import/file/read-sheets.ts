@@ -1,0 +1,55 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js';
+import { detect as detectEncoding } from 'chardet';
+
+import type { Sheet } from '../cells/cell';
+import type { Checkpoint } from '../checkpoint';
+import { ImportRefusal, MAX_FILE_BYTES } from '../refusal';
+import { readText } from './read-text';
+
+export interface ImportFile {
+  name: string;
+  byteCount: number;
+  readBytes: () => Promise<Uint8Array>;
+}
+
+/** chardet needs seconds for each megabyte. */
+const ENCODING_SAMPLE_BYTES = 8192;
+
+/** These match the first bytes, read as Latin-1. */
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const XLS_SIGNATURE = '\xd0\xcf\x11\xe0';
+const OTHER_FORMAT_PATTERN =
+  /^(%PDF|\x89PNG|\xff\xd8\xff|GIF8|.\x8b|SQLite|....ftyp|\s*(<[?!a-z]|\{|\[\s*[{[]))/is;
+
+/** ASCII tells nothing about the encoding, so the sample is the block with the first other byte. */
+function takeEncodingSample(bytes: Uint8Array): Uint8Array {
+  let index = 0;
+  while (index < bytes.length && bytes[index] > 0 && bytes[index] < 0x80) index++;
+  const start = Math.max(0, index - ENCODING_SAMPLE_BYTES / 2);
+  return bytes.subarray(start, start + ENCODING_SAMPLE_BYTES);
+}
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return legacyHookDecode(bytes, detectEncoding(takeEncodingSample(bytes)) ?? undefined);
+  } catch {
+    throw new ImportRefusal('notATable');
+  }
+}
+
+/** The first stage: bytes to rows of cells. The content decides the format, not the file name. */
+export async function readSheets(file: ImportFile, checkpoint: Checkpoint): Promise<Sheet[]> {
+  if (file.byteCount > MAX_FILE_BYTES) throw new ImportRefusal('fileTooLarge');
+  const bytes = await file.readBytes();
+  if (bytes.length === 0) throw new ImportRefusal('emptyFile');
+
+  const signature = String.fromCharCode(...bytes.subarray(0, 16));
+  if (OTHER_FORMAT_PATTERN.test(signature)) throw new ImportRefusal('notATable');
+  const isZip = signature.startsWith(ZIP_SIGNATURE);
+  if (!isZip && !signature.startsWith(XLS_SIGNATURE)) {
+    return [await readText(decodeText(bytes), checkpoint)];
+  }
+  const { checkUnpackedSize, readWorkbook } = await import('./read-workbook');
+  if (isZip) await checkUnpackedSize(bytes, checkpoint);
+  return readWorkbook(bytes, checkpoint);
+}

@@ -1,0 +1,39 @@
+import { isExchangeValue, isImported, type Point } from './counter-points';
+import type { DropExplanation } from './explain-drop';
+
+export type Resolution = 'exchange' | 'rollover' | 'backwards' | 'keep' | 'skip';
+
+/** Something in a counter's values that the user should see, and may resolve otherwise. */
+export interface Finding {
+  key: string;
+  type: DropExplanation['type'] | 'unusuallyHigh';
+  /** The values on both sides of the drop or jump. */
+  previous: Point;
+  next: Point;
+  /** The proposal comes first. */
+  choices: Resolution[];
+  resolution: Resolution;
+}
+
+/** Lists the ways to resolve a drop from `previous` to `point`, the proposal first. */
+export function listChoices(
+  { type }: DropExplanation,
+  previous: Point,
+  point: Point,
+): Resolution[] {
+  const isReading = !isExchangeValue(point);
+  const isSameMinute = previous.takenAt === point.takenAt;
+  const isPossible: Record<Resolution, boolean> = {
+    rollover: type === 'rollover',
+    // A minute holds at most one exchange.
+    exchange: isReading && !(isSameMinute && isExchangeValue(previous)),
+    skip: type === 'tooHigh' || (isImported(point) && isReading),
+    backwards: !isSameMinute || !isReading || isExchangeValue(previous),
+    keep: false,
+  };
+  const preference: Resolution[] =
+    type === 'tooLow' || type === 'tooHigh'
+      ? ['skip', 'exchange', 'backwards']
+      : ['rollover', 'exchange', 'skip', 'backwards'];
+  return preference.filter((resolution) => isPossible[resolution]);
+}

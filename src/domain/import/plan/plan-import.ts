@@ -1,0 +1,220 @@
+import { groups, sum } from 'd3-array';
+
+import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../field-schemas';
+import { findMeter, type Household } from '../../household';
+import { createMeter, type Meter } from '../../meters/meter';
+import { MICROS_PER_UNIT } from '../../numbers/micros';
+import { createExchange, type Exchange } from '../../readings/exchange';
+import type { Reading, Tariff } from '../../readings/reading';
+import { getNextSortIndex } from '../../records';
+import type { Instant } from '../../time/time-range';
+import type { ImportAnalysis } from '../analyze-import';
+import { takeSample } from '../cells/cell';
+import { getConversionFactor } from '../cells/units';
+import {
+  createSkippedRow,
+  sortEntries,
+  type ImportEntry,
+  type ImportSeries,
+  type SkippedRow,
+} from '../series/import-series';
+import { isValidTime, isValidValue } from '../series/row-rules';
+import type { SkipEntry } from './counter-points';
+import { planCounter, type CounterOutcome, type PlanChoices } from './plan-counter';
+import { MODE_BY_SERIES_KIND, type ImportTarget } from './targets';
+
+const MAX_SHOWN_DECIMALS = 3;
+const SAMPLE_SIZE = 100;
+
+export interface Assignment {
+  series: ImportSeries;
+  target: ImportTarget;
+}
+
+export interface PlanContext {
+  household: Household;
+  now: Instant;
+  createId: () => string;
+  choices: PlanChoices;
+}
+
+export interface PlannedCounter extends CounterOutcome {
+  /** As it is before the import, or as it is first created. */
+  meter: Meter;
+  tariff: Tariff;
+  seriesIds: string[];
+}
+
+/** Everything that an import writes and leaves out. Making a plan changes nothing. */
+export interface ImportPlan {
+  counters: PlannedCounter[];
+  /** New meters, and stored ones that may now run backwards. */
+  meters: Meter[];
+  exchanges: Exchange[];
+  /** The values that become a reading or a part of an exchange. */
+  importedCount: number;
+  /** In row order. */
+  skippedRows: SkippedRow[];
+}
+
+function createTargetMeter(
+  { series, target }: Assignment,
+  sortIndex: number,
+  context: PlanContext,
+): Meter {
+  const { name, kind, unit } = target.newMeter;
+  const factor = getConversionFactor(series.unit, unit) ?? 1;
+  const values = takeSample(series.entries, SAMPLE_SIZE).map(({ valueMicros }) =>
+    Math.round(valueMicros * factor),
+  );
+  const isExactWith = (decimals: number): boolean =>
+    values.every((value) => value % (MICROS_PER_UNIT / 10 ** decimals) === 0);
+  return createMeter({
+    id: context.createId(),
+    name: name.trim().slice(0, MAX_NAME_LENGTH),
+    kind,
+    unit: unit.trim().slice(0, MAX_UNIT_LENGTH),
+    mode: MODE_BY_SERIES_KIND[series.kind] ?? 'counter',
+    decimals: [0, 1, 2].find(isExactWith) ?? MAX_SHOWN_DECIMALS,
+    hasTariffs: target.tariff !== 'single',
+    serial: series.entries[0].serial,
+    createdAt: context.now,
+    sortIndex,
+  });
+}
+
+/** Converts to the meter's unit, and applies the rules that hold for any single reading. */
+function prepareEntries(
+  series: ImportSeries,
+  meter: Meter,
+  now: Instant,
+  skipEntry: SkipEntry,
+): ImportEntry[] {
+  const factor = getConversionFactor(series.unit, meter.unit) ?? 1;
+  const entries =
+    factor === 1
+      ? series.entries
+      : series.entries.map((entry) => ({
+          ...entry,
+          valueMicros: Math.round(entry.valueMicros * factor),
+        }));
+  return entries.filter((entry) => {
+    const { takenAt, endsAt } = entry;
+    if (takenAt > now) skipEntry(entry, 'future');
+    else if (endsAt !== null && !(isValidTime(takenAt) && isValidTime(endsAt) && takenAt < endsAt))
+      skipEntry(entry, 'badDate');
+    else if (factor > 1 && !isValidValue(entry.valueMicros)) skipEntry(entry, 'badValue');
+    else return true;
+    return false;
+  });
+}
+
+/** Joins the tariffs' exchanges of one minute, also with a stored exchange of the other tariff. */
+function collectExchanges(household: Household, counters: readonly PlannedCounter[]): Exchange[] {
+  const exchangeById = new Map<string, Exchange>();
+  for (const { meter, tariff, exchanges } of counters) {
+    for (const { exchangedAt, newSerial, ...values } of exchanges) {
+      const created = createExchange({ meterId: meter.id, exchangedAt, newSerial, counters: [] });
+      const exchange =
+        exchangeById.get(created.id) ??
+        household.exchanges.find(({ id }) => id === created.id) ??
+        created;
+      if (exchange.counters.some((counter) => counter.tariff === tariff)) continue;
+      exchangeById.set(exchange.id, {
+        ...exchange,
+        counters: [...exchange.counters, { tariff, ...values }],
+      });
+    }
+  }
+  return [...exchangeById.values()];
+}
+
+function getMeterKey({ series, target }: Assignment): string {
+  const { name, unit } = target.newMeter;
+  return (
+    target.meterId ??
+    JSON.stringify([name.trim(), unit.trim(), series.kind, target.tariff === 'single'])
+  );
+}
+
+/** The last stage: checks the assigned series against the household, and lists what to write. */
+export function planImport(
+  analysis: ImportAnalysis,
+  assignments: readonly Assignment[],
+  context: PlanContext,
+): ImportPlan {
+  const { household, now, choices } = context;
+  const storable = assignments.filter(({ series }) => MODE_BY_SERIES_KIND[series.kind] !== null);
+  const skippedEntries: SkippedRow[] = [];
+  const counters: PlannedCounter[] = [];
+  const meters: Meter[] = [];
+
+  for (const [, meterAssignments] of groups(storable, getMeterKey)) {
+    const storedMeter = findMeter(household, meterAssignments[0].target.meterId ?? '');
+    const meter =
+      storedMeter ??
+      createTargetMeter(
+        meterAssignments[0],
+        getNextSortIndex([...household.meters, ...meters]),
+        context,
+      );
+    const meterCounters = groups(meterAssignments, ({ target }) => target.tariff).map(
+      ([tariff, counterAssignments]) => {
+        const allSeries = counterAssignments.map(({ series }) => series);
+        const [{ id: seriesId, name, statesEvents }] = allSeries;
+        const skipEntry: SkipEntry = (entry, reason) =>
+          skippedEntries.push(createSkippedRow(entry, reason, name));
+        const parts = allSeries.map((series) => prepareEntries(series, meter, now, skipEntry));
+        const entries = parts.length === 1 ? parts[0] : sortEntries(parts.flat());
+        const outcome = planCounter({
+          household,
+          meter,
+          tariff,
+          seriesId,
+          statesEvents,
+          entries,
+          choices,
+          skipEntry,
+        });
+        return { ...outcome, meter, tariff, seriesIds: allSeries.map(({ id }) => id) };
+      },
+    );
+    const mayRunBackwards =
+      meter.mayRunBackwards || meterCounters.some(({ hasNegativeUse }) => hasNegativeUse);
+    const receivesValues = meterCounters.some(
+      ({ entries, exchanges }) => entries.length + exchanges.length > 0,
+    );
+    if (receivesValues && mayRunBackwards !== storedMeter?.mayRunBackwards)
+      meters.push({ ...meter, mayRunBackwards });
+    counters.push(...meterCounters);
+  }
+
+  const tableIndexes = new Set(storable.map(({ series }) => series.tableIndex));
+  const skippedRows = [
+    [...tableIndexes].flatMap((tableIndex) => analysis.unusableRows[tableIndex]),
+    storable.flatMap(({ series }) => series.skippedRows),
+    skippedEntries,
+  ].flat();
+  return {
+    counters,
+    meters,
+    exchanges: collectExchanges(household, counters),
+    importedCount: sum(storable, ({ series }) => series.entries.length) - skippedEntries.length,
+    skippedRows: skippedRows.sort((first, second) => first.rowNumber - second.rowNumber),
+  };
+}
+
+export function toReading({ meter, tariff }: PlannedCounter, entry: ImportEntry): Reading {
+  const { takenAt, valueMicros, endsAt, rolloverDigits, temperature, note } = entry;
+  return {
+    meterId: meter.id,
+    tariff,
+    takenAt,
+    valueMicros,
+    endsAt,
+    rolloverDigits,
+    temperature,
+    note,
+    source: 'csv',
+  };
+}

@@ -1,0 +1,153 @@
+import { bisectLeft } from 'd3-array';
+
+import { getSeries, type Household } from '../../household';
+import {
+  KIND_DEFAULTS,
+  listTariffs,
+  type Meter,
+  type MeterKind,
+  type MeterMode,
+} from '../../meters/meter';
+import type { Tariff } from '../../readings/reading';
+import { getShare, takeSample } from '../cells/cell';
+import { getConversionFactor } from '../cells/units';
+import { findMeterKind } from '../cells/vocabulary';
+import type { ImportSeries, SeriesKind } from '../series/import-series';
+
+/** The counter that a series goes to. */
+export interface ImportTarget {
+  /** Null for a new meter. Series whose `newMeter` is equal share one. */
+  meterId: string | null;
+  tariff: Tariff;
+  newMeter: Pick<Meter, 'name' | 'kind' | 'unit'>;
+}
+
+export interface TargetContext {
+  household: Household;
+  /** The meter from whose screen the import was started. */
+  preferredMeterId?: string;
+  /** Names a new meter that the file does not name. */
+  getKindName: (kind: MeterKind) => string;
+}
+
+/** Null if no meter can hold that kind of series. */
+export const MODE_BY_SERIES_KIND: Record<SeriesKind, MeterMode | null> = {
+  cumulative: 'counter',
+  interval: 'usage',
+  level: null,
+};
+
+const SAMPLE_SIZE = 20;
+
+export function listCompatibleMeters(household: Household, series: ImportSeries): Meter[] {
+  return household.meters.filter(
+    (meter) =>
+      meter.mode === MODE_BY_SERIES_KIND[series.kind] &&
+      getConversionFactor(series.unit, meter.unit) !== null,
+  );
+}
+
+/** Recognizes an earlier import of `series`, whatever the meter is called now. */
+function holdsEntries(
+  household: Household,
+  meter: Meter,
+  tariff: Tariff,
+  series: ImportSeries,
+): boolean {
+  const stored = getSeries(household, meter.id, tariff);
+  const factor = getConversionFactor(series.unit, meter.unit) ?? 1;
+  const sample = takeSample(series.entries, SAMPLE_SIZE).filter(
+    ({ valueMicros }) => valueMicros !== 0,
+  );
+  const storedShare = getShare(sample, ({ takenAt, valueMicros }) => {
+    const index = bisectLeft(stored.takenAt, takenAt);
+    return (
+      stored.takenAt[index] === takenAt &&
+      stored.valueMicros[index] === Math.round(valueMicros * factor)
+    );
+  });
+  return storedShare > 0.5;
+}
+
+type StoredCounter = Pick<ImportTarget, 'meterId' | 'tariff'>;
+type MatchRule = (meter: Meter, tariff: Tariff, series: ImportSeries) => boolean;
+
+/** Gives equally named columns of one table a number. In different tables they are one meter. */
+function proposeNewMeters(
+  allSeries: readonly ImportSeries[],
+  { getKindName }: TargetContext,
+): ImportTarget['newMeter'][] {
+  const useCounts = new Map<string, number>();
+  return allSeries.map(({ meterKind, meterName, unit, tariff, tableIndex, statesEvents }) => {
+    const kind = meterKind ?? 'other';
+    const name = meterName || getKindName(kind);
+    const key = [tableIndex, name, tariff].join('/');
+    const useCount = (useCounts.get(key) ?? 0) + 1;
+    useCounts.set(key, useCount);
+    return {
+      name: useCount > 1 ? `${name} ${useCount}` : name,
+      kind,
+      unit: unit === 'Wh' && !statesEvents ? 'kWh' : (unit ?? KIND_DEFAULTS[kind].unit),
+    };
+  });
+}
+
+/** Proposes a target for each of `allSeries`, in order. Earlier series have the first choice. */
+export function proposeTargets(
+  allSeries: readonly ImportSeries[],
+  context: TargetContext,
+): ImportTarget[] {
+  const { household, preferredMeterId } = context;
+  const newMeters = proposeNewMeters(allSeries, context);
+  const getName = (series: ImportSeries): string => newMeters[allSeries.indexOf(series)].name;
+  const fitsTariff = (tariff: Tariff, series: ImportSeries): boolean =>
+    [tariff, 'single'].includes(series.tariff);
+  const rules: MatchRule[] = [
+    (meter, tariff, series) =>
+      meter.id === preferredMeterId && tariff === series.tariff && meter.name === getName(series),
+    (meter, tariff, series) =>
+      meter.id === preferredMeterId &&
+      fitsTariff(tariff, series) &&
+      meter.kind === series.meterKind,
+    (meter, tariff, series) =>
+      meter.id === preferredMeterId &&
+      fitsTariff(tariff, series) &&
+      findMeterKind(series.name) === null,
+    (meter, tariff, series) =>
+      tariff === series.tariff &&
+      meter.name === getName(series) &&
+      holdsEntries(household, meter, tariff, series),
+    (meter, tariff, series) => holdsEntries(household, meter, tariff, series),
+    (meter, tariff, series) =>
+      tariff === series.tariff && meter.name.toLowerCase() === getName(series).toLowerCase(),
+  ];
+
+  const counters = new Map<ImportSeries, StoredCounter>();
+  const isTaken = (candidate: StoredCounter, { tableIndex }: ImportSeries): boolean =>
+    [...counters].some(
+      ([other, { meterId, tariff }]) =>
+        other.tableIndex === tableIndex &&
+        meterId === candidate.meterId &&
+        tariff === candidate.tariff,
+    );
+  const compatibleMeters = allSeries.map((series) => listCompatibleMeters(household, series));
+  for (const matches of rules) {
+    for (const [index, series] of allSeries.entries()) {
+      if (counters.has(series)) continue;
+      const counter = compatibleMeters[index]
+        .flatMap((meter) =>
+          listTariffs(meter)
+            .filter((tariff) => matches(meter, tariff, series))
+            .map((tariff) => ({ meterId: meter.id, tariff })),
+        )
+        .find((candidate) => !isTaken(candidate, series));
+      if (counter) counters.set(series, counter);
+    }
+  }
+  return allSeries.map((series, index) => ({
+    meterId: null,
+    tariff: series.tariff,
+    ...counters.get(series),
+    newMeter: newMeters[index],
+  }));
+}

@@ -1,0 +1,84 @@
+import { median } from 'd3-array';
+
+import { takeSample } from '../cells/cell';
+import type { DatePrecision } from '../cells/date-cell';
+import { getDimension } from '../cells/units';
+import { hasWord } from '../cells/vocabulary';
+import type { ImportEntry, SeriesKind } from './import-series';
+
+/** With fewer changes, use per period can rise or fall throughout by chance. */
+const MIN_TELLING_CHANGE_COUNT = 8;
+const SAMPLE_SIZE = 200;
+
+/** A counter changes by a small part of its value, even one that runs both ways. */
+const MAX_COUNTER_STEP_RATIO = 0.01;
+
+export interface StepStatistics {
+  riseCount: number;
+  fallCount: number;
+  /** The median size of the changes. */
+  usualStepMicros: number;
+}
+
+export function measureSteps(points: readonly { valueMicros: number }[]): StepStatistics {
+  const stride = Math.ceil(points.length / SAMPLE_SIZE);
+  const sampledSteps: number[] = [];
+  let riseCount = 0;
+  let fallCount = 0;
+  for (let index = 1; index < points.length; index++) {
+    const stepMicros = points[index].valueMicros - points[index - 1].valueMicros;
+    if (stepMicros === 0) continue;
+    if ((riseCount + fallCount) % stride === 0) sampledSteps.push(Math.abs(stepMicros));
+    if (stepMicros > 0) riseCount++;
+    else fallCount++;
+  }
+  return { riseCount, fallCount, usualStepMicros: median(sampledSteps) ?? 0 };
+}
+
+export interface KindEvidence {
+  label: string;
+  unit: string | null;
+  precision: DatePrecision;
+  hasEndColumn: boolean;
+}
+
+/** The values decide where there are enough of them, and the words otherwise. */
+export function detectSeriesKind(
+  entries: readonly ImportEntry[],
+  { label, unit, precision, hasEndColumn }: KindEvidence,
+): { kind: SeriesKind; isKindCertain: boolean } {
+  const decide = (kind: SeriesKind, isKindCertain = true): ReturnType<typeof detectSeriesKind> => ({
+    kind,
+    isKindCertain,
+  });
+  const { riseCount, fallCount, usualStepMicros } = measureSteps(entries);
+  const changeCount = riseCount + fallCount;
+  const fallShare = fallCount / Math.max(1, changeCount);
+  const usualValueMicros =
+    median(takeSample(entries, SAMPLE_SIZE), (entry) => entry.valueMicros) ?? 0;
+  const namesCounter = hasWord(label, 'counter');
+  const namesUsage = hasWord(label, 'usage') && !namesCounter;
+
+  if (fallCount >= riseCount && (unit === '%' || hasWord(label, 'level')) && !namesUsage)
+    return decide('level');
+  if (namesUsage && hasEndColumn) return decide('interval');
+  if (changeCount >= MIN_TELLING_CHANGE_COUNT) {
+    if (fallShare <= (namesUsage ? 0.05 : 0.15)) return decide('cumulative');
+    if (fallShare >= 0.8 && !namesUsage && !namesCounter) return decide('level', false);
+    const hasSmallSteps = usualStepMicros < MAX_COUNTER_STEP_RATIO * usualValueMicros;
+    const isPower = getDimension(unit) === 'power';
+    if (namesUsage || isPower) return decide('interval');
+    if (hasSmallSteps || (namesCounter && fallShare <= 0.3)) return decide('cumulative');
+    return decide(
+      'interval',
+      !namesCounter || hasEndColumn || usualStepMicros > 0.1 * usualValueMicros,
+    );
+  }
+  if (namesCounter) return decide('cumulative');
+  if (namesUsage || getDimension(unit) === 'power' || usualValueMicros === 0)
+    return decide('interval');
+  if (hasEndColumn) return decide('interval', fallCount > 0);
+  if (riseCount >= 3 * fallCount) return decide('cumulative');
+  if (precision === 'month' || precision === 'year') return decide('interval');
+  return decide(riseCount > fallCount ? 'cumulative' : 'interval', false);
+}

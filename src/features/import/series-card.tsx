@@ -1,0 +1,111 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getConversionFactor } from '../../domain/import/cells/units';
+import type { Assignment, PlannedCounter } from '../../domain/import/plan/plan-import';
+import type { ImportSeries } from '../../domain/import/series/import-series';
+import { KIND_DEFAULTS } from '../../domain/meters/meter';
+import { useFormatter } from '../../i18n/formatter-context';
+import { Card } from '../../ui/card';
+import { SwitchRow } from '../../ui/form/switch-field';
+import { Icon } from '../../ui/icon';
+import { Column } from '../../ui/layout';
+import { ListRow } from '../../ui/list-row';
+import { MeterAvatar } from '../../ui/meter-avatar';
+import { Notice } from '../../ui/notice';
+import { spacing } from '../../ui/theme';
+import { formatCount, getColumnTitle } from './describe-import';
+import { FindingList } from './finding-list';
+import { SeriesChart } from './series-chart';
+import { SeriesKindField, TargetFields } from './target-fields';
+import type { ImportDraft } from './use-import-draft';
+
+export function SeriesCard({
+  draft,
+  series,
+}: {
+  draft: ImportDraft;
+  series: ImportSeries;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const assignment = draft.assignments.find((candidate) => candidate.series === series);
+  const counter = draft.plan.counters.find(({ seriesIds }) => seriesIds.includes(series.id));
+  const { color } = counter?.meter ?? KIND_DEFAULTS[series.meterKind ?? 'other'];
+  const facts = [
+    series.entries[0].tableName,
+    t(`import.kinds.${series.kind}`),
+    t('import.valueCount', formatCount(formatter, series.entries.length)),
+  ];
+  return (
+    <Card isList>
+      <SwitchRow
+        label={getColumnTitle(t, series.name, series.columnIndex)}
+        hint={facts.filter(Boolean).join(' · ')}
+        value={assignment !== undefined}
+        onChange={(isSelected) => draft.setChoice('isSelected', series.id, isSelected)}
+      />
+      <Column gap="md" style={styles.section}>
+        <SeriesChart series={series} color={color} />
+        {assignment && !counter && (
+          <>
+            <Notice severity="warning" message={t('importProblems.levelSeries')} />
+            <SeriesKindField draft={draft} series={series} />
+          </>
+        )}
+        {counter?.seriesIds[0] === series.id && <FindingList draft={draft} counter={counter} />}
+      </Column>
+      {assignment && counter && (
+        <TargetSection draft={draft} assignment={assignment} counter={counter} />
+      )}
+    </Card>
+  );
+}
+
+interface TargetSectionProps {
+  draft: ImportDraft;
+  assignment: Assignment;
+  counter: PlannedCounter;
+}
+
+function TargetSection({ draft, assignment, counter }: TargetSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { series, target } = assignment;
+  const { meter, tariff } = counter;
+  // A file that names neither kind nor unit leaves both for the user to fill in.
+  const [isOpen, setIsOpen] = useState(
+    target.meterId === null && !series.meterKind && !series.unit,
+  );
+  const facts = [
+    t(target.meterId === null ? 'import.target.newMeter' : 'import.target.existingMeter'),
+    tariff !== 'single' && t(`readings.tariff.${tariff}`),
+    (getConversionFactor(series.unit, meter.unit) ?? 1) === 1
+      ? meter.unit
+      : t('import.target.converted', { from: series.unit, to: meter.unit }),
+  ];
+  return (
+    <>
+      <ListRow
+        aria-expanded={isOpen}
+        leading={<MeterAvatar meter={meter} />}
+        title={t('import.target.summary', { name: meter.name })}
+        description={facts.filter(Boolean).join(' · ')}
+        trailing={<Icon source={isOpen ? ChevronUp : ChevronDown} tone="muted" />}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && (
+        <Column gap="md" style={styles.section}>
+          <TargetFields draft={draft} assignment={assignment} />
+          <SeriesKindField draft={draft} series={series} />
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

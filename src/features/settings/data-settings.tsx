@@ -1,0 +1,23 @@
+import FileInput from 'lucide-react-native/icons/file-input';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Section } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { openImport } from '../import/import-routes';
+
+export function DataSettings(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('settings.data')}>
+      <Card isList>
+        <ListRow
+          icon={FileInput}
+          title={t('import.action')}
+          description={t('import.actionHint')}
+          onPress={() => openImport()}
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -5,4 +5,5 @@ import { startApp } from './src/start';
 
 const backendUrl = findBackendUrl();
 
+platformDevice.browserApp?.registerServiceWorker();
 startApp({ device: platformDevice, cloud: backendUrl ? createCloudClient(backendUrl) : null });

@@ -17,6 +17,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/Berlin',
     viewport: { width: 390, height: 844 },
+    // A service worker bypasses `page.route`. The tests of the worker itself allow it.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
   },
 });

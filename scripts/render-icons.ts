@@ -1,6 +1,7 @@
+import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 
-// Renders the PNG files under assets/ from assets/icon.svg. Run it after changing that file.
+// Renders the PNG files under assets/ and public/ from assets/icon.svg. Run it after changing that.
 
 const SIZE = 1024;
 const BACKGROUND = '#20252c';
@@ -9,6 +10,7 @@ const BACKGROUND = '#20252c';
 const ADAPTIVE_MARGIN = 128;
 
 const NOTIFICATION_ICON_SIZE = 96;
+const BROWSER_ICON_SIZES = [192, 512];
 
 /** Android draws only a notification icon's alpha channel, so the digits must be transparent. */
 async function renderNotificationIcon(): Promise<void> {
@@ -22,6 +24,14 @@ async function renderNotificationIcon(): Promise<void> {
   await sharp({ create: { ...size, channels: 3, background: '#fff' } })
     .joinChannel(alphaChannel)
     .toFile('assets/icon-notification.png');
+}
+
+/** The drawing lies within a maskable icon's safe circle of 80%, so one file serves both purposes. */
+async function renderBrowserIcons(): Promise<void> {
+  await mkdir('public/icons', { recursive: true });
+  for (const size of BROWSER_ICON_SIZES) {
+    await sharp('assets/icon.png').resize(size).toFile(`public/icons/icon-${size}.png`);
+  }
 }
 
 async function renderIcons(): Promise<void> {
@@ -40,6 +50,7 @@ async function renderIcons(): Promise<void> {
     })
     .toFile('assets/icon-foreground.png');
   await renderNotificationIcon();
+  await renderBrowserIcons();
 }
 
 void renderIcons();

@@ -5,7 +5,7 @@ import type { Logger } from 'pino';
 import Stripe from 'stripe';
 
 import { STATUS_BY_ERROR_CODE } from '../protocol/errors';
-import { API_PATH, SUMMARY_HEADER } from '../protocol/http';
+import { API_PATH, HEALTH_PATH, SUMMARY_HEADER } from '../protocol/http';
 import { ApiError } from './api-error';
 import type { ApiEnvironment, ApiMiddleware } from './http/request';
 import { securityHeaders } from './http/security-headers';
@@ -73,7 +73,7 @@ export function createApp(
   const { pool, logger } = services;
   const app = new Hono<ApiEnvironment>();
   app.use(logRequests(logger), securityHeaders);
-  app.get('/health', (context) =>
+  app.get(HEALTH_PATH, (context) =>
     pool.query('SELECT').then(
       () => context.json({ status: 'ok' }),
       () => context.json({ status: 'databaseUnreachable' }, 503),

@@ -35,6 +35,11 @@ export async function seedBrowserDatabase(
   origin: string,
   databaseFile: Buffer,
 ): Promise<void> {
+  // `page.route` does not see the requests that a service worker answers.
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.setBypassServiceWorker', { bypass: true });
+
   // The first start creates the file.
   await page.goto(origin);
   await page.getByRole('heading').first().waitFor();
@@ -49,4 +54,5 @@ export async function seedBrowserDatabase(
     .toBe(true);
   await page.unroute(origin + SEED_PAGE_PATH);
   await page.unroute(origin + SEED_FILE_PATH);
+  await devTools.detach();
 }

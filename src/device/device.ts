@@ -1,3 +1,4 @@
+import type { BrowserApp } from './browser-app/browser-app-types';
 import type { Camera } from './camera/camera';
 import type { CaptureView } from './capture/capture-types';
 import type { Cryptography } from './crypto/cryptography';
@@ -8,6 +9,7 @@ import type { Notifications } from './notifications/notification-types';
 import type { PhotoTools } from './photos/photo-tools';
 import type { DigitRecognizer } from './recognition/digit-recognizer';
 import type { SecretStore } from './secrets/secret-store';
+import type { ComposeMail, ShareText } from './sharing/sharing-types';
 import type { OpenDatabase } from './sqlite/sqlite-connection';
 import type { StorePageOpener } from './store-page/store-page-opener';
 
@@ -21,7 +23,9 @@ export interface DeviceRegion {
 /** What the app needs of a phone or a browser. A capability that it lacks is null. */
 export interface Device {
   biometrics: Biometrics | null;
+  browserApp: BrowserApp | null;
   camera: Camera;
+  composeMail: ComposeMail;
   /** Resolves with whether `text` is now on the clipboard. */
   copyText: (text: string) => Promise<boolean>;
   captureView: CaptureView;
@@ -39,6 +43,7 @@ export interface Device {
   secretStore: SecretStore;
   setAppSwitcherPrivacy: SetAppSwitcherPrivacy | null;
   shareFile: ShareFile;
+  shareText: ShareText;
   storePage: StorePageOpener;
   /** Calls `listener` when the device goes online. Returns a function that unsubscribes. */
   subscribeToReconnect: (listener: () => void) => () => void;

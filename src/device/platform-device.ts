@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 
+import { createBrowserApp } from './browser-app/browser-app';
 import { platformCamera } from './camera/platform-camera';
 import { captureView } from './capture/capture-view';
 import { platformCryptography } from './crypto/platform-cryptography';
@@ -16,13 +17,17 @@ import { platformRecognizer } from './recognition/platform-recognizer';
 import { subscribeToReconnect } from './network';
 import { getRegion } from './region';
 import { platformSecretStore } from './secrets/platform-secret-store';
+import { composeMail } from './sharing/compose-mail';
+import { shareText } from './sharing/share-text';
 import { openDatabase } from './sqlite/open-database';
 import { platformStorePage } from './store-page/platform-store-page';
 import { isSystemUiOpen } from './system-ui';
 
 export const platformDevice: Device = {
   biometrics,
+  browserApp: createBrowserApp(),
   camera: platformCamera,
+  composeMail,
   copyText: setStringAsync,
   captureView,
   createId: randomUUID,
@@ -38,6 +43,7 @@ export const platformDevice: Device = {
   secretStore: platformSecretStore,
   setAppSwitcherPrivacy,
   shareFile,
+  shareText,
   storePage: platformStorePage,
   subscribeToReconnect,
 };

@@ -1,5 +1,6 @@
 import { backup } from './messages/backup';
 import { billing } from './messages/billing';
+import { browserApp } from './messages/browser-app';
 import { chartTexts } from './messages/chart-texts';
 import { charts } from './messages/charts';
 import { common } from './messages/common';
@@ -27,6 +28,7 @@ import { virtualMeters } from './messages/virtual-meters';
 export const CATALOG = {
   backup,
   billing,
+  browserApp,
   chartTexts,
   charts,
   common,

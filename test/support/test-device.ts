@@ -9,7 +9,9 @@ import { createTestScanDevice } from './test-scan-device';
 export function createTestDevice(connection: SqliteConnection): Device {
   return {
     biometrics: null,
+    browserApp: null,
     ...createTestScanDevice(),
+    composeMail: async () => true,
     copyText: async () => true,
     captureView: async () => new Uint8Array(),
     createId: randomUUID,
@@ -23,6 +25,7 @@ export function createTestDevice(connection: SqliteConnection): Device {
     secretStore: createMemorySecretStore(),
     setAppSwitcherPrivacy: null,
     shareFile: async () => undefined,
+    shareText: async () => true,
     storePage: { returnTo: 'phoneApp', openPage: async () => undefined },
     subscribeToReconnect: () => () => undefined,
   };

@@ -4,10 +4,8 @@ import { compress } from 'hono/compress';
 import { readFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 
-import { BACKEND_META_NAME } from '../../protocol/http';
+import { BACKEND_META_NAME, CONTENT_HASH_PATTERN } from '../../protocol/http';
 
-/** Metro puts an MD5 hash of the content into the name of each bundle and asset. */
-const CONTENT_HASH_PATTERN = /^\/(_expo|assets)\/.*[.-][0-9a-f]{32}[.@]/;
 const IMMUTABLE = 'public, max-age=31536000, immutable';
 
 /** Serves the browser build in `directory`. */

@@ -1,5 +1,6 @@
 import Stripe from 'stripe';
 
+import { RETURN_PAGE_PATH } from '../../protocol/http';
 import { TIERS, type PortalRequest, type Price, type Tier } from '../../protocol/supporters';
 import { ApiError } from '../api-error';
 import { getProductId, toOffer, type Offer } from './stripe-mapping';
@@ -8,7 +9,7 @@ const REQUEST_TIMEOUT_MS = 8000;
 const OFFER_CACHE_TTL_MS = 5 * 60_000;
 const LOCALE_BY_LANGUAGE = { de: 'de', en: 'en-GB' } as const;
 
-export const RETURN_PATHS = { browserApp: '/supporter', phoneApp: '/return-to-app' };
+export const RETURN_PATHS = { browserApp: '/supporter', phoneApp: RETURN_PAGE_PATH };
 
 interface StripeSettings {
   secretKey: string;

@@ -43,8 +43,6 @@ export const openDirectory: OpenDirectory = (path) => ({
   },
 
   async writeFile(name, bytes) {
-    // Otherwise the browser may evict the origin's files, the database too, when space is short.
-    void navigator.storage.persist();
     const directory = await getDirectoryHandle(path);
     const handle = await directory.getFileHandle(name, { create: true });
     // `pipeTo` closes the stream after the last byte, and aborts it on an error.

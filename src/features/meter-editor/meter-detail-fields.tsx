@@ -36,7 +36,7 @@ export function MeterDetailFields({ form, hasHistory }: DetailFieldsProps): Reac
   const { t } = useTranslation();
   const { currency } = useHousehold().settings;
   const { control } = form;
-  const [mode, unit] = useWatch({ control, name: ['mode', 'unit'] });
+  const [mode, unit, icon] = useWatch({ control, name: ['mode', 'unit', 'icon'] });
   return (
     <MoreSection
       description={t('meterEditor.moreDescription')}
@@ -66,7 +66,7 @@ export function MeterDetailFields({ form, hasHistory }: DetailFieldsProps): Reac
       <FormField
         control={control}
         name="color"
-        render={(field) => <ColorPicker {...field} label={t('styling.color')} />}
+        render={(field) => <ColorPicker {...field} label={t('styling.color')} icon={icon} />}
       />
       <FormField
         control={control}

@@ -20,6 +20,7 @@ import { Screen } from '../../ui/screen';
 import { RestoreButton } from '../backup/backup-rows';
 import { RecoveryCodeNotice } from '../backup/recovery-code-notice';
 import { HouseholdBalanceCard } from '../billing/household-balance-card';
+import { UpdateNotice } from '../browser-app/update-notice';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
 import { openImport } from '../import/import-routes';
 import { useHousehold } from '../shell/store-context';
@@ -62,6 +63,7 @@ export function MetersScreen(): ReactElement {
         />
       }
     >
+      <UpdateNotice />
       <HouseholdBalanceCard onPress={() => router.navigate('/bills')} />
       <DueRoundButton />
       <RecoveryCodeNotice />

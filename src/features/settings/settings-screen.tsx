@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ResponsiveGrid } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { TwoColumns } from '../../ui/two-columns';
 import { BackupSettings } from '../backup/backup-settings';
+import { BrowserAppSettings } from '../browser-app/browser-app-settings';
+import { UpdateNotice } from '../browser-app/update-notice';
 import { LockSettings } from '../lock/lock-settings';
 import { ReminderSettings } from '../reminders/reminder-settings';
+import { StylingSettings } from '../styling/styling-settings';
 import { SupporterSettings } from '../supporter/supporter-settings';
 import { DataSettings } from './data-settings';
 import { RegionSettings } from './region-settings';
@@ -14,14 +17,25 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen isTab width="wide" title={t('settings.title')}>
-      <ResponsiveGrid>
-        <BackupSettings />
-        <DataSettings />
-        <ReminderSettings />
-        <LockSettings />
-        <RegionSettings />
-        <SupporterSettings />
-      </ResponsiveGrid>
+      <UpdateNotice />
+      <TwoColumns
+        first={
+          <>
+            <ReminderSettings />
+            <BackupSettings />
+            <DataSettings />
+            <LockSettings />
+            <BrowserAppSettings />
+          </>
+        }
+        second={
+          <>
+            <StylingSettings />
+            <RegionSettings />
+            <SupporterSettings />
+          </>
+        }
+      />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { PromptProvider } from '../../ui/overlay/prompt';
 import { SnackbarProvider } from '../../ui/overlay/snackbar';
 import { useIsWide } from '../../ui/use-is-wide';
 import { BackupProvider } from '../backup/backup-provider';
+import { PersistentStorageRequest } from '../browser-app/persistent-storage-request';
 import { LockGate } from '../lock/lock-gate';
 import { NotificationScheduler } from '../reminders/notification-scheduler';
 import { AppThemeProvider } from './app-theme-provider';
@@ -30,6 +31,7 @@ export function RootLayout(): ReactElement {
                     <PromptProvider>
                       <SnackbarProvider>
                         <Navigation />
+                        <PersistentStorageRequest />
                         <NotificationScheduler />
                       </SnackbarProvider>
                     </PromptProvider>

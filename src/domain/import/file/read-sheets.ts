@@ -4,7 +4,7 @@ import { detect as detectEncoding } from 'chardet';
 import type { Sheet } from '../cells/cell';
 import type { Checkpoint } from '../checkpoint';
 import { ImportRefusal, MAX_FILE_BYTES } from '../refusal';
-import { readText } from './read-text';
+import { readText, type DelimiterDetector } from './read-text';
 
 export interface ImportFile {
   name: string;
@@ -38,7 +38,11 @@ function decodeText(bytes: Uint8Array): string {
 }
 
 /** The first stage: bytes to rows of cells. The content decides the format, not the file name. */
-export async function readSheets(file: ImportFile, checkpoint: Checkpoint): Promise<Sheet[]> {
+export async function readSheets(
+  file: ImportFile,
+  checkpoint: Checkpoint,
+  chooseDelimiter?: DelimiterDetector,
+): Promise<Sheet[]> {
   if (file.byteCount > MAX_FILE_BYTES) throw new ImportRefusal('fileTooLarge');
   const bytes = await file.readBytes();
   if (bytes.length === 0) throw new ImportRefusal('emptyFile');
@@ -47,7 +51,7 @@ export async function readSheets(file: ImportFile, checkpoint: Checkpoint): Prom
   if (OTHER_FORMAT_PATTERN.test(signature)) throw new ImportRefusal('notATable');
   const isZip = signature.startsWith(ZIP_SIGNATURE);
   if (!isZip && !signature.startsWith(XLS_SIGNATURE)) {
-    return [await readText(decodeText(bytes), checkpoint)];
+    return [await readText(decodeText(bytes), checkpoint, chooseDelimiter)];
   }
   const { checkUnpackedSize, readWorkbook } = await import('./read-workbook');
   if (isZip) await checkUnpackedSize(bytes, checkpoint);

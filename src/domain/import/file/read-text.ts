@@ -9,7 +9,7 @@ import { ImportRefusal, MAX_SHEET_ROW_COUNT } from '../refusal';
 import { createLineSplitter } from './split-free-text';
 
 /** In order of preference, if two fit equally well. */
-const DELIMITERS = ['\t', ';', '|', ','];
+export const DELIMITERS = ['\t', ';', '|', ','];
 
 /** No text file contains it, so Papa returns whole lines. */
 const UNUSED_DELIMITER = Papa.UNIT_SEP;
@@ -72,10 +72,16 @@ function parseInChunks(
   });
 }
 
-export async function readText(text: string, checkpoint: Checkpoint): Promise<Sheet> {
+export type DelimiterDetector = (lines: readonly string[]) => string | null;
+
+export async function readText(
+  text: string,
+  checkpoint: Checkpoint,
+  chooseDelimiter: DelimiterDetector = detectDelimiter,
+): Promise<Sheet> {
   const head = text.slice(0, SAMPLE_LENGTH);
   const lines = head.split(/[\r\n]+/).filter(isFilledCell);
-  const delimiter = /^"?sep=([^\w\s"]|\t)/.exec(head)?.[1] ?? detectDelimiter(lines);
+  const delimiter = /^"?sep=([^\w\s"]|\t)/.exec(head)?.[1] ?? chooseDelimiter(lines);
   const splitLine = delimiter === null ? createLineSplitter(lines) : null;
   const sheet: Sheet = { name: '', rows: [], rowNumbers: [], delimiter };
   const config = {

@@ -1,0 +1,1 @@
+export { MeterStyleScreen as default } from '../../features/styling/meter-style-screen';

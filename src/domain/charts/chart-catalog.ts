@@ -4,6 +4,7 @@ import { computeBillingChart } from './billing-chart';
 import type { ChartContext } from './chart-context';
 import type { ChangeUnit, ChartData, ChartRequirement } from './chart-data';
 import {
+  requireComparedYears,
   requireCompleteMonth,
   requireContract,
   requireDailyReadings,
@@ -65,7 +66,7 @@ const CHART_CATALOG = {
     compute: (context) => computeSavingsChart(context) ?? 'repeatedMonth',
   },
   threeYearComparison: {
-    check: requireReadings('year'),
+    check: (context) => requireComparedYears(context) ?? requireCompleteMonth(context),
     compute: (context) => computeComparisonChart(context, 3),
   },
   continuousConsumption: {

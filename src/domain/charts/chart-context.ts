@@ -3,7 +3,12 @@ import type { Household } from '../household';
 import { getPeriodStart, listPeriods, type PeriodUnit } from '../time/periods';
 import { DAY_MS, HOUR_MS, type Instant, type TimeRange } from '../time/time-range';
 import type { PeriodAxis } from './chart-data';
-import { resolveInterval, trimEmptyYears, type ChartInterval } from './chart-interval';
+import {
+  getDefaultInterval,
+  resolveInterval,
+  trimEmptyYears,
+  type ChartInterval,
+} from './chart-interval';
 import {
   getSubjectRange,
   listConsumptionParts,
@@ -13,7 +18,8 @@ import {
 
 export interface ChartRequest {
   subject: ChartSubject;
-  interval: ChartInterval;
+  /** Null chooses one that suits the data. */
+  interval: ChartInterval | null;
   showsTemperature: boolean;
   /** Selects the current billing period. */
   now: Instant;
@@ -21,6 +27,7 @@ export interface ChartRequest {
 
 /** The input of every chart. Charts of one context share their intermediate results. */
 export interface ChartContext extends ChartRequest {
+  interval: ChartInterval;
   household: Household;
   timeZone: string;
   parts: StackPart[];
@@ -50,9 +57,11 @@ export function createChartContext(
   const dataRange = getSubjectRange(household, request.subject);
   if (!dataRange) return null;
   const { timeZone } = household.settings;
-  const intervalRange = resolveInterval(request.interval, dataRange, timeZone);
+  const interval = request.interval ?? getDefaultInterval(dataRange);
+  const intervalRange = resolveInterval(interval, dataRange, timeZone);
   return {
     ...request,
+    interval,
     household,
     timeZone,
     dataRange,

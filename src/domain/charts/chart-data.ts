@@ -59,7 +59,7 @@ export type ChangeUnit = Exclude<PeriodUnit, 'hour' | 'day'>;
 export type ChartFinding =
   | { type: 'total'; total: number }
   | { type: 'average'; unit: PeriodUnit; average: number; total: number }
-  | { type: 'change'; unit: ChangeUnit; index: number; ratio: number }
+  | { type: 'change'; unit: ChangeUnit; index: number; ratio: number; isEstimated: boolean }
   | { type: 'peak'; cycle: CycleAxis['type']; index: number; average: number }
   | { type: 'comparison'; ratio: number; year: number; earlierYear: number; monthCount: number }
   | { type: 'savings'; total: number }
@@ -82,6 +82,7 @@ export type ChartRequirement =
   | 'readings'
   | 'subDailyReadings'
   | 'dailyReadings'
+  | 'frequentReadings'
   | 'completeMonth'
   | 'twoWeeks'
   | 'twoMonths'

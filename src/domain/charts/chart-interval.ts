@@ -7,7 +7,7 @@ import {
   type LocalDate,
 } from '../time/local-date';
 import { getPeriod, getPeriodStart } from '../time/periods';
-import { intersectRanges, type Instant, type TimeRange } from '../time/time-range';
+import { DAY_MS, intersectRanges, type Instant, type TimeRange } from '../time/time-range';
 
 export const INTERVAL_TYPES = ['week', 'month', 'quarter', 'year', 'all', 'custom'] as const;
 export type IntervalType = (typeof INTERVAL_TYPES)[number];
@@ -28,6 +28,7 @@ export type ChartInterval = CalendarInterval | CustomInterval | { type: 'all' };
 
 /** While less of the latest period has data, the one before it is shown first. */
 const MIN_LATEST_PERIOD_SHARE = 0.15;
+const LEAP_YEAR_MS = 366 * DAY_MS;
 const MEAN_DAYS_PER_MONTH = 30.44;
 
 function resolveCalendarInterval(
@@ -57,6 +58,13 @@ export function resolveInterval(
   };
 }
 
+/** Shows everything until there is more than a year of data. */
+export function getDefaultInterval(dataRange: TimeRange): ChartInterval {
+  return dataRange.end - dataRange.start > LEAP_YEAR_MS
+    ? { type: 'year', anchor: null }
+    : { type: 'all' };
+}
+
 /** Covers the days that `range` touches. */
 export function createCustomInterval(range: TimeRange, timeZone: string): CustomInterval {
   return {
@@ -66,11 +74,11 @@ export function createCustomInterval(range: TimeRange, timeZone: string): Custom
   };
 }
 
-/** Covers the twelve calendar months up to the end of `dataRange`. */
+/** Covers the twelve calendar months up to the latest one of `dataRange`. */
 export function createTwelveMonthInterval(dataRange: TimeRange, timeZone: string): CustomInterval {
-  const start = getPeriodStart(dataRange.end - 1, 'month', timeZone, -11);
+  const { end } = resolveCalendarInterval({ type: 'month', anchor: null }, dataRange, timeZone);
   return createCustomInterval(
-    { start, end: getPeriodStart(start, 'month', timeZone, 12) },
+    { start: getPeriodStart(end, 'month', timeZone, -12), end },
     timeZone,
   );
 }
@@ -103,15 +111,15 @@ export function stepInterval(
   return { ...interval, anchor: getPeriod(start, interval.type, timeZone, direction).end - 1 };
 }
 
-/** Drops the calendar years without data, so that a range of centuries costs no more than its data. */
+/** Keeps at most one empty calendar year on each side, so that a range of centuries stays fast. */
 export function trimEmptyYears(
   range: TimeRange,
   dataRange: TimeRange,
   timeZone: string,
 ): TimeRange {
   const dataYears = {
-    start: getPeriodStart(dataRange.start, 'year', timeZone),
-    end: getPeriodStart(dataRange.end - 1, 'year', timeZone, 1),
+    start: getPeriodStart(dataRange.start, 'year', timeZone, -1),
+    end: getPeriodStart(dataRange.end - 1, 'year', timeZone, 2),
   };
   return intersectRanges(range, dataYears) ?? range;
 }

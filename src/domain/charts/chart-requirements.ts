@@ -1,14 +1,17 @@
+import { sum } from 'd3-array';
+
 import { listContracts } from '../billing/contract-queries';
 import { measureUse } from '../curve/curve';
 import { getPeriod, getPeriodStart, type PeriodUnit } from '../time/periods';
-import { HOUR_MS, SHORTEST_DAY_MS, type TimeRange } from '../time/time-range';
+import { HOUR_MS, intersectRanges, SHORTEST_DAY_MS, type TimeRange } from '../time/time-range';
 import { getChartRange, type ChartContext } from './chart-context';
-import type { ChangeUnit, ChartRequirement } from './chart-data';
+import type { ChangeUnit, ChartRequirement, CycleAxis } from './chart-data';
 import type { StackPart } from './chart-subject';
 import { getComparedYear } from './comparison-charts';
 import { listCostParts } from './cost-charts';
 import { getChangeRange } from './period-charts';
-import { getTrendRange, measureCloselyReadMs } from './trend-charts';
+import { listGapsSpanning } from './reading-gaps';
+import { getTrendRange, listExcludedGaps } from './trend-charts';
 
 /** Returns the requirement if it is not met. A check is cheap: it computes no series. */
 export type RequirementCheck = (context: ChartContext) => ChartRequirement | null;
@@ -43,6 +46,24 @@ function hasCompletePeriods(
   return completeCount === requiredCount;
 }
 
+/** Returns the milliseconds of `range` that have data and lie outside `gaps`. */
+function measureCoverageOutsideGaps(
+  { parts }: ChartContext,
+  range: TimeRange,
+  gaps: readonly TimeRange[],
+): number {
+  const starts = [-Infinity, ...gaps.map((gap) => gap.end)];
+  const rangesBetweenGaps = starts.flatMap(
+    (start, index) =>
+      intersectRanges({ start, end: gaps.at(index)?.start ?? Infinity }, range) ?? [],
+  );
+  return Math.max(
+    ...parts.map(({ curve }) =>
+      sum(rangesBetweenGaps, (between) => measureUse(curve, between).coveredMs),
+    ),
+  );
+}
+
 export function requireReadings(unit: PeriodUnit): RequirementCheck {
   return (context) => (hasData(context.parts, getChartRange(context, unit)) ? null : 'readings');
 }
@@ -54,23 +75,40 @@ export function requirePrice(unit: PeriodUnit): RequirementCheck {
   };
 }
 
+/** Inside one gap between readings, every period would look like the one before. */
 export function requirePeriodPair(unit: ChangeUnit): RequirementCheck {
-  return (context) =>
-    hasCompletePeriods(context, getChangeRange(context, unit), unit, 2)
+  return (context) => {
+    const range = getChangeRange(context, unit);
+    if (!hasCompletePeriods(context, range, unit, 2)) return PAIR_REQUIREMENTS[unit];
+    return measureCoverageOutsideGaps(context, range, listGapsSpanning(context, unit)) > 0
       ? null
-      : PAIR_REQUIREMENTS[unit];
+      : 'frequentReadings';
+  };
+}
+
+function measureTrendCoverage(context: ChartContext, cycle: CycleAxis['type']): number {
+  return measureCoverageOutsideGaps(
+    context,
+    getTrendRange(context, cycle),
+    listExcludedGaps(context, cycle),
+  );
 }
 
 export const requireSubDailyReadings: RequirementCheck = (context) =>
-  measureCloselyReadMs(context, 'hourOfDay') >= HOUR_MS ? null : 'subDailyReadings';
+  measureTrendCoverage(context, 'hourOfDay') >= HOUR_MS ? null : 'subDailyReadings';
 
 export const requireDailyReadings: RequirementCheck = (context) =>
-  measureCloselyReadMs(context, 'weekday') >= SHORTEST_DAY_MS ? null : 'dailyReadings';
+  measureTrendCoverage(context, 'weekday') >= SHORTEST_DAY_MS ? null : 'dailyReadings';
 
 export const requireCompleteMonth: RequirementCheck = (context) =>
   hasCompletePeriods(context, getTrendRange(context, 'monthOfYear'), 'month', 1)
     ? null
     : 'completeMonth';
+
+export const requireComparedYears: RequirementCheck = (context) =>
+  [0, 1, 2].some((age) => hasData(context.parts, getComparedYear(context, age)))
+    ? null
+    : 'readings';
 
 export const requirePreviousYear: RequirementCheck = (context) =>
   hasData(context.parts, getComparedYear(context, 1)) ? null : 'previousYear';

@@ -11,11 +11,15 @@ import type { TimeRange } from '../time/time-range';
 import type { SeriesIdentity } from './chart-data';
 import { getQuantityKey, selectDistinctMeters } from './group-members';
 
+const GROUP_COLOR = '#4263eb';
+
 /** What the charts are about: one meter, or the meters of a group that share a quantity. */
 export interface ChartSubject {
   /** For a meter, its id. */
   key: string;
   name: string;
+  /** For a series that stands for the whole subject. */
+  color: string;
   /** The meters whose consumption is added. Never empty; all have the same unit. */
   meters: Meter[];
   /** All meters of the group, since costs add across units. Null for a single meter. */
@@ -26,7 +30,13 @@ export interface ChartSubject {
 export type StackPart = SeriesIdentity & { color: string; curve: Curve };
 
 export function createMeterSubject(meter: Meter): ChartSubject {
-  return { key: meter.id, name: meter.name, meters: [meter], groupMeters: null };
+  return {
+    key: meter.id,
+    name: meter.name,
+    color: meter.color,
+    meters: [meter],
+    groupMeters: null,
+  };
 }
 
 /** Returns one subject for each quantity. A meter without consumption is left out. */
@@ -36,6 +46,7 @@ function listGroupSubjects(household: Household, group: Group, members: Meter[])
   return groupByKey(groupMeters, getQuantityKey).map(([quantityKey, meters]) => ({
     key: `${group.id}/${quantityKey}`,
     name: group.name,
+    color: GROUP_COLOR,
     meters: selectDistinctMeters(household, meters),
     groupMeters,
   }));

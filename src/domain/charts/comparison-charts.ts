@@ -40,7 +40,7 @@ function measureYear(context: ChartContext, age: number): YearSeries {
   const qualities = new Uint8Array(values.length).fill(QUALITY.partial);
   values.set(stack.totals, Number(firstMonth) - 1);
   qualities.set(stack.qualities, Number(firstMonth) - 1);
-  return { role: ROLE_BY_AGE[age], name, color: subject.meters[0].color, values, qualities };
+  return { role: ROLE_BY_AGE[age], name, color: subject.color, values, qualities };
 }
 
 /** Compares the months that are complete in both years. */

@@ -16,13 +16,12 @@ import {
   type ChartFinding,
 } from './chart-data';
 import {
-  LONG_GAP_PERIODS,
   MAX_INTERPOLATED_SHARE,
   measureConsumption,
   type MeasureStack,
   type PeriodStack,
 } from './period-stack';
-import { listLongGaps, markEstimatedPeriods } from './reading-gaps';
+import { listGapsSpanning, markEstimatedPeriods } from './reading-gaps';
 import { measureTemperatures, supportsTemperatures } from './temperatures';
 
 /** Partial periods count towards the total, but not towards the average. */
@@ -82,8 +81,7 @@ export function computeContinuousChart(
 
   // A running total is exact at every reading, so a gap is long only relative to the whole range.
   const isLongRange = range.end - range.start > NOMINAL_PERIOD_MS.quarter + DAY_MS;
-  const maxGapMs = LONG_GAP_PERIODS * NOMINAL_PERIOD_MS[isLongRange ? 'month' : 'week'];
-  const gaps = listLongGaps(context, (gap) => gap.end - gap.start > maxGapMs);
+  const gaps = listGapsSpanning(context, isLongRange ? 'month' : 'week');
   const qualities = new Uint8Array(stack.totals.length);
   markEstimatedPeriods(qualities, axis.edges, gaps, MAX_INTERPOLATED_SHARE);
 
@@ -133,8 +131,14 @@ export function computeChangeChart(context: ChartContext, unit: ChangeUnit): Cha
     mark: 'changeBars',
     axis,
     valueUnit: { type: 'ratio' },
-    series: [{ role: 'change', color: context.subject.meters[0].color, values, qualities }],
+    series: [{ role: 'change', color: context.subject.color, values, qualities }],
     range: getAxisRange(axis),
-    finding: { type: 'change', unit, index, ratio: values[index] },
+    finding: {
+      type: 'change',
+      unit,
+      index,
+      ratio: values[index],
+      isEstimated: qualities[index] === QUALITY.estimated,
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { DependencyCache } from '../dependency-cache';
 import type { Meter } from '../meters/meter';
 import { getPeriodStart } from '../time/periods';
-import { NOMINAL_PERIOD_MS, type ChartContext } from './chart-context';
+import type { ChartContext } from './chart-context';
 import {
   getAxisRange,
   QUALITY,
@@ -12,10 +12,7 @@ import {
 } from './chart-data';
 import type { StackPart } from './chart-subject';
 import { measurePeriods } from './measure-periods';
-import { listLongGaps, markEstimatedPeriods } from './reading-gaps';
-
-/** A gap between readings is long if it exceeds this many periods. */
-export const LONG_GAP_PERIODS = 1.5;
+import { listGapsSpanning, markEstimatedPeriods } from './reading-gaps';
 
 /** A period is estimated if a long gap takes more than this share of it. */
 export const MAX_INTERPOLATED_SHARE = 0.25;
@@ -37,8 +34,7 @@ export function createQualities(
   meters: readonly Meter[],
 ): Uint8Array {
   const qualities = new Uint8Array(axis.edges.length - 1);
-  const maxGapMs = LONG_GAP_PERIODS * NOMINAL_PERIOD_MS[axis.unit];
-  const gaps = listLongGaps(context, (gap) => gap.end - gap.start > maxGapMs, meters);
+  const gaps = listGapsSpanning(context, axis.unit, meters);
   markEstimatedPeriods(qualities, axis.edges, gaps, MAX_INTERPOLATED_SHARE);
 
   const { start, end } = getAxisRange(axis);

@@ -5,9 +5,13 @@ import { getTariffCurve } from '../curve/meter-curve';
 import { DependencyCache } from '../dependency-cache';
 import { findMeter, type Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
+import type { PeriodUnit } from '../time/periods';
 import { HOUR_MS, type TimeRange } from '../time/time-range';
-import type { ChartContext } from './chart-context';
+import { NOMINAL_PERIOD_MS, type ChartContext } from './chart-context';
 import { QUALITY } from './chart-data';
+
+/** Leaves room for readings that are a little late. */
+const MAX_GAP_PERIODS = 1.5;
 
 const gapCache = new DependencyCache<TimeRange[]>();
 
@@ -59,6 +63,16 @@ export function listLongGaps(
     else mergedGaps.push({ ...gap });
   }
   return mergedGaps;
+}
+
+/** Lists the gaps that are too long to tell one period of `unit` from the next. */
+export function listGapsSpanning(
+  context: ChartContext,
+  unit: PeriodUnit,
+  meters?: readonly Meter[],
+): TimeRange[] {
+  const maxGapMs = MAX_GAP_PERIODS * NOMINAL_PERIOD_MS[unit];
+  return listLongGaps(context, (gap) => gap.end - gap.start > maxGapMs, meters);
 }
 
 /** Raises `qualities` to estimated for each period of which a gap takes more than `maxShare`. */

@@ -1,9 +1,8 @@
-import { maxIndex, sum } from 'd3-array';
+import { maxIndex } from 'd3-array';
 
-import { measureUse } from '../curve/curve';
-import { DAY_MS, HOUR_MS, intersectRanges, type TimeRange } from '../time/time-range';
+import { DAY_MS, HOUR_MS, type TimeRange } from '../time/time-range';
 import { getUtcOffsetMs, toWallClock } from '../time/time-zone';
-import { getPeriodAxis, type ChartContext } from './chart-context';
+import { getChartRange, getPeriodAxis, type ChartContext } from './chart-context';
 import {
   CYCLE_LENGTHS,
   QUALITY,
@@ -21,7 +20,7 @@ const MAX_WEEKDAY_GAP_MS = 36 * HOUR_MS;
 const UNIT_BY_CYCLE = { hourOfDay: 'hour', weekday: 'day', monthOfYear: 'month' } as const;
 
 /** Lists the gaps between readings that are too long to tell anything about `cycle`. */
-function listExcludedGaps(context: ChartContext, cycle: Cycle): TimeRange[] {
+export function listExcludedGaps(context: ChartContext, cycle: Cycle): TimeRange[] {
   const { timeZone } = context;
   switch (cycle) {
     case 'hourOfDay':
@@ -35,20 +34,6 @@ function listExcludedGaps(context: ChartContext, cycle: Cycle): TimeRange[] {
     case 'monthOfYear':
       return [];
   }
-}
-
-/** Returns how much of the context's range lies between readings close enough for `cycle`. */
-export function measureCloselyReadMs(context: ChartContext, cycle: Cycle): number {
-  const gaps = listExcludedGaps(context, cycle).flatMap(
-    (gap) => intersectRanges(gap, context.range) ?? [],
-  );
-  return Math.max(
-    ...context.parts.map(
-      ({ curve }) =>
-        measureUse(curve, context.range).coveredMs -
-        sum(gaps, (gap) => measureUse(curve, gap).coveredMs),
-    ),
-  );
 }
 
 /** Looks the UTC offset up once a day, and for each hour only around a clock change. */
@@ -76,12 +61,11 @@ function listCyclePositions({ edges }: PeriodAxis, cycle: Cycle, timeZone: strin
   });
 }
 
-/** A season needs several years, so the month trend starts at the first reading. */
-export function getTrendRange(
-  { range, dataRange, interval }: ChartContext,
-  cycle: Cycle,
-): TimeRange {
-  if (cycle !== 'monthOfYear' || interval.type === 'custom') return range;
+/** An average needs several cycles, so a calendar interval extends backwards where it holds one. */
+export function getTrendRange(context: ChartContext, cycle: Cycle): TimeRange {
+  const { range, dataRange, interval } = context;
+  if (cycle === 'weekday') return getChartRange(context, 'week');
+  if (cycle === 'hourOfDay' || interval.type === 'custom') return range;
   return { start: dataRange.start, end: Math.min(range.end, dataRange.end) };
 }
 

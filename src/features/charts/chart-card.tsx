@@ -19,7 +19,7 @@ import { Touchable } from '../../ui/touchable';
 import { openChart } from './chart-routes';
 import { RequirementRow } from './requirement-row';
 
-const CHART_HEIGHT = 190;
+const CHART_HEIGHT = 196;
 
 interface ChartHeadingProps {
   title: string;
@@ -29,17 +29,10 @@ interface ChartHeadingProps {
 
 export function ChartHeading({ title, data, context }: ChartHeadingProps): ReactElement {
   const locale = useChartLocale();
-  const { meters, groupMeters } = context.subject;
-  const color = useMeterColors(meters[0].color).onContainer;
+  const color = useMeterColors(context.subject.color).onContainer;
   return (
     <Column gap="none">
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="titleSmall"
-        tone="muted"
-        style={[styles.title, !groupMeters && { color }]}
-      >
+      <Text role="heading" aria-level={2} variant="titleSmall" style={[styles.title, { color }]}>
         {title}
       </Text>
       <Text variant="titleMedium" style={styles.finding}>

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { listArrangedCharts } from '../../domain/charts/chart-arrangement';
+import { listVisibleCharts } from '../../domain/charts/chart-arrangement';
 import { findUnmetRequirement } from '../../domain/charts/chart-catalog';
 import type { ChartContext } from '../../domain/charts/chart-context';
 import { Button } from '../../ui/button';
@@ -28,9 +28,7 @@ export function ChartList({ context, header }: ChartListProps): ReactElement {
   const { t } = useTranslation();
   const columnCount = useIsWide() ? 2 : 1;
   const chartsByRequirement = useMemo(() => {
-    const charts = listArrangedCharts(context.household.chartConfigs).filter(
-      (chart) => chart.visible,
-    );
+    const charts = listVisibleCharts(context.household.chartConfigs, context.interval.type);
     return groupByKey(charts, (chart) => findUnmetRequirement(context, chart.id));
   }, [context]);
 

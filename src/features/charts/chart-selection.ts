@@ -19,7 +19,8 @@ import { useWrite } from '../shell/use-write';
 export interface ChartSelection {
   /** Null, or a key that no longer exists, selects the first subject with consumption. */
   subjectKey: string | null;
-  interval: ChartInterval;
+  /** Null until the user chooses one. */
+  interval: ChartInterval | null;
   showsTemperature: boolean;
 }
 
@@ -29,7 +30,7 @@ export const CHART_SELECTION: DeviceSetting<ChartSelection> = {
   key: 'chartSelection',
   defaultValue: {
     subjectKey: null,
-    interval: { type: 'year', anchor: null },
+    interval: null,
     showsTemperature: false,
   },
 };
@@ -39,9 +40,7 @@ export function createRecentSelection(household: Household, meter: Meter): Chart
   const dataRange = getSubjectRange(household, createMeterSubject(meter));
   return {
     subjectKey: meter.id,
-    interval: dataRange
-      ? createTwelveMonthInterval(dataRange, household.settings.timeZone)
-      : { type: 'all' },
+    interval: dataRange && createTwelveMonthInterval(dataRange, household.settings.timeZone),
     showsTemperature: false,
   };
 }

@@ -2,11 +2,12 @@ import { range as listIntegers } from 'd3-array';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sumSeries, type ChartData } from '../../domain/charts/chart-data';
 import { IconButton } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
+import { estimateTextWidth } from '../../ui/chart/chart-shapes';
 import { describeValues } from '../../ui/chart/describe-chart';
 import { useChartLocale } from '../../ui/chart/use-chart-locale';
 import { Row } from '../../ui/layout';
@@ -14,19 +15,29 @@ import { Text } from '../../ui/text';
 import { spacing, useAppTheme } from '../../ui/theme';
 
 const PAGE_SIZE = 31;
+const MIN_COLUMN_WIDTH = 64;
+
+/** Slightly below the real sizes, since `estimateTextWidth` errs on the wide side. */
+const LABEL_FONT_SIZE = 11;
+const VALUE_FONT_SIZE = 13;
 
 interface TableCellProps {
   role: 'columnheader' | 'rowheader' | 'cell';
   text: string;
   note?: string | null;
-  isNumeric?: boolean;
+  /** Set for a column of numbers, which is aligned to the right. */
+  numericWidth?: number;
 }
 
-function TableCell({ role, text, note, isNumeric }: TableCellProps): ReactElement {
+function TableCell({ role, text, note, numericWidth }: TableCellProps): ReactElement {
   const isHeader = role === 'columnheader';
+  const isNumeric = numericWidth !== undefined;
   const textStyle = isNumeric && styles.numericText;
   return (
-    <View role={role} style={isNumeric ? styles.numericCell : styles.periodCell}>
+    <View
+      role={role}
+      style={isNumeric ? [styles.numericCell, { width: numericWidth }] : styles.periodCell}
+    >
       <Text
         variant={isHeader ? 'labelMedium' : 'bodyMedium'}
         tone={isHeader ? 'muted' : 'normal'}
@@ -48,6 +59,7 @@ export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }
   const locale = useChartLocale();
   const { t, formatter } = locale;
   const borderColor = useAppTheme().colors.outlineVariant;
+  const { fontScale } = useWindowDimensions();
   const [page, setPage] = useState({ data, offset: 0 });
 
   const totals = sumSeries(data.series);
@@ -58,6 +70,13 @@ export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }
   const rows = listIntegers(offset, endOffset).map((index) =>
     describeValues(locale, data, firstIndex + index),
   );
+  const columnWidths = rows[0].cells.map(({ label }, index) => {
+    const labelWidths = label.split(' ').map((word) => estimateTextWidth(word, LABEL_FONT_SIZE));
+    const valueWidths = rows.map(({ cells }) =>
+      estimateTextWidth(cells[index].text ?? '', VALUE_FONT_SIZE),
+    );
+    return fontScale * Math.max(MIN_COLUMN_WIDTH, ...labelWidths, ...valueWidths);
+  });
 
   const pager = rowCount > PAGE_SIZE && (
     <Row gap="none">
@@ -87,14 +106,24 @@ export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }
       <Card isList>
         <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
           <View role="table" aria-label={t('charts.table.title')} style={styles.table}>
-            <Row role="row" style={styles.row}>
+            <Row role="row" gap="xs" style={styles.row}>
               <TableCell role="columnheader" text={t('charts.table.period')} />
               {rows[0].cells.map(({ label }, index) => (
-                <TableCell key={index} role="columnheader" text={label} isNumeric />
+                <TableCell
+                  key={index}
+                  role="columnheader"
+                  text={label}
+                  numericWidth={columnWidths[index]}
+                />
               ))}
             </Row>
             {rows.map(({ title, note, cells }, rowIndex) => (
-              <Row key={rowIndex} role="row" style={[styles.row, styles.bodyRow, { borderColor }]}>
+              <Row
+                key={rowIndex}
+                role="row"
+                gap="xs"
+                style={[styles.row, styles.bodyRow, { borderColor }]}
+              >
                 <TableCell role="rowheader" text={title} note={note} />
                 {cells.map((cell, index) => (
                   <TableCell
@@ -102,7 +131,7 @@ export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }
                     role="cell"
                     text={cell.text ?? t('charts.table.noData')}
                     note={cell.note}
-                    isNumeric
+                    numericWidth={columnWidths[index]}
                   />
                 ))}
               </Row>
@@ -116,9 +145,9 @@ export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }
 
 const styles = StyleSheet.create({
   table: { flexGrow: 1 },
-  row: { minHeight: 40, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  row: { minHeight: 40, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   bodyRow: { borderTopWidth: StyleSheet.hairlineWidth },
-  periodCell: { width: 112, flexGrow: 3 },
-  numericCell: { width: 84, flexGrow: 1 },
+  periodCell: { width: 76, flexGrow: 2 },
+  numericCell: { flexGrow: 1 },
   numericText: { textAlign: 'right' },
 });

@@ -6,11 +6,13 @@ import type { ChartRequirement } from '../../domain/charts/chart-data';
 import type { ChartSubject } from '../../domain/charts/chart-subject';
 import { getChartTitle } from '../../ui/chart/describe-chart';
 import { ListRow } from '../../ui/list-row';
+import { openNewContractForm } from '../billing/billing-routes';
 import { openMeterEditor } from '../meters/meter-routes';
 
 /** The screens on which a meter gets what it lacks. */
 const REMEDIES: Partial<Record<ChartRequirement, (meterId: string) => void>> = {
   price: openMeterEditor,
+  contract: openNewContractForm,
 };
 
 interface RequirementRowProps {

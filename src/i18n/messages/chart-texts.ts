@@ -62,6 +62,7 @@ export const chartTexts = defineMessages({
       quarter: 'the quarter before',
       year: 'the year before',
     },
+    estimatedFinding: '{{sentence}} (estimated)',
     wholeYear: 'in {{year}}',
     sameMonths: 'in the same months of {{year}}',
     peak: {
@@ -82,7 +83,7 @@ export const chartTexts = defineMessages({
       final: 'An extra payment of {{amount}}',
     },
     settled: 'Your advances match the cost',
-    week: 'Week {{week}}, {{dates}}',
+    week: 'Week {{week}}',
     quarter: 'Q{{quarter}}',
     sum: 'Total',
     averageLine: 'Average',
@@ -152,6 +153,7 @@ export const chartTexts = defineMessages({
       quarter: 'im Vorquartal',
       year: 'im Vorjahr',
     },
+    estimatedFinding: '{{sentence}} (geschätzt)',
     wholeYear: '{{year}}',
     sameMonths: 'in denselben Monaten {{year}}',
     peak: {
@@ -172,7 +174,7 @@ export const chartTexts = defineMessages({
       final: '{{amount}} Nachzahlung',
     },
     settled: 'Deine Abschläge decken die Kosten genau',
-    week: 'KW {{week}}, {{dates}}',
+    week: 'KW {{week}}',
     quarter: 'Q{{quarter}}',
     sum: 'Summe',
     averageLine: 'Durchschnitt',

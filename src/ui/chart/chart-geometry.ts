@@ -29,6 +29,11 @@ const AXIS_LABEL_INSET = 6;
 const GRID_LINE_SPACING = 48;
 const MIN_COLUMN_WIDTH = 1.5;
 
+// In font sizes.
+const UNIT_BASELINE = 1.4;
+const TOP_MARGIN = 2.5;
+const BOTTOM_MARGIN = 1.7;
+
 export interface GeometryOptions {
   width: number;
   height: number;
@@ -80,7 +85,7 @@ function createAxisLabels(
 ): ChartLabel[] {
   const label = { x: anchor === 'start' ? 0 : width, anchor, color: palette.onSurfaceVariant };
   return [
-    { ...label, text: axis.title, y: fontSize },
+    { ...label, text: axis.title, y: UNIT_BASELINE * fontSize },
     ...axis.ticks.map(({ value, text }) => ({
       ...label,
       text,
@@ -134,8 +139,8 @@ export function createChartGeometry(
   const totals = sumSeries(data.series);
   const columns = thinSeries(totals, width / MIN_COLUMN_WIDTH);
 
-  const top = 2.2 * fontSize;
-  const plotHeight = height - top - 1.7 * fontSize;
+  const top = TOP_MARGIN * fontSize;
+  const plotHeight = height - top - BOTTOM_MARGIN * fontSize;
   const tickCount = Math.max(3, plotHeight / GRID_LINE_SPACING);
   const valueAxis = createValueAxis(data, columns, tickCount, locale.formatter);
   const temperatureAxis =
@@ -163,7 +168,7 @@ export function createChartGeometry(
   if (temperatures && temperatureAxis) {
     const temperaturePlot = createPlot(plotArea, totals.length, temperatureAxis);
     labels.push(...createAxisLabels(temperatureAxis, temperaturePlot, 'start', options));
-    shapes.push(...createTemperatureMarks(temperatures, temperaturePlot, palette.onSurface));
+    shapes.push(...createTemperatureMarks(temperatures, temperaturePlot, palette));
   }
 
   return {

@@ -90,14 +90,20 @@ export function describeRange({ t, formatter }: ChartLocale, range: TimeRange): 
   return isAligned('year') ? joinEnds('year', 'year') : joinEnds('shortMonthYear', 'shortMonth');
 }
 
-export function describePosition(locale: ChartLocale, axis: ChartAxis, index: number): string {
+export function getPositionName(locale: ChartLocale, axis: ChartAxis, index: number): string {
   const { t, formatter } = locale;
   if (axis.type !== 'periods') return formatCyclePosition(formatter, axis.type, index, 'long');
   const period = getAxisPeriod(axis, index);
   if (axis.unit === 'hour') return formatter.formatTimeRange(period);
-  const dates = describeRange(locale, period);
-  if (axis.unit !== 'week') return dates;
-  return t('chartTexts.week', { week: getIsoWeek(period.start, formatter.timeZone).week, dates });
+  if (axis.unit !== 'week') return describeRange(locale, period);
+  return t('chartTexts.week', { week: getIsoWeek(period.start, formatter.timeZone).week });
+}
+
+/** Like `getPositionName`, but a week also gets its dates. */
+export function describePosition(locale: ChartLocale, axis: ChartAxis, index: number): string {
+  const name = getPositionName(locale, axis, index);
+  if (axis.type !== 'periods' || axis.unit !== 'week') return name;
+  return `${name}, ${describeRange(locale, getAxisPeriod(axis, index))}`;
 }
 
 export function getSeriesLabel(t: TFunction, series: ChartSeries): string {

@@ -30,6 +30,7 @@ function getRoleColor(
       return palette.onSurface;
     case 'previousYear':
     case 'basePrice':
+      return palette.outlineVariant;
     case 'advances':
       return palette.outline;
     default:

@@ -80,7 +80,7 @@ export function ChartView({ label, data, height, onPress }: ChartViewProps): Rea
         </ChartScrubber>
       </View>
       {legend.length > 0 && (
-        <Row wrap gap="xs" style={styles.legend}>
+        <Row wrap gap="xs">
           {legend.map((entry, index) => (
             <Row key={index} gap="xs" style={styles.legendEntry}>
               <ChartDrawing {...SWATCH_SIZE} shapes={entry.shapes} />
@@ -98,6 +98,5 @@ export function ChartView({ label, data, height, onPress }: ChartViewProps): Rea
 const styles = StyleSheet.create({
   // A tall tooltip covers the legend.
   plot: { zIndex: 1 },
-  legend: { columnGap: spacing.md },
-  legendEntry: { flexShrink: 1 },
+  legendEntry: { flexShrink: 1, marginRight: spacing.sm },
 });

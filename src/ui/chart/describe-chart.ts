@@ -8,6 +8,7 @@ import {
   describePosition,
   describeRange,
   formatValue,
+  getPositionName,
   getSeriesLabel,
   type ChartLocale,
 } from './chart-labels';
@@ -45,15 +46,17 @@ export function describeFinding(
       return t('chartTexts.total', { amount: format(finding.total) });
     case 'average':
       return t(`chartTexts.average.${finding.unit}`, { amount: format(finding.average) });
-    case 'change':
-      return t(`chartTexts.change.${classifyChange(finding.ratio)}`, {
-        period: describePosition(locale, axis, finding.index),
+    case 'change': {
+      const sentence = t(`chartTexts.change.${classifyChange(finding.ratio)}`, {
+        period: getPositionName(locale, axis, finding.index),
         percent: formatter.formatPercent(Math.abs(finding.ratio)),
         previous: t(`chartTexts.previous.${finding.unit}`),
       });
+      return finding.isEstimated ? t('chartTexts.estimatedFinding', { sentence }) : sentence;
+    }
     case 'peak':
       return t(`chartTexts.peak.${finding.cycle}`, {
-        position: describePosition(locale, axis, finding.index),
+        position: getPositionName(locale, axis, finding.index),
         amount: format(finding.average),
       });
     case 'comparison':

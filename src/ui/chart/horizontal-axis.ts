@@ -55,16 +55,26 @@ interface TickSet {
 }
 
 /** Returns the longest texts with which no label touches the next, or undefined. */
-function selectTexts({ ticks }: TickSet, plot: Plot, fontSize: number): string[] | undefined {
-  const distances = pairs(
-    ticks,
-    (first, second) => getPlotX(plot, second.position) - getPlotX(plot, first.position),
-  );
-  const maxWidth = Math.min(...distances) - LABEL_SPACING;
+function selectTexts(
+  { ticks, isCentered }: TickSet,
+  plot: Plot,
+  fontSize: number,
+): string[] | undefined {
+  const isLegible = (texts: string[]): boolean => {
+    const extents = texts.map((text, index) => {
+      const width = estimateTextWidth(text, fontSize);
+      const left = Math.max(
+        0,
+        getPlotX(plot, ticks[index].position) - (isCentered ? width / 2 : 0),
+      );
+      return { left, right: left + width };
+    });
+    return pairs(extents).every(([first, second]) => first.right + LABEL_SPACING <= second.left);
+  };
   return ticks
     .at(0)
     ?.texts.map((_, variant) => ticks.map((tick) => tick.texts[variant]))
-    .find((texts) => texts.every((text) => estimateTextWidth(text, fontSize) <= maxWidth));
+    .find(isLegible);
 }
 
 function listTickTexts(
@@ -179,8 +189,14 @@ export function createHorizontalAxis(
       y,
       color: palette.onSurfaceVariant,
     }));
-    if (tickSet.isCentered)
-      return { shapes: [], labels: labels.map((label) => ({ ...label, anchor: 'middle' })) };
+    if (tickSet.isCentered) {
+      const centeredLabels = labels.map((label) => ({
+        ...label,
+        x: Math.max(label.x, estimateTextWidth(label.text, fontSize) / 2),
+        anchor: 'middle' as const,
+      }));
+      return { shapes: [], labels: centeredLabels };
+    }
 
     const path = labels
       .map(({ x }) =>

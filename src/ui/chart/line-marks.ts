@@ -1,3 +1,5 @@
+import { mean } from 'd3-array';
+
 import {
   QUALITY,
   sumSeries,
@@ -21,6 +23,7 @@ export const ESTIMATE_DASH = [1, 4.5];
 export const FORECAST_DASH = [5, 5];
 export const AREA_OPACITY = 0.18;
 export const DOT_RADIUS = 3;
+const TEMPERATURE_COLUMN_WIDTH = 2;
 
 type LineSeries = Pick<ChartSeries, 'values' | 'qualities'>;
 
@@ -189,19 +192,31 @@ export function createProjectionMarks(
   return layers.reverse().flat();
 }
 
-/** `plot` has the temperature axis as its scale. A value without neighbors is a dot. */
+/**
+ * `plot` has the temperature axis as its scale. A column shows its mean, because the daily swing
+ * would hide the bars. A value without neighbors is a dot.
+ */
 export function createTemperatureMarks(
   temperatures: Float64Array,
   plot: Plot,
-  color: string,
+  palette: ChartPalette,
 ): ChartShape[] {
+  const values = Float64Array.from(
+    thinSeries(temperatures, plot.width / TEMPERATURE_COLUMN_WIDTH),
+    ({ startIndex, endIndex }) => mean(temperatures.subarray(startIndex, endIndex)) ?? NaN,
+  );
   const runs = listRuns(
-    { values: temperatures, qualities: new Uint8Array(temperatures.length) },
-    plot,
+    { values, qualities: new Uint8Array(values.length) },
+    { ...plot, positionCount: values.length },
     0.5,
   );
   const dots = runs
     .filter((run) => run.length === 1)
     .map(([{ point }]) => createCirclePath(point, DOT_RADIUS - 1));
-  return [...createLineShapes(runs, color, THIN_LINE_WIDTH), { path: dots.join(''), fill: color }];
+  return [
+    // An outline in the surface color keeps the line legible on dark bars.
+    ...createLineShapes(runs, palette.surface, THIN_LINE_WIDTH + 1.5),
+    ...createLineShapes(runs, palette.onSurface, THIN_LINE_WIDTH),
+    { path: dots.join(''), fill: palette.onSurface },
+  ];
 }

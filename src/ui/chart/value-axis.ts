@@ -6,6 +6,9 @@ import { thinSeries, type SeriesColumn } from './thin-series';
 
 export const TEMPERATURE_UNIT = '°C';
 
+/** Keeps a change of 1% from filling the chart. */
+const MIN_PERCENT_STEP = 5;
+
 /** Degrees between two grid lines. */
 const TEMPERATURE_STEPS = [1, 2, 5, 10, 15, 20, 25, 50];
 
@@ -51,7 +54,8 @@ export function createValueAxis(
   const [min, max] = getValueExtent(data, columns).map((value) => value * factor);
   // A chart of zeros, or of rounding noise, gets a scale of one unit.
   const domain = max - min < 1e-6 ? [0, 1] : [min, max];
-  const step = tickStep(domain[0], domain[1], tickCount);
+  const minStep = data.valueUnit.type === 'ratio' ? MIN_PERCENT_STEP : 0;
+  const step = Math.max(minStep, tickStep(domain[0], domain[1], tickCount));
   const decimals = Math.max(0, -Math.floor(Math.log10(step)));
   const multiples = listIntegers(Math.floor(domain[0] / step), Math.ceil(domain[1] / step) + 1);
   return {

@@ -2,6 +2,7 @@ import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
 
 import { EARLIEST_INSTANT, LATEST_INSTANT } from '../domain/field-schemas';
 import { TARIFFS, type Reading, type ReadingKey } from '../domain/readings/reading';
+import { isStorableReading } from '../domain/readings/storable-reading';
 import { RECORD_SCHEMAS, type CollectionName, type RecordOf } from '../domain/records';
 import type { Instant } from '../domain/time/time-range';
 import { ChangeTracker } from './change-tracker';
@@ -60,6 +61,10 @@ export class Writer {
   /** Inserts or replaces. One `json_each` statement is ten times as fast as one for each row. */
   async saveReadings(newReadings: readonly Reading[]): Promise<void> {
     if (newReadings.length === 0) return;
+    const invalidReading = newReadings.find((reading) => !isStorableReading(reading));
+    if (invalidReading)
+      throw new Error(`A field is out of range in reading ${JSON.stringify(invalidReading)}`);
+
     const rows = newReadings.map((reading) => [
       reading.meterId,
       reading.takenAt,

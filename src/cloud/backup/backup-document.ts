@@ -51,6 +51,24 @@ export async function joinDocument(
   return concatBytes(body, utf8fromStringLoose(formatChecksumLine(checksum)));
 }
 
+/** Like `joinDocument`, but in one step. */
+export function serializeDocument(
+  cryptography: Cryptography,
+  document: BackupDocument,
+): Promise<Uint8Array> {
+  const fields: BackupDocument = {};
+  const arrays: [string, Uint8Array[]][] = [];
+  for (const [name, value] of Object.entries(document)) {
+    if (Array.isArray(value)) arrays.push([name, [encodeElements(value)]]);
+    else fields[name] = value;
+  }
+  return joinDocument(cryptography, fields, arrays);
+}
+
+function getChecksumLine(bytes: Uint8Array): string {
+  return utf8toStringLoose(bytes.subarray(-CHECKSUM_LINE_LENGTH));
+}
+
 /** True if `bytes` is exactly what `joinDocument` returned. */
 export async function hasValidChecksum(
   cryptography: Cryptography,
@@ -59,7 +77,7 @@ export async function hasValidChecksum(
   const checksum = bytesToHex(
     await cryptography.computeSha256(bytes.subarray(0, -CHECKSUM_LINE_LENGTH)),
   );
-  return utf8toStringLoose(bytes.subarray(-CHECKSUM_LINE_LENGTH)) === formatChecksumLine(checksum);
+  return getChecksumLine(bytes) === formatChecksumLine(checksum);
 }
 
 function removeTrailingComma(line: string): string {
@@ -106,18 +124,9 @@ async function parseReformatted(
   bytes: Uint8Array,
 ): Promise<BackupDocument> {
   const { sha256, ...document } = JSON.parse(utf8toStringLoose(bytes).trim()) as BackupDocument;
-  const fields: BackupDocument = {};
-  const arrays: [string, Uint8Array[]][] = [];
-  for (const [name, value] of Object.entries(document)) {
-    if (Array.isArray(value)) arrays.push([name, [encodeElements(value)]]);
-    else fields[name] = value;
-  }
-  const checksum = bytesToHex(await cryptography.computeSha256(joinBody(fields, arrays)));
-  if (checksum !== sha256)
-    throw new InvalidBackupError(
-      'damaged',
-      `The content's SHA-256 ${checksum} differs from sha256`,
-    );
+  const originalBytes = await serializeDocument(cryptography, document);
+  if (getChecksumLine(originalBytes) !== formatChecksumLine(String(sha256)))
+    throw new InvalidBackupError('damaged', 'The SHA-256 of the content differs from sha256');
   return document;
 }
 

@@ -1,14 +1,8 @@
 import { sum } from 'd3-array';
 
-import { EARLIEST_INSTANT, LATEST_INSTANT } from '../field-schemas';
-import { MAX_MICROS, MAX_WHOLE_DIGITS, MICROS_PER_UNIT } from '../numbers/micros';
-import {
-  READING_SOURCES,
-  TARIFFS,
-  type Reading,
-  type ReadingSource,
-  type Tariff,
-} from '../readings/reading';
+import { MICROS_PER_UNIT } from '../numbers/micros';
+import { TARIFFS, type Reading, type ReadingSource, type Tariff } from '../readings/reading';
+import { isStorableReading } from '../readings/storable-reading';
 import { MINUTE_MS, type TimeRange } from '../time/time-range';
 
 /** One value for each row, or a single value that all rows share. */
@@ -82,24 +76,6 @@ export function decodeReadingBlock(block: ReadingBlock): Reading[] {
   });
 }
 
-function isIntegerBetween(value: number, minimum: number, maximum: number): boolean {
-  return Number.isInteger(value) && value >= minimum && value <= maximum;
-}
-
-/** A plain function, because yup takes seconds for 50,000 rows on a phone. */
-function isValidRow(reading: Reading): boolean {
-  const { takenAt, endsAt, rolloverDigits, temperature, note } = reading;
-  return (
-    isIntegerBetween(takenAt, EARLIEST_INSTANT, LATEST_INSTANT) &&
-    isIntegerBetween(reading.valueMicros, -MAX_MICROS, MAX_MICROS) &&
-    (endsAt === null || isIntegerBetween(endsAt, takenAt, LATEST_INSTANT)) &&
-    (rolloverDigits === null || isIntegerBetween(rolloverDigits, 1, MAX_WHOLE_DIGITS)) &&
-    (temperature === null || Number.isFinite(temperature)) &&
-    (note === null || typeof note === 'string') &&
-    READING_SOURCES.includes(reading.source)
-  );
-}
-
 /** Checks the block's structure and every row. */
 export function isReadingBlock(value: unknown): value is ReadingBlock {
   if (typeof value !== 'object' || value === null) return false;
@@ -108,14 +84,15 @@ export function isReadingBlock(value: unknown): value is ReadingBlock {
   return (
     typeof block.meterId === 'string' &&
     TARIFFS.includes(block.tariff) &&
-    isIntegerBetween(block.microsPerStep, 1, MICROS_PER_UNIT) &&
+    Number.isInteger(block.microsPerStep) &&
+    block.microsPerStep > 0 &&
     Array.isArray(minuteDeltas) &&
     minuteDeltas.length > 0 &&
     minuteDeltas.every((delta, index) => Number.isInteger(delta) && (index === 0 || delta > 0)) &&
     Array.isArray(stepDeltas) &&
     stepDeltas.length === minuteDeltas.length &&
     stepDeltas.every(Number.isInteger) &&
-    decodeReadingBlock(block).every(isValidRow)
+    decodeReadingBlock(block).every(isStorableReading)
   );
 }
 

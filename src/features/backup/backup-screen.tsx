@@ -52,12 +52,13 @@ export function BackupScreen(): ReactElement {
   );
 }
 
-function useBackupState(): 'empty' | 'current' | 'changed' {
+function useBackupState(): 'empty' | 'none' | 'current' | 'changed' {
   const household = useHousehold();
   const lastBackup = useDeviceSetting(LAST_BACKUP);
   const revision = useDeviceSetting(HOUSEHOLD_REVISION);
   if (isHouseholdEmpty(household)) return 'empty';
-  return lastBackup?.revision === revision ? 'current' : 'changed';
+  if (!lastBackup) return 'none';
+  return lastBackup.revision === revision ? 'current' : 'changed';
 }
 
 function BackupStateCard(): ReactElement {
@@ -81,7 +82,9 @@ function BackupStateCard(): ReactElement {
         <Text variant="titleLarge" tone={state === 'current' ? 'positive' : 'normal'}>
           {t(`backup.state.${state}`)}
         </Text>
-        <Text tone="muted">{state === 'empty' ? t('backup.emptyHint') : lastBackupText}</Text>
+        {state !== 'none' && (
+          <Text tone="muted">{state === 'empty' ? t('backup.emptyHint') : lastBackupText}</Text>
+        )}
       </Column>
       {automaticFailure !== null && (
         <Notice

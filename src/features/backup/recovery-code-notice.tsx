@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,6 +47,8 @@ export function RecoveryCodeNotice(): ReactElement | null {
         }
       />
       <Button
+        variant="text"
+        icon={KeyRound}
         label={t('recoveryCode.showCode')}
         onPress={() => router.navigate('/backup/recovery-code')}
       />

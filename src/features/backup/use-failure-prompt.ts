@@ -1,12 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
+import { InvalidBackupError } from '../../cloud/backup/backup-errors';
+import { CloudError } from '../../cloud/cloud-error';
 import { usePrompt } from '../../ui/overlay/prompt';
+import { isDatabaseDamage, restartWithNewDatabase } from '../shell/damaged-database';
+import { useDevice } from '../shell/services';
 import { describeBackupFailure } from './describe-backup';
 
 /** Returns an error handler that explains the error in a dialog headed `title`. */
 export function useFailurePrompt(title: string): (error: unknown) => void {
   const { t } = useTranslation();
+  const device = useDevice();
   const showPrompt = usePrompt();
-  return (error) =>
+
+  const explainFailure = (error: unknown): void =>
     void showPrompt({ title, message: describeBackupFailure(t, error), choices: [] });
+
+  // Damage that start-up did not notice fails the safety copy, and would block every restore.
+  const offerNewDatabase = async (): Promise<void> => {
+    const choice = await showPrompt({
+      title: t('shell.damaged.title'),
+      message: t('shell.damaged.message'),
+      choices: [{ value: 'restart', label: t('shell.damaged.startNew') }],
+    });
+    if (choice) await restartWithNewDatabase(device);
+  };
+
+  return (error) => {
+    // These errors can quote text from a file or a server.
+    const isExternal = error instanceof InvalidBackupError || error instanceof CloudError;
+    if (!isExternal && isDatabaseDamage(error)) offerNewDatabase().catch(explainFailure);
+    else explainFailure(error);
+  };
 }

@@ -11,7 +11,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
-import { markDatabaseDamaged } from './database-name';
+import { restartWithNewDatabase } from './damaged-database';
 import { useDevice } from './services';
 
 export interface StartupProblem {
@@ -28,9 +28,9 @@ export function StartupProblemScreen({ reason, detail }: StartupProblem): ReactE
   );
   const [failureDetail, setFailureDetail] = useState<string>();
   const startNewDatabase = (): void => {
-    markDatabaseDamaged(device)
-      .then(() => reloadAppAsync())
-      .catch((error: unknown) => setFailureDetail(getRootCauseMessage(error)));
+    restartWithNewDatabase(device).catch((error: unknown) =>
+      setFailureDetail(getRootCauseMessage(error)),
+    );
   };
   const isWaiting = reason === 'openElsewhere';
   return (

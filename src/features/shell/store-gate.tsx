@@ -13,13 +13,10 @@ import { Store } from '../../db/store';
 import type { Device } from '../../device/device';
 import { HOUSEHOLD_SETTINGS_ID } from '../../domain/household-settings';
 import { getRootCauseMessage } from '../../i18n/describe-failure';
-import { getDatabaseName } from './database-name';
+import { getDatabaseName, isDatabaseDamage } from './damaged-database';
 import { useDevice } from './services';
 import { StartupProblemScreen, type StartupProblem } from './startup-problem-screen';
 import { HOUSEHOLD_QUERY_KEY, HouseholdContext, StoreContext } from './store-context';
-
-/** SQLite's messages for SQLITE_NOTADB and SQLITE_CORRUPT, and for a schema that is not ours. */
-const DAMAGE_PATTERN = /not a database|malformed|no such (table|column)|already exists/;
 
 async function openStore(device: Device, onBlocked: () => void): Promise<Store> {
   const { timeZone, currency } = device.getRegion();
@@ -32,7 +29,7 @@ async function openStore(device: Device, onBlocked: () => void): Promise<Store> 
 function classifyOpenError(error: unknown): StartupProblem {
   const detail = getRootCauseMessage(error);
   if (error instanceof NewerDatabaseError) return { reason: 'newer', detail };
-  return { reason: DAMAGE_PATTERN.test(detail) ? 'damaged' : 'unavailable', detail };
+  return { reason: isDatabaseDamage(error) ? 'damaged' : 'unavailable', detail };
 }
 
 /** Opens the database, and renders `children` once it is open. */

@@ -10,6 +10,7 @@ export const backup = defineMessages({
     noBackup: 'No backup yet',
     state: {
       empty: 'Nothing to back up yet',
+      none: 'No current backup on this device',
       current: 'Everything is backed up',
       changed: 'Your latest changes are not backed up yet',
     },
@@ -64,6 +65,7 @@ export const backup = defineMessages({
     noBackup: 'Noch kein Backup',
     state: {
       empty: 'Noch nichts zu sichern',
+      none: 'Kein aktuelles Backup auf diesem Gerät',
       current: 'Alles ist gesichert',
       changed: 'Deine letzten Änderungen sind noch nicht gesichert',
     },
@@ -85,7 +87,7 @@ export const backup = defineMessages({
       erased: 'Cloud-Daten gelöscht',
       erasedHint: 'Es wird nichts gesendet, bis du die Cloud wieder einschaltest.',
       pending: 'Cloud-Backup ausstehend',
-      lastBackup: 'Letztes Cloud-Backup: {{date}}',
+      lastBackup: 'Zuletzt: {{date}}',
       noBackup: 'Noch kein Cloud-Backup',
       retryHint: 'Dein Backup liegt sicher auf diesem Gerät, und die App versucht es weiter.',
       enable: 'Cloud nutzen',

@@ -44,7 +44,7 @@ export const restore = defineMessages({
   },
   de: {
     title: 'Wiederherstellen',
-    hint: 'Vom Gerät, aus der Cloud oder einer Datei',
+    hint: 'Vom Gerät, aus Cloud oder Datei',
     fromElsewhere: 'Von einem anderen Gerät',
     enterCode: 'Code eingeben',
     enterCodeHint: 'Dein Wiederherstellungscode holt deine Cloud-Backups zurück',

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { sum } from 'd3-array';
+import { sort, sum } from 'd3-array';
 
 import type { DecimalString } from '../numbers/micros';
 import type { Tariff } from '../readings/reading';
@@ -14,6 +14,8 @@ import {
   listPriceSpans,
   type PriceSpan,
 } from './price-spans';
+
+const ITEM_ORDER: BillItem['type'][] = ['use', 'charge', 'base'];
 
 export type BillItem =
   /** `tierIndex` is null without tiers. */
@@ -122,7 +124,11 @@ function mergeLines(lines: readonly UnpricedLine[]): UnpricedLine[] {
       mergedLines.push({ ...line });
     }
   }
-  return mergedLines;
+  return sort(
+    mergedLines,
+    (line) => line.end,
+    (line) => ITEM_ORDER.indexOf(line.item.type),
+  );
 }
 
 export function calculateBill(request: BillRequest): Bill {

@@ -2,7 +2,7 @@ import { sort } from 'd3-array';
 
 import { findMeter, getCounterKey, type Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
-import { findCycle } from '../meters/meter-graph';
+import { findCycle, listDependentMeters } from '../meters/meter-graph';
 import type { Tariff } from '../readings/reading';
 import { listContracts } from './contract-queries';
 import { hasPrice } from './cost-curve';
@@ -21,6 +21,14 @@ export function listIncludedCounters(household: Household, meter: Meter): RealCo
     if (!source || sign < 0) return [];
     return tariff ? [{ meter: source, tariff }] : listIncludedCounters(household, source);
   });
+}
+
+/** Returns the meter whose contracts bill the use of `meter`: itself, or its conversion to another unit. */
+export function findBilledMeter(household: Household, meter: Meter): Meter {
+  const conversions = listDependentMeters(household, meter.id).filter(
+    ({ sources, unit }) => sources.length === 1 && unit !== meter.unit,
+  );
+  return [meter, ...conversions].find(({ id }) => listContracts(household, id).length > 0) ?? meter;
 }
 
 function hasSharedCounter(household: Household, first: Meter, second: Meter): boolean {

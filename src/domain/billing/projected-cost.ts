@@ -1,13 +1,14 @@
 import Big from 'big.js';
-import { greatest } from 'd3-array';
+import { greatest, sum } from 'd3-array';
 
+import type { Curve } from '../curve/curve';
 import { getTariffCurve } from '../curve/meter-curve';
 import { forecastUse } from '../forecast/forecast-use';
 import type { SeasonKind } from '../forecast/season-shapes';
 import type { Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
 import { addDays, addMonths, type LocalDate } from '../time/local-date';
-import type { Instant } from '../time/time-range';
+import { DAY_MS, type Instant, type TimeRange } from '../time/time-range';
 import { calculateBill, type Bill } from './bill';
 import { listBillingPeriods, type BillingPeriod } from './billing-periods';
 import type { Contract } from './contract';
@@ -32,6 +33,20 @@ export function getSeasonKind({ meter, contract }: BillingSubject): SeasonKind {
   return contract.isFeedIn && meter.kind === 'electricity' ? 'solar' : meter.kind;
 }
 
+/**
+ * Lists the ranges whose use stands for the use in `range`. A first reading is rarely taken at
+ * midnight, so the hours before it on that day count like the same number of hours after it.
+ */
+export function listEquivalentRanges(curve: Curve, range: TimeRange): TimeRange[] {
+  const firstTime = curve.times.at(0) ?? range.start;
+  const missingMs = firstTime - range.start;
+  if (missingMs <= 0 || missingMs >= DAY_MS || firstTime >= range.end) return [range];
+  return [
+    { start: firstTime, end: firstTime + missingMs },
+    { start: firstTime, end: range.end },
+  ];
+}
+
 /** Prices the measured use of a period, and forecast use where there are no readings. */
 export function projectBill(
   subject: BillingSubject,
@@ -47,8 +62,13 @@ export function projectBill(
     until,
     timeZone,
     tariffs: listTariffs(meter),
-    getUse: (tariff, range) =>
-      forecastUse(getTariffCurve(household, meter, tariff), kind, timeZone, range)[estimate],
+    getUse: (tariff, range) => {
+      const curve = getTariffCurve(household, meter, tariff);
+      return sum(
+        listEquivalentRanges(curve, range),
+        (part) => forecastUse(curve, kind, timeZone, part)[estimate],
+      );
+    },
   });
 }
 

@@ -8,10 +8,10 @@ import { toMicros, toUnits } from '../numbers/micros';
 import { getPeriod, getPeriodStart, listPeriods } from '../time/periods';
 import { DAY_MS, type Instant, type TimeRange } from '../time/time-range';
 import { listContracts } from './contract-queries';
-import { measureUnitPrice } from './cost-curve';
 import { selectCostMeters } from './cost-meters';
 import { hasReadingsNearEdges } from './estimates';
 import { roundMoney, sumMoney, type Money } from './money';
+import { measureUnitPrice } from './price-schedule';
 
 const COMPARED_YEAR_OFFSETS = [1, 2, 3];
 /** With monthly readings, every month's edge has one this near. */

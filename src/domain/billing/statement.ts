@@ -12,6 +12,7 @@ import { sumMoney, type Money } from './money';
 import { getPaymentSign } from './price-spans';
 import {
   getSeasonKind,
+  listEquivalentRanges,
   projectAnnualCost,
   projectBill,
   suggestAdvance,
@@ -97,7 +98,9 @@ function calculateStatement(subject: BillingSubject, period: BillingPeriod): Sta
   const until = Math.min(getCurveRange(curve)?.end ?? start, period.end);
   const canSettleToDate =
     until > start && !(isTooEarly && hasUncoveredDays(household, meter, { start, end: until }));
-  const isFinal = measureUse(curve, period).coverage === 'complete';
+  const isFinal = listEquivalentRanges(curve, period).every(
+    (range) => measureUse(curve, range).coverage === 'complete',
+  );
   return {
     period,
     toDate: canSettleToDate ? calculateSettlement(subject, period, until) : null,

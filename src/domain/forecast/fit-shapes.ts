@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
-import { buildMonthlyValues, integrateRates, YEAR_MS, type MonthlyValues } from './monthly-values';
-import { getRecencyWeight, type Observation } from './observations';
+import { buildMonthlyValues, integrateRates, type MonthlyValues } from './monthly-values';
+import type { Observation } from './observations';
 import type { SeasonShape } from './season-shapes';
 
 /** How far one month's use typically deviates from the shape that suits the household. */
@@ -19,17 +19,12 @@ export interface FittedShape {
 }
 
 function scaleRates(rates: MonthlyValues, observations: readonly Observation[]): MonthlyValues {
-  const amount = sum(observations, (item) => getRecencyWeight(item) * item.amount);
+  const amount = sum(observations, (item) => item.recencyWeight * item.amount);
   const share = sum(
     observations,
-    (item) => getRecencyWeight(item) * integrateRates(rates, item.durationsMs),
+    (item) => item.recencyWeight * integrateRates(rates, item.durationsMs),
   );
   return rates.map((rate) => (share > 0 ? (rate * amount) / share : 0));
-}
-
-/** An observation shorter than a month counts in part. */
-export function getEvidenceWeight(observation: Observation): number {
-  return getRecencyWeight(observation) * Math.min(1, (12 * observation.coveredMs) / YEAR_MS);
 }
 
 /** Sums the squared relative residuals of the observations, each with its evidence weight. */
@@ -45,7 +40,7 @@ export function sumSquaredResiduals(
     const expectedAmount = integrateRates(rates, item.durationsMs);
     // The mean keeps a summer month near zero from dominating the fit.
     const scale = (Math.abs(expectedAmount) + meanRate * item.coveredMs) / 2;
-    return getEvidenceWeight(item) * ((item.amount - expectedAmount) / scale) ** 2;
+    return item.evidenceWeight * ((item.amount - expectedAmount) / scale) ** 2;
   });
 }
 

@@ -22,7 +22,10 @@ export function buildMonthlyValues(getValue: (monthIndex: number) => number): nu
 
 /** Returns the use at monthly `rates` (per millisecond) over monthly `durationsMs`. */
 export function integrateRates(rates: MonthlyValues, durationsMs: MonthlyValues): number {
-  return rates.reduce((total, rate, monthIndex) => total + rate * durationsMs[monthIndex], 0);
+  // A loop, because fitting calls this thousands of times and Hermes does not inline callbacks.
+  let total = 0;
+  for (let month = 0; month < 12; month++) total += rates[month] * durationsMs[month];
+  return total;
 }
 
 export function splitByMonth(range: TimeRange, timeZone: string): MonthSlice[] {

@@ -13,6 +13,10 @@ export interface Observation {
   durationsMs: MonthlyValues;
   /** From the middle of the observation to the end of the curve. */
   ageYears: number;
+  /** Each year counts half as much as the one after it. */
+  recencyWeight: number;
+  /** `recencyWeight`, reduced for an observation shorter than a month. */
+  evidenceWeight: number;
 }
 
 /**
@@ -35,11 +39,8 @@ export function listObservations(curve: Curve, timeZone: string): Observation[] 
       durationsMs[slice.monthIndex] += measureUse(curve, slice).coveredMs;
     }
     const ageYears = (curveRange.end - (start + end) / 2) / YEAR_MS;
-    return { amount, coveredMs, durationsMs, ageYears };
+    const recencyWeight = 0.5 ** ageYears;
+    const evidenceWeight = recencyWeight * Math.min(1, (12 * coveredMs) / YEAR_MS);
+    return { amount, coveredMs, durationsMs, ageYears, recencyWeight, evidenceWeight };
   });
-}
-
-/** Each year counts half as much as the one after it. */
-export function getRecencyWeight({ ageYears }: Observation): number {
-  return 0.5 ** ageYears;
 }

@@ -4,7 +4,6 @@ import type { Curve } from '../curve/curve';
 import { DependencyCache } from '../dependency-cache';
 import {
   fitShapes,
-  getEvidenceWeight,
   mixShapes,
   MONTHLY_DEVIATION,
   sumSquaredResiduals,
@@ -16,7 +15,7 @@ import {
   MONTH_DURATIONS_MS,
   type MonthlyValues,
 } from './monthly-values';
-import { getRecencyWeight, listObservations, type Observation } from './observations';
+import { listObservations, type Observation } from './observations';
 import { listSeasonShapes, type SeasonKind, type SeasonShape } from './season-shapes';
 
 /** Below this share of a typical year's use, a forecast is not shown. */
@@ -55,7 +54,7 @@ function blendHistory(
 
   for (const observation of observations) {
     const { amount, coveredMs, durationsMs } = observation;
-    const weight = getRecencyWeight(observation);
+    const weight = observation.recencyWeight;
     const typicalAmount = integrateRates(typicalRates, durationsMs);
     durationsMs.forEach((durationMs, month) => {
       // An observation that spans several months is divided among them by the typical shape.
@@ -94,7 +93,9 @@ function estimateVariability(rates: MonthlyValues, observations: readonly Observ
   // The latest year dominates `rates`, so its own residuals would understate the deviation.
   const earlierYears = observations.filter((item) => item.ageYears >= 1);
   const squaredTotal = MONTHLY_DEVIATION ** 2 + sumSquaredResiduals(rates, earlierYears);
-  const ownDeviation = Math.sqrt(squaredTotal / (1 + sum(earlierYears, getEvidenceWeight)));
+  const ownDeviation = Math.sqrt(
+    squaredTotal / (1 + sum(earlierYears, (item) => item.evidenceWeight)),
+  );
   return (ownDeviation + MONTHLY_DEVIATION) / 2;
 }
 

@@ -24,7 +24,7 @@ export function ContractCard({ billing }: { billing: CurrentBilling }): ReactEle
   const { meter, contract, statement } = billing;
   const outlook = describeOutlook(t, formatter, contract, statement);
   return (
-    <Card isList>
+    <Card isList style={styles.card}>
       <Touchable style={styles.content} onPress={() => openBilling(contract.id)}>
         <Row gap="md">
           <MeterAvatar meter={meter} />
@@ -61,5 +61,6 @@ function PreviousBalance({ billing }: { billing: CurrentBilling }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.md },
+  card: { flexGrow: 1 },
+  content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
 });

@@ -2,6 +2,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findBilledMeter } from '../../domain/billing/cost-meters';
 import { findCurrentBilling } from '../../domain/billing/household-balance';
 import type { Meter } from '../../domain/meters/meter';
 import { useFormatter } from '../../i18n/formatter-context';
@@ -16,7 +17,8 @@ import { useToday } from './use-today';
 export function MeterBillCard({ meter }: { meter: Meter }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const billing = findCurrentBilling(useHousehold(), meter, useToday());
+  const household = useHousehold();
+  const billing = findCurrentBilling(household, findBilledMeter(household, meter), useToday());
   if (!billing) {
     return (
       <Card isList>

@@ -23,9 +23,9 @@ export interface PricesValues {
   basePriceUnit: BasePriceUnit;
 }
 
-/** An amount of zero is shown as an empty field. */
+/** Shows zero as an empty field, and 7.8 as 7.80. */
 export function createAmountInput(amount: DecimalString, formatter: Formatter): NumberInput {
-  return createNumberInput(Number(amount) === 0 ? null : amount, formatter);
+  return createNumberInput(Number(amount) === 0 ? null : amount.replace(/\.\d$/, '$&0'), formatter);
 }
 
 export function toPricesValues(

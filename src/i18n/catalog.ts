@@ -6,11 +6,13 @@ import { charts } from './messages/charts';
 import { common } from './messages/common';
 import { contracts } from './messages/contracts';
 import { form } from './messages/form';
+import { help } from './messages/help';
 import { importMessages } from './messages/import';
 import { importProblems } from './messages/import-problems';
 import { lock } from './messages/lock';
 import { meterEditor } from './messages/meter-editor';
 import { meters } from './messages/meters';
+import { privacy } from './messages/privacy';
 import { readings } from './messages/readings';
 import { recoveryCode } from './messages/recovery-code';
 import { reminders } from './messages/reminders';
@@ -22,6 +24,7 @@ import { settings } from './messages/settings';
 import { shell } from './messages/shell';
 import { styling } from './messages/styling';
 import { supporter } from './messages/supporter';
+import { tutorial } from './messages/tutorial';
 import { virtualMeters } from './messages/virtual-meters';
 
 /** Each key is the first segment of its messages' keys, as in `t('common.save')`. */
@@ -34,11 +37,13 @@ export const CATALOG = {
   common,
   contracts,
   form,
+  help,
   import: importMessages,
   importProblems,
   lock,
   meterEditor,
   meters,
+  privacy,
   readings,
   recoveryCode,
   reminders,
@@ -50,5 +55,6 @@ export const CATALOG = {
   shell,
   styling,
   supporter,
+  tutorial,
   virtualMeters,
 };

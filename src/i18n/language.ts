@@ -1,6 +1,11 @@
 export const LANGUAGES = ['de', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export const LANGUAGE_OPTIONS: { value: Language; label: string }[] = [
+  { value: 'de', label: 'Deutsch' },
+  { value: 'en', label: 'English' },
+];
+
 const DEFAULT_REGIONS: Record<Language, string> = { de: 'DE', en: 'GB' };
 
 /** Picks the first of the device's BCP 47 tags whose language the app speaks. */

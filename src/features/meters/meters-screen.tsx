@@ -21,6 +21,7 @@ import { RestoreButton } from '../backup/backup-rows';
 import { RecoveryCodeNotice } from '../backup/recovery-code-notice';
 import { HouseholdBalanceCard } from '../billing/household-balance-card';
 import { UpdateNotice } from '../browser-app/update-notice';
+import { TutorialOffer } from '../help/tutorial-offer';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
 import { openImport } from '../import/import-routes';
 import { useHousehold } from '../shell/store-context';
@@ -35,6 +36,7 @@ export function MetersScreen(): ReactElement {
   if (household.meters.length === 0) {
     return (
       <Screen isTab width="wide" title={t('meters.title')}>
+        <TutorialOffer />
         <NoMeters />
       </Screen>
     );

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { listCurrencies } from '../../domain/currencies';
 import type { HouseholdSettings } from '../../domain/household-settings';
 import { listTimeZones } from '../../domain/time/time-zone';
+import { LANGUAGE_OPTIONS } from '../../i18n/language';
 import { Card, Section } from '../../ui/card';
 import { SelectSheet, type Option, type SelectSheetProps } from '../../ui/form/select-sheet';
 import type { IconSource } from '../../ui/icon';
@@ -37,11 +38,7 @@ export function RegionSettings(): ReactElement {
         <SelectRow
           icon={Languages}
           title={t('settings.language')}
-          options={[
-            { value: null, label: t('settings.deviceLanguage') },
-            { value: 'de', label: 'Deutsch' },
-            { value: 'en', label: 'English' },
-          ]}
+          options={[{ value: null, label: t('settings.deviceLanguage') }, ...LANGUAGE_OPTIONS]}
           value={language}
           onChange={(value) =>
             void write((writer) => writer.setDeviceSetting(LANGUAGE_SETTING, value))

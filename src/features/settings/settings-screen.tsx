@@ -6,6 +6,7 @@ import { TwoColumns } from '../../ui/two-columns';
 import { BackupSettings } from '../backup/backup-settings';
 import { BrowserAppSettings } from '../browser-app/browser-app-settings';
 import { UpdateNotice } from '../browser-app/update-notice';
+import { HelpSettings, VersionLabel } from '../help/help-settings';
 import { LockSettings } from '../lock/lock-settings';
 import { ReminderSettings } from '../reminders/reminder-settings';
 import { StylingSettings } from '../styling/styling-settings';
@@ -32,10 +33,12 @@ export function SettingsScreen(): ReactElement {
           <>
             <StylingSettings />
             <RegionSettings />
+            <HelpSettings />
             <SupporterSettings />
           </>
         }
       />
+      <VersionLabel />
     </Screen>
   );
 }

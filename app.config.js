@@ -2,6 +2,7 @@ const path = require('node:path');
 
 const { ios: permissionTexts } = require('./assets/locales/en.json');
 const { version } = require('./package.json');
+const withoutMlKitMetrics = require('./scripts/without-ml-kit-metrics');
 
 const APP_ID = 'app.meterreadingtracker';
 const ICON_BACKGROUND = '#20252c';
@@ -64,6 +65,7 @@ module.exports = ({ projectRoot }) => {
       ['expo-notifications', { icon: resolveAsset('icon-notification.png') }],
       ['expo-secure-store', { ...faceIdOptions, configureAndroidBackup: false }],
       'expo-sqlite',
+      withoutMlKitMetrics,
       '@react-native-community/datetimepicker',
     ],
   };

@@ -5,12 +5,14 @@ import type { Device } from '../../src/device/device';
 
 export const CAMERA_PHOTO = { uri: 'file:///cache/camera.jpg', width: 3000, height: 4000 };
 
-function TestPreview({ ref, onReady }: CameraPreviewProps) {
-  useImperativeHandle(ref, () => ({
-    takePhoto: async () => ({ photo: CAMERA_PHOTO, isSideways: false }),
-  }));
-  useEffect(onReady, [onReady]);
-  return null;
+export function createTestPreview({ isSideways = false } = {}) {
+  return function TestPreview({ ref, onReady }: CameraPreviewProps) {
+    useImperativeHandle(ref, () => ({
+      takePhoto: async () => ({ photo: CAMERA_PHOTO, isSideways }),
+    }));
+    useEffect(onReady, [onReady]);
+    return null;
+  };
 }
 
 /** A permitted camera whose photos show no digits. */
@@ -20,7 +22,7 @@ export function createTestScanDevice(): Pick<Device, 'camera' | 'photos' | 'reco
       hasPermission: async () => true,
       requestPermission: async () => true,
       openSettings: async () => undefined,
-      Preview: TestPreview,
+      Preview: createTestPreview(),
     },
     photos: {
       pickPhoto: async () => null,

@@ -1,9 +1,10 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import type { Photo } from './photo-tools';
 
-/** The camera, the picker and the cropper all write to the app's cache directory. */
+/** Deletes only from the app's cache, so that an original in the user's library is never at risk. */
 export function deletePhoto({ uri }: Photo): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
   const file = new File(uri);
   if (file.exists) file.delete();
 }

@@ -1,13 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import type { Crop } from '../../domain/scan/crop-geometry';
+import { MAX_CROP_WIDTH, type Crop } from '../../domain/scan/crop-geometry';
 import { runWithSystemUi } from '../system-ui';
 import { deletePhoto } from './delete-photo';
 import type { Photo, PhotoTools } from './photo-tools';
-
-/** Leaves each digit of a counter far more pixels than either recognizer uses. */
-const MAX_CROP_WIDTH = 960;
 
 async function pickPhoto(): Promise<Photo | null> {
   // The system's picker needs no permission.

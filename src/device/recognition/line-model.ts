@@ -1,7 +1,7 @@
 import { range, sum } from 'd3-array';
 import type * as OnnxRuntime from 'onnxruntime-web';
 
-import { BAND_HEIGHT, BAND_WIDTH, CHANNEL_COUNT } from '../../domain/scan/bands';
+import { CHANNEL_COUNT, ROW_COUNT } from '../../domain/scan/bands';
 import { LOOKALIKES_BY_SYMBOL } from '../../domain/scan/digit-sequence';
 import type { LineModel } from '../../domain/scan/recognize-image';
 
@@ -26,12 +26,8 @@ export async function createLineModel(
   }));
 
   return async (planes) => {
-    const input = new runtime.Tensor('float32', planes, [
-      1,
-      CHANNEL_COUNT,
-      BAND_HEIGHT,
-      BAND_WIDTH,
-    ]);
+    const columnCount = planes.length / CHANNEL_COUNT / ROW_COUNT;
+    const input = new runtime.Tensor('float32', planes, [1, CHANNEL_COUNT, ROW_COUNT, columnCount]);
     const outputs = await session.run({ [session.inputNames[0]]: input });
     const output = outputs[session.outputNames[0]];
     const [, stepCount, classCount] = output.dims;

@@ -22,6 +22,8 @@ const FRAME_SHARE_OF_VIEW = 0.88;
 
 /** A crop with a shorter side holds no legible digit. */
 const MIN_CROP_PIXELS = 8;
+/** Leaves each digit of a counter far more pixels than either recognizer uses. */
+export const MAX_CROP_WIDTH = 960;
 
 function centerInView({ width, height }: Size, scale: number, view: Size): Rect {
   return {

@@ -13,14 +13,20 @@ export interface Interpretation {
 }
 
 // Each factor scales an interpretation's weight once for each recognition error that it assumes.
-const EXTRA_LEADING_DIGIT_FACTOR = 0.1;
+const EXTRA_LEADING_DIGIT_FACTOR = 0.03;
+const LEADING_EDGE_FACTOR = 0.3;
 const EXTRA_TRAILING_DIGIT_FACTOR = 0.3;
 const MISSING_LEADING_ZERO_FACTOR = 0.1;
 const MISSING_DECIMAL_FACTOR = 0.6;
 const WHEEL_GAP_FACTOR = 0.1;
 const IGNORED_DECIMAL_MARK_FACTOR = 0.2;
 
+/** If the meter does not state its whole digits, each digit more or less than usual costs a factor. */
+const USUAL_WHOLE_DIGITS = 5;
+const UNUSUAL_LENGTH_FACTOR = 0.4;
+
 const MAX_EXTRA_LEADING_DIGITS = 3;
+const NEGLIGIBLE_WEIGHT = 1e-6;
 
 /** Adds the variants of `sequence` in which a `1` was really the gap between two wheels. */
 function listGapVariants(sequence: DigitSequence): DigitSequence[] {
@@ -41,28 +47,44 @@ function listGapVariants(sequence: DigitSequence): DigitSequence[] {
   ];
 }
 
+/** The edge of a counter's window is read as `1` or `7`, and extra zeros change no value. */
+function getPrefixFactor(extraDigits: string): number {
+  return /^([17]|0+)$/.test(extraDigits)
+    ? LEADING_EDGE_FACTOR
+    : EXTRA_LEADING_DIGIT_FACTOR ** extraDigits.length;
+}
+
+function getLengthFactor(length: number, wholeDigits: number | null, endsAtMark: boolean): number {
+  if (wholeDigits === null) return UNUSUAL_LENGTH_FACTOR ** Math.abs(length - USUAL_WHOLE_DIGITS);
+  // A decimal mark fixes the digits' positions, also on a display that hides its leading zeros.
+  const errorCount = Math.min(wholeDigits - length, endsAtMark ? 1 : Infinity);
+  return MISSING_LEADING_ZERO_FACTOR ** errorCount;
+}
+
 function listAlignments({ text, weight }: DigitSequence, layout: CounterLayout): Interpretation[] {
   const digits = text.replaceAll('.', '');
-  const markIndex = text.includes('.')
-    ? digits.length - (text.length - 1 - text.lastIndexOf('.'))
-    : null;
+  const hasMark = text.includes('.');
+  const markIndex = digits.length - text.slice(text.lastIndexOf('.') + 1).length;
   const interpretations: Interpretation[] = [];
-  for (let end = 1; end <= digits.length; end++) {
-    const start = Math.max(0, end - (layout.wholeDigits ?? MAX_WHOLE_DIGITS));
-    if (start > MAX_EXTRA_LEADING_DIGITS) break;
-    const fraction = digits.slice(end, end + layout.decimals);
-    const missingZeroCount = Math.max(0, (layout.wholeDigits ?? 0) - end);
-    const factor =
-      EXTRA_LEADING_DIGIT_FACTOR ** start *
-      MISSING_LEADING_ZERO_FACTOR ** missingZeroCount *
-      MISSING_DECIMAL_FACTOR ** (layout.decimals - fraction.length) *
-      EXTRA_TRAILING_DIGIT_FACTOR ** (digits.length - end - fraction.length) *
-      (markIndex === null || markIndex === end ? 1 : IGNORED_DECIMAL_MARK_FACTOR);
-    interpretations.push({
-      whole: Number(digits.slice(start, end)),
-      fraction,
-      weight: weight * factor,
-    });
+  for (let start = 0; start <= MAX_EXTRA_LEADING_DIGITS; start++) {
+    const lastEnd = Math.min(digits.length, start + (layout.wholeDigits ?? MAX_WHOLE_DIGITS));
+    const prefixFactor = getPrefixFactor(digits.slice(0, start));
+    for (let end = start + 1; end <= lastEnd; end++) {
+      const fraction = digits.slice(end, end + layout.decimals);
+      const endsAtMark = hasMark && end === markIndex;
+      const factor =
+        prefixFactor *
+        getLengthFactor(end - start, layout.wholeDigits, endsAtMark) *
+        MISSING_DECIMAL_FACTOR ** (layout.decimals - fraction.length) *
+        EXTRA_TRAILING_DIGIT_FACTOR ** (digits.length - end - fraction.length) *
+        (hasMark && !endsAtMark ? IGNORED_DECIMAL_MARK_FACTOR : 1);
+      if (weight * factor < NEGLIGIBLE_WEIGHT) continue;
+      interpretations.push({
+        whole: Number(digits.slice(start, end)),
+        fraction,
+        weight: weight * factor,
+      });
+    }
   }
   return interpretations;
 }

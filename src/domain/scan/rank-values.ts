@@ -16,15 +16,16 @@ export interface ValueCandidate {
 const MAX_CANDIDATE_COUNT = 3;
 /** Blur and edges are read as one or two digits, often with high confidence. */
 const MIN_DIGIT_COUNT = 3;
-/** A picture is illegible if no value reaches this score. */
+/** A picture is illegible unless a value reaches both. Noise alone often fits the previous reading. */
 const MIN_SCORE = 0.01;
+const MIN_EVIDENCE = 0.001;
 /** An alternative needs this share of the best value's score. */
-const MIN_SCORE_RATIO = 0.01;
+const MIN_SCORE_RATIO = 0.03;
 
 /** The factor by which a value that fits the previous reading outranks one that does not. */
 const MAX_PLAUSIBILITY = 100;
 /** Seasons and guests make a use of this many times the usual one unremarkable. */
-const USUAL_USE_TOLERANCE = 3;
+const USUAL_USE_TOLERANCE = 2;
 /** Without a history, the use is assumed to be this share of the previous reading. */
 const DEFAULT_USE_SHARE = 0.1;
 
@@ -92,7 +93,10 @@ export function rankValues(
   const candidates = sort(listCandidates(sequences, context), ({ score }) => -score);
   // The previous reading may be a typo or belong to an old meter, so one value ignores it.
   const bestByEvidence = greatest(candidates, ({ evidence }) => evidence);
-  if (!bestByEvidence || candidates[0].score < MIN_SCORE) return [];
+  const isLegible = candidates.some(
+    ({ score, evidence }) => score >= MIN_SCORE && evidence >= MIN_EVIDENCE,
+  );
+  if (!bestByEvidence || !isLegible) return [];
 
   const ranked = candidates
     .filter(({ score }) => score >= MIN_SCORE_RATIO * candidates[0].score)

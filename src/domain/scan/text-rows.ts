@@ -24,6 +24,8 @@ const UNIT_SUFFIX_PATTERN = /([kM]?Wh?|m[3³]?)$/i;
 const MAX_GAP_IN_HEIGHTS = 2;
 /** An LCD's decimals are smaller than its whole digits, and labels are smaller still. */
 const MIN_HEIGHT_RATIO = 0.55;
+/** Print of half the largest row's height gets a sixteenth of its weight. */
+const HEIGHT_EXPONENT = 4;
 
 /** Returns the digits and points of an element, or '' if it is a word or a code. */
 function extractSymbols(text: string): string {
@@ -81,7 +83,10 @@ export function listTextSequences({ blocks }: RecognizedText): DigitSequence[] {
   const largestHeight = max(rows, ({ height }) => height) || 1;
   const framelessTexts = lines.filter((line) => !line.every(hasFrame)).map(joinSymbols);
   return [
-    ...rows.map(({ text, height }) => ({ text, weight: (height / largestHeight) ** 2 })),
+    ...rows.map(({ text, height }) => ({
+      text,
+      weight: (height / largestHeight) ** HEIGHT_EXPONENT,
+    })),
     ...framelessTexts.filter((text) => text !== '').map((text) => ({ text, weight: 1 })),
   ];
 }

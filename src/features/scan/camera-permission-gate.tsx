@@ -2,12 +2,12 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, ScrollView, StyleSheet } from 'react-native';
+import { AppState } from 'react-native';
 
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { useLock } from '../lock/lock-context';
 import { useDevice } from '../shell/services';
+import { StepMessage } from './step-message';
 
 interface CameraPermissionGateProps {
   /** Says what the camera is needed for. */
@@ -31,28 +31,27 @@ export function CameraPermissionGate({
   if (isLocked) return null;
   if (status === 'granted') return children;
 
+  if (status === 'pending') {
+    return (
+      <StepMessage icon={CameraIcon} title={t('scan.permission.waiting')} message={explanation}>
+        {alternatives}
+      </StepMessage>
+    );
+  }
   const hint = t(openSettings ? 'scan.permission.phoneHint' : 'scan.permission.browserHint');
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      {status === 'pending' ? (
-        <EmptyState icon={CameraIcon} title={t('scan.permission.waiting')} message={explanation}>
-          {alternatives}
-        </EmptyState>
+    <StepMessage
+      icon={CameraOff}
+      title={t('scan.permission.title')}
+      message={`${explanation} ${hint}`}
+    >
+      {openSettings ? (
+        <Button label={t('scan.permission.openSettings')} onPress={() => void openSettings()} />
       ) : (
-        <EmptyState
-          icon={CameraOff}
-          title={t('scan.permission.title')}
-          message={`${explanation} ${hint}`}
-        >
-          {openSettings ? (
-            <Button label={t('scan.permission.openSettings')} onPress={() => void openSettings()} />
-          ) : (
-            <Button label={t('common.tryAgain')} onPress={requestPermission} />
-          )}
-          {alternatives}
-        </EmptyState>
+        <Button label={t('common.tryAgain')} onPress={requestPermission} />
       )}
-    </ScrollView>
+      {alternatives}
+    </StepMessage>
   );
 }
 
@@ -80,7 +79,3 @@ function useCameraPermission(): { status: PermissionStatus; requestPermission: (
 
   return { status, requestPermission };
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

@@ -11,13 +11,13 @@ import { StyleSheet } from 'react-native';
 import type { CameraHandle } from '../../device/camera/camera';
 import { listPreviewCrops } from '../../domain/scan/crop-geometry';
 import { Button, IconButton } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { spacing, useAppTheme } from '../../ui/theme';
 import { useDevice } from '../shell/services';
 import { CameraPermissionGate } from './camera-permission-gate';
 import type { FramedPhoto } from './recognize-photo';
+import { StepMessage } from './step-message';
 import { EMPTY_SIZE, Viewfinder } from './viewfinder';
 
 interface CameraStepProps {
@@ -57,14 +57,14 @@ export function CameraStep({
   const choosePhotoButton = <Button {...choosePhotoProps} variant="secondary" />;
   if (hasFailed) {
     return (
-      <EmptyState
+      <StepMessage
         icon={CameraOff}
         title={t('scan.cameraFailed.title')}
         message={t('scan.cameraFailed.message')}
       >
         <Button label={t('common.tryAgain')} onPress={() => setHasFailed(false)} />
         {choosePhotoButton}
-      </EmptyState>
+      </StepMessage>
     );
   }
   return (

@@ -16,7 +16,6 @@ import {
   clampAdjustment,
   getAdjustedPlacement,
   mapFrameToPhoto,
-  NO_ADJUSTMENT,
   rotateSize,
   type Adjustment,
   type Placement,
@@ -32,19 +31,21 @@ const MOVE_STEP = 16;
 
 interface CropStepProps {
   photo: Photo;
+  /** Held by the caller, so that another try starts from the same position. */
+  adjustment: Adjustment;
+  onAdjust: (update: (current: Adjustment) => Adjustment) => void;
   onConfirm: (framedPhoto: FramedPhoto) => void;
 }
 
 /** Lets the user position a chosen photo under the frame, by gestures or by buttons. */
-export function CropStep({ photo, onConfirm }: CropStepProps): ReactElement {
+export function CropStep({ photo, adjustment, onAdjust, onConfirm }: CropStepProps): ReactElement {
   const { t } = useTranslation();
   const [viewSize, setViewSize] = useState(EMPTY_SIZE);
-  const [adjustment, setAdjustment] = useState(NO_ADJUSTMENT);
   const placement = getAdjustedPlacement(photo, adjustment, viewSize);
   const crop = viewSize.width > 0 ? mapFrameToPhoto(photo, placement, viewSize) : null;
 
   const updateAdjustment = (getChanges: (current: Adjustment) => Partial<Adjustment>): void =>
-    setAdjustment((current) => clampAdjustment({ ...current, ...getChanges(current) }));
+    onAdjust((current) => clampAdjustment({ ...current, ...getChanges(current) }));
   const zoomPhoto = (factor: number): void =>
     updateAdjustment(({ zoom }) => ({ zoom: zoom * factor }));
   const movePhoto = (deltaX: number, deltaY: number): void =>

@@ -9,10 +9,10 @@ import type { Photo } from '../../device/photos/photo-tools';
 import type { Meter } from '../../domain/meters/meter';
 import type { DecimalString } from '../../domain/numbers/micros';
 import type { Tariff } from '../../domain/readings/reading';
+import { NO_ADJUSTMENT } from '../../domain/scan/crop-geometry';
 import { getScanContext } from '../../domain/scan/scan-context';
 import type { Instant } from '../../domain/time/time-range';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { Notice } from '../../ui/notice';
 import { ModalLayer } from '../../ui/overlay/modal-layer';
 import { Screen } from '../../ui/screen';
@@ -23,6 +23,7 @@ import { CameraStep } from './camera-step';
 import { CropStep } from './crop-step';
 import { recognizePhoto, type FramedPhoto } from './recognize-photo';
 import { ProgressStep, ResultStep } from './result-step';
+import { StepMessage } from './step-message';
 import { useTemporaryPhotos } from './use-temporary-photos';
 
 export interface ScanResult {
@@ -57,6 +58,7 @@ export function Scanner({
   const { photos, recognizer } = useDevice();
   const temporaryPhotos = useTemporaryPhotos();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [adjustment, setAdjustment] = useState(NO_ADJUSTMENT);
 
   // The model loads while the user aims the camera.
   const { mutate: preloadModel, ...modelLoad } = useMutation({
@@ -66,6 +68,7 @@ export function Scanner({
 
   const photoChoice = useMutation({
     mutationFn: () => photos.pickPhoto(),
+    onMutate: () => setAdjustment(NO_ADJUSTMENT),
     onSuccess: (photo) => photo && temporaryPhotos.trackPhoto(photo),
   });
   const recognition = useMutation({
@@ -92,7 +95,12 @@ export function Scanner({
     switch (recognition.status) {
       case 'idle':
         return photoChoice.data ? (
-          <CropStep photo={photoChoice.data} onConfirm={recognition.mutate} />
+          <CropStep
+            photo={photoChoice.data}
+            adjustment={adjustment}
+            onAdjust={setAdjustment}
+            onConfirm={recognition.mutate}
+          />
         ) : (
           <CameraStep
             isTorchOn={isTorchOn}
@@ -110,7 +118,7 @@ export function Scanner({
       case 'error': {
         const failure = modelLoad.isError ? 'modelFailed' : 'recognitionFailed';
         return (
-          <EmptyState
+          <StepMessage
             icon={CircleAlert}
             title={t(`scan.${failure}.title`)}
             message={t(`scan.${failure}.message`)}

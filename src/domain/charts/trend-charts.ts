@@ -17,6 +17,7 @@ import { listLongGaps, markEstimatedPeriods } from './reading-gaps';
 type Cycle = CycleAxis['type'];
 
 const MAX_WEEKDAY_GAP_MS = 36 * HOUR_MS;
+const HOURS_OF_TWO_DAYS = Uint8Array.from({ length: 48 }, (_, index) => index % 24);
 const UNIT_BY_CYCLE = { hourOfDay: 'hour', weekday: 'day', monthOfYear: 'month' } as const;
 
 /** Lists the gaps between readings that are too long to tell anything about `cycle`. */
@@ -45,9 +46,14 @@ function listHoursOfDay(edges: Float64Array, timeZone: string): Uint8Array {
     const endIndex = Math.min(startIndex + 24, hours.length);
     const hasClockChange =
       getUtcOffsetMs(edges[startIndex], timeZone) !== getUtcOffsetMs(edges[endIndex], timeZone);
-    const startHour = getHour(startIndex);
-    for (let index = startIndex; index < endIndex; index++) {
-      hours[index] = hasClockChange ? getHour(index) : (startHour + index - startIndex) % 24;
+    if (hasClockChange) {
+      for (let index = startIndex; index < endIndex; index++) hours[index] = getHour(index);
+    } else {
+      const startHour = getHour(startIndex);
+      hours.set(
+        HOURS_OF_TWO_DAYS.subarray(startHour, startHour + endIndex - startIndex),
+        startIndex,
+      );
     }
   }
   return hours;

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -22,6 +22,7 @@ import {
   CHART_SELECTION,
   createRecentSelection,
   useResolvedSelection,
+  type ChartSelection,
   type UpdateSelection,
 } from './chart-selection';
 import { ChartTable } from './chart-table';
@@ -46,8 +47,13 @@ export function FullChartScreen(): ReactElement {
   const meter = useRouteMeter();
   const storedSelection = useDeviceSetting(CHART_SELECTION);
   // Exploring one chart leaves the selection of the Charts tab as it is.
-  const [selection, setSelection] = useState(() =>
-    meter ? createRecentSelection(household, meter) : storedSelection,
+  const [overrides, setOverrides] = useState<Partial<ChartSelection>>({});
+  const selection = useMemo(
+    () => ({
+      ...(meter ? createRecentSelection(household, meter) : storedSelection),
+      ...overrides,
+    }),
+    [household, meter, storedSelection, overrides],
   );
   const { subject, context } = useResolvedSelection(selection);
 
@@ -64,7 +70,7 @@ export function FullChartScreen(): ReactElement {
     <FullChart
       chart={chart}
       context={context}
-      onChange={(changes) => setSelection({ ...selection, ...changes })}
+      onChange={(changes) => setOverrides({ ...overrides, ...changes })}
     />
   );
 }

@@ -165,6 +165,6 @@ test('every chart of any readings and interval has finite geometry, dates and va
         expect(targets).not.toHaveLength(0);
       }
     }),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 60 },
   );
 });

@@ -45,6 +45,9 @@ export function ChartScrubber({
     if (!onPress) scrubTo(event);
     else if (!touch.current.isScrubbing) onPress();
   };
+  const handleTouchEnd = (): void => {
+    if (onPress) onClear();
+  };
   const handleAction = ({ nativeEvent }: AccessibilityActionEvent): void =>
     onStep(nativeEvent.actionName === 'increment' ? 1 : -1);
 
@@ -59,7 +62,8 @@ export function ChartScrubber({
       onPressIn={handlePressIn}
       onPressMove={handlePressMove}
       onLongPress={scrubTo}
-      onPressOut={onPress && onClear}
+      onTouchEnd={handleTouchEnd}
+      onTouchCancel={handleTouchEnd}
       onPress={handlePress}
     >
       {children}

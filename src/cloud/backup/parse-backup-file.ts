@@ -31,7 +31,7 @@ export const MAX_BACKUP_MEGABYTES = 200;
 export const MAX_HEADER_BYTE_COUNT = 1024;
 
 const RECORDS_PER_SLICE = 200;
-const READINGS_PER_SLICE = 10_000;
+const READINGS_PER_SLICE = 4000;
 
 /** A backup whose every record and reading is valid. */
 export interface ParsedBackup extends HouseholdData {

@@ -26,6 +26,9 @@ export const platformCryptography: Cryptography = {
 
   async decrypt(key, ciphertext, additionalData) {
     const importedKey = await AESEncryptionKey.import(key);
-    return aesDecryptAsync(AESSealedData.fromCombined(ciphertext), importedKey, { additionalData });
+    const sealedData = AESSealedData.fromCombined(ciphertext);
+    const plaintext = await aesDecryptAsync(sealedData, importedKey, { additionalData });
+    // On Android 9 and earlier, the result is padded with as many zero bytes as the tag has.
+    return plaintext.subarray(0, ciphertext.length - sealedData.ivSize - sealedData.tagSize);
   },
 };

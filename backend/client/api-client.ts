@@ -72,7 +72,7 @@ function parseBody<Schema extends AnyObjectSchema>(
 ): InferType<Schema> | null {
   if (typeof body !== 'string') return null;
   try {
-    return schema.validateSync(JSON.parse(body), { strict: true }) as unknown;
+    return schema.validateSync(JSON.parse(body), { strict: true });
   } catch {
     return null;
   }

@@ -8,7 +8,7 @@ import { ApiError } from '../api-error';
 import type { Settings } from '../settings';
 import { hashToken } from '../storage/households';
 import { getClientNetwork } from './client-address';
-import { limitBody, readBytes, type ApiContext, type ApiMiddleware } from './request';
+import { readBody, type ApiContext, type ApiMiddleware } from './request';
 
 const SECONDS_BY_WINDOW = { minute: 60, day: 24 * 60 * 60 };
 /** Uploads are buffered, so this bounds the memory that one address can occupy in a process. */
@@ -21,7 +21,8 @@ export interface Guards {
   requireToken: ApiMiddleware;
   /** For routes that call Stripe, whose own rate limit all households share. */
   limitPayments: ApiMiddleware;
-  limitUpload: (maxByteCount: number) => ApiMiddleware;
+  /** Sets `body`, and counts it against the address's upload limits. */
+  readUpload: (maxByteCount: number) => ApiMiddleware;
 }
 
 type ConsumePoints = (key: string, points?: number) => Promise<void>;
@@ -63,7 +64,7 @@ function readToken(context: ApiContext): string {
   );
 }
 
-function createUploadGuard(consumeKilobytes: ConsumePoints): Guards['limitUpload'] {
+function createUploadGuard(consumeKilobytes: ConsumePoints): Guards['readUpload'] {
   const reservedBytesByAddress = new Map<string, number>();
   const reserveBytes = (addressKey: string, byteCount: number): number => {
     const total = (reservedBytesByAddress.get(addressKey) ?? 0) + byteCount;
@@ -82,8 +83,8 @@ function createUploadGuard(consumeKilobytes: ConsumePoints): Guards['limitUpload
         const message = `An address may upload ${MAX_CONCURRENT_UPLOAD_BYTES} bytes at a time`;
         throw new ApiError('rateLimited', message, SECONDS_BY_WINDOW.minute);
       }
-      await limitBody(maxByteCount)(context, async () => {
-        await consumeKilobytes(addressKey, Math.ceil((await readBytes(context)).length / 1024));
+      await readBody(maxByteCount)(context, async () => {
+        await consumeKilobytes(addressKey, Math.ceil(context.var.body.length / 1024));
         await next();
       });
     } finally {
@@ -138,6 +139,6 @@ export function createGuards(pool: Pool, settings: Settings): Guards {
       await consumePaymentRequest(context.var.addressKey);
       await next();
     },
-    limitUpload: createUploadGuard(consumeKilobytes),
+    readUpload: createUploadGuard(consumeKilobytes),
   };
 }

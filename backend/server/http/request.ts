@@ -1,6 +1,6 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Context, MiddlewareHandler } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
+import getRawBody from 'raw-body';
 import { ValidationError, type AnyObjectSchema, type InferType } from 'yup';
 
 import { ApiError } from '../api-error';
@@ -8,19 +8,27 @@ import type { TokenHash } from '../storage/households';
 
 export interface ApiEnvironment {
   Bindings: HttpBindings;
-  Variables: { addressKey: string; tokenHash: TokenHash };
+  Variables: { addressKey: string; tokenHash: TokenHash; body: Buffer };
 }
 
 export type ApiContext = Context<ApiEnvironment>;
 export type ApiMiddleware = MiddlewareHandler<ApiEnvironment>;
 
-export function limitBody(maxByteCount: number): ApiMiddleware {
-  return bodyLimit({
-    maxSize: maxByteCount,
-    onError: () => {
-      throw new ApiError('tooLarge', `The request body exceeds ${maxByteCount} bytes`);
-    },
-  });
+/** Sets `body`. Reading Node's stream takes far less CPU than Hono's `bodyLimit` and web streams. */
+export function readBody(maxByteCount: number): ApiMiddleware {
+  return async (context, next) => {
+    const options = { length: context.req.header('Content-Length'), limit: maxByteCount };
+    const body = await getRawBody(context.env.incoming, options).catch(
+      ({ type }: getRawBody.RawBodyError) => {
+        throw type === 'entity.too.large'
+          ? new ApiError('tooLarge', `The request body exceeds ${maxByteCount} bytes`)
+          : new ApiError('invalidRequest', 'The request body is incomplete');
+      },
+    );
+    if (body.length === 0) throw new ApiError('invalidRequest', 'The request body is empty');
+    context.set('body', body);
+    await next();
+  };
 }
 
 export function parseInput<Schema extends AnyObjectSchema>(
@@ -33,27 +41,23 @@ export function parseInput<Schema extends AnyObjectSchema>(
     return [name, input[name]];
   });
   try {
-    return schema.validateSync(Object.fromEntries(fields)) as unknown;
+    return schema.validateSync(Object.fromEntries(fields));
   } catch (error) {
     throw error instanceof ValidationError ? new ApiError('invalidRequest', error.message) : error;
   }
 }
 
-export async function readJson<Schema extends AnyObjectSchema>(
-  context: Context,
+export function parseJsonBody<Schema extends AnyObjectSchema>(
   schema: Schema,
-): Promise<InferType<Schema>> {
-  const body = await context.req.json<unknown>().catch(() => null);
-  if (typeof body !== 'object' || body === null)
-    throw new ApiError('invalidRequest', 'The request body is not a JSON object');
-  return parseInput(schema, { ...body });
-}
-
-export async function readBytes(context: Context): Promise<Buffer> {
-  const body = await context.req.arrayBuffer().catch(() => null);
-  if (!body?.byteLength)
-    throw new ApiError('invalidRequest', 'The request body is empty or incomplete');
-  return Buffer.from(body);
+  context: ApiContext,
+): InferType<Schema> {
+  let fields: Record<string, unknown>;
+  try {
+    fields = { ...(JSON.parse(context.var.body.toString()) as object | null) };
+  } catch {
+    throw new ApiError('invalidRequest', 'The request body is not JSON');
+  }
+  return parseInput(schema, fields);
 }
 
 export function decodeBase64(name: string, text: string, maxByteCount: number): Buffer {

@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import { BINARY_CONTENT_TYPE, SUMMARY_HEADER } from '../../protocol/http';
 import { MAX_BACKUP_BYTES, MAX_SUMMARY_BYTES } from '../../protocol/limits';
 import { backupParametersSchema, uploadParametersSchema } from '../../protocol/storage';
-import { decodeBase64, parseInput, readBytes, type ApiEnvironment } from '../http/request';
+import { decodeBase64, parseInput, type ApiEnvironment } from '../http/request';
 import { deleteBackup, insertBackup, listBackups, openBackup } from '../storage/backups';
 import { findReadableHouseholdId, writeToHousehold } from '../storage/households';
 import type { RouteServices } from './route-services';
@@ -19,7 +19,7 @@ export function createBackupRoutes({
       const householdId = await findReadableHouseholdId(pool, context.var.tokenHash);
       return context.json(await listBackups(pool, householdId));
     })
-    .put('/:name', guards.limitUpload(MAX_BACKUP_BYTES), async (context) => {
+    .put('/:name', guards.readUpload(MAX_BACKUP_BYTES), async (context) => {
       const { name, summary } = parseInput(uploadParametersSchema, {
         name: context.req.param('name'),
         summary: context.req.header(SUMMARY_HEADER) ?? '',
@@ -27,7 +27,7 @@ export function createBackupRoutes({
       const upload = {
         name,
         summary: decodeBase64('summary', summary, MAX_SUMMARY_BYTES),
-        content: await readBytes(context),
+        content: context.var.body,
       };
       await writeToHousehold(pool, context.var.tokenHash, (transaction, householdId) =>
         insertBackup(transaction, householdId, upload, storageLimits),

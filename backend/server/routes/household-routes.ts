@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 
 import { MAX_JSON_BYTES, MAX_KEY_RING_BYTES } from '../../protocol/limits';
 import { replaceTokenRequestSchema, type HouseholdResponse } from '../../protocol/storage';
-import { decodeBase64, readJson, type ApiEnvironment } from '../http/request';
+import { decodeBase64, parseJsonBody, type ApiEnvironment } from '../http/request';
 import {
   eraseHousehold,
   findHousehold,
@@ -34,8 +34,8 @@ export function createHouseholdRoutes({
     .get('/', async (context) =>
       context.json(describeHousehold(await findHousehold(pool, context.var.tokenHash))),
     )
-    .put('/token', guards.limitUpload(MAX_JSON_BYTES), async (context) => {
-      const request = await readJson(context, replaceTokenRequestSchema);
+    .put('/token', guards.readUpload(MAX_JSON_BYTES), async (context) => {
+      const request = parseJsonBody(replaceTokenRequestSchema, context);
       const keyRing = decodeBase64('keyRing', request.keyRing, MAX_KEY_RING_BYTES);
       await replaceToken(pool, context.var.tokenHash, hashToken(request.newToken), keyRing);
       return context.body(null, 204);

@@ -6,7 +6,7 @@ import {
   portalRequestSchema,
   transferRequestSchema,
 } from '../../protocol/supporters';
-import { limitBody, readBytes, readJson, type ApiEnvironment } from '../http/request';
+import { parseJsonBody, readBody, type ApiEnvironment } from '../http/request';
 import { findHousehold, findOrCreateHouseholdId, hashToken } from '../storage/households';
 import {
   claimFreeOffer,
@@ -25,7 +25,7 @@ export function createSupporterRoutes({
   logger,
 }: RouteServices): Hono<ApiEnvironment> {
   return new Hono<ApiEnvironment>()
-    .use(guards.requireToken, guards.limitPayments, limitBody(MAX_JSON_BYTES))
+    .use(guards.requireToken, guards.limitPayments)
     .get('/', async (context) => {
       const household = await findHousehold(pool, context.var.tokenHash);
       return context.json(
@@ -36,18 +36,18 @@ export function createSupporterRoutes({
       await claimFreeOffer(billing, await findOrCreateHouseholdId(pool, context.var.tokenHash));
       return context.body(null, 204);
     })
-    .post('/checkout', async (context) => {
-      const request = await readJson(context, checkoutRequestSchema);
+    .post('/checkout', readBody(MAX_JSON_BYTES), async (context) => {
+      const request = parseJsonBody(checkoutRequestSchema, context);
       const householdId = await findOrCreateHouseholdId(pool, context.var.tokenHash);
       return context.json({ url: await startCheckout(billing, householdId, request) });
     })
-    .post('/portal', async (context) => {
-      const request = await readJson(context, portalRequestSchema);
+    .post('/portal', readBody(MAX_JSON_BYTES), async (context) => {
+      const request = parseJsonBody(portalRequestSchema, context);
       const householdId = await findOrCreateHouseholdId(pool, context.var.tokenHash);
       return context.json({ url: await startPortal(billing, householdId, request) });
     })
-    .post('/transfer', async (context) => {
-      const { targetToken } = await readJson(context, transferRequestSchema);
+    .post('/transfer', readBody(MAX_JSON_BYTES), async (context) => {
+      const { targetToken } = parseJsonBody(transferRequestSchema, context);
       const source = await findHousehold(pool, context.var.tokenHash);
       if (source) {
         const targetId = await findOrCreateHouseholdId(pool, hashToken(targetToken));
@@ -63,9 +63,9 @@ export function createStoreRoutes({ billing }: RouteServices): Hono<ApiEnvironme
     .get('/prices', async (context) =>
       context.json({ prices: (await billing.gateway?.listPrices()) ?? [] }),
     )
-    .post('/stripe-webhook', limitBody(MAX_WEBHOOK_BYTES), async (context) => {
+    .post('/stripe-webhook', readBody(MAX_WEBHOOK_BYTES), async (context) => {
       const signature = context.req.header('Stripe-Signature') ?? '';
-      await handleWebhook(billing, await readBytes(context), signature);
+      await handleWebhook(billing, context.var.body, signature);
       return context.body(null, 204);
     });
 }

@@ -3,7 +3,7 @@ import { Hono } from 'hono';
 import { MAX_BATCH_BYTES } from '../../protocol/limits';
 import { pullQuerySchema, pushQuerySchema, snapshotPartQuerySchema } from '../../protocol/storage';
 import { runTransaction } from '../database/pool';
-import { parseInput, readBytes, type ApiEnvironment } from '../http/request';
+import { parseInput, type ApiEnvironment } from '../http/request';
 import { findReadableHouseholdId, writeToHousehold } from '../storage/households';
 import { appendBatch, readPage, stageSnapshotPart } from '../storage/sync-log';
 import type { RouteServices } from './route-services';
@@ -27,18 +27,18 @@ export function createSyncRoutes({
       );
       return context.json(page);
     })
-    .post('/batches', guards.limitUpload(MAX_BATCH_BYTES), async (context) => {
+    .post('/batches', guards.readUpload(MAX_BATCH_BYTES), async (context) => {
       const query = parseInput(pushQuerySchema, context.req.query());
-      const batch = { ...query, content: await readBytes(context) };
+      const batch = { ...query, content: context.var.body };
       return context.json(
         await writeToHousehold(pool, context.var.tokenHash, (transaction, householdId) =>
           appendBatch(transaction, householdId, batch, storageLimits),
         ),
       );
     })
-    .post('/snapshot-parts', guards.limitUpload(MAX_BATCH_BYTES), async (context) => {
+    .post('/snapshot-parts', guards.readUpload(MAX_BATCH_BYTES), async (context) => {
       const query = parseInput(snapshotPartQuerySchema, context.req.query());
-      const part = { ...query, content: await readBytes(context) };
+      const part = { ...query, content: context.var.body };
       return context.json(
         await writeToHousehold(pool, context.var.tokenHash, (transaction, householdId) =>
           stageSnapshotPart(transaction, householdId, part, storageLimits),

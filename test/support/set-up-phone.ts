@@ -15,4 +15,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// Where Buffer exists, this package takes Expo's TextDecoder for Node's. Hermes has no Buffer.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  const actual = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  Object.assign(globalThis, { Buffer });
+  return actual;
+});
+
 configure({ asyncUtilTimeout: 20_000 });

@@ -134,7 +134,7 @@ export async function analyzeImport(
   };
   const series: ImportSeries[] = [];
   const questions: ImportQuestion[] = [];
-  const unusableRows: SkippedRow[][] = [];
+  const unusableRows = source.tables.map((): SkippedRow[] => []);
 
   for (const [tableIndex, { table }] of source.tables.entries()) {
     const location = { tableIndex, tableName: source.tables.length > 1 ? table.name : '' };
@@ -144,9 +144,11 @@ export async function analyzeImport(
       { ...options, timeZone },
       checkpoint,
     );
-    unusableRows.push(parsed ? await listUnusableRows(parsed, checkpoint) : []);
+
     if (!parsed) continue;
     const tableSeries = await buildSeries(parsed, settings, checkpoint);
+    const usesEveryRow = tableSeries.some(({ entries }) => entries.length === table.rows.length);
+    if (!usesEveryRow) unusableRows[tableIndex] = await listUnusableRows(parsed, checkpoint);
     questions.push(...listQuestions(parsed, tableSeries));
     if (series.push(...tableSeries) > MAX_SERIES_COUNT) throw new ImportRefusal('tooManySeries');
   }

@@ -142,16 +142,30 @@ export function resolveDate({ numbers, order }: DateFields, columnOrder: DateOrd
   return isValid ? Date.UTC(year, month - 1, day) : NaN;
 }
 
+/** Rewrites the forms `20250131T1830`, `2025-01-31 18` and `Fri Jan 31 18:30:00 2025`. */
+export function normalizeDateText(text: string): string {
+  if (text.length > MAX_DATE_LENGTH) return text;
+  return text
+    .replace(/\s+/g, ' ')
+    .replace(/^(\d{8})[T_ -](\d\d)(\d\d)(\d\d)?/, '$1T$2:$3')
+    .replace(/^\d{4}-\d\d-\d\d[T ]\d\d$/, '$&:00')
+    .replace(/^(\D+ \d\d?) (\d\d:\S+(?: [A-Z]+)?) (\d{4})$/, '$1 $3 $2');
+}
+
+/** Splits a period such as `01.01.2025 - 31.01.2025`. Other text is returned as the only part. */
+export function splitDateRange(text: string): string[] {
+  return text.split(/ (?:[-–]|to|bis|tot|t\/m|au) (?!\d\d?:)/, 2);
+}
+
 /** True for text in the form of a date that could not be a plain number. */
 export function isDateCell(cell: Cell): boolean {
   if (typeof cell === 'number') return false;
-  const text = cell.trim();
+  const text = normalizeDateText(splitDateRange(cell.trim())[0]);
   if (/^\d*[.,]?\d*$/.test(text) && !/^(0[1-9]|1[0-2])\.20[0-4]\d$/.test(text)) return false;
   if (!/\d/.test(text)) return false;
   const dateLength = findDateLength(text);
   const hasValidTime =
-    dateLength === text.length ||
-    parseTimeOfDay(text.slice(dateLength).replace(/\s/g, ' ')) !== null;
+    dateLength === text.length || parseTimeOfDay(text.slice(dateLength)) !== null;
   return hasValidTime && parseDateFields(text.slice(0, dateLength)) !== null;
 }
 
@@ -171,10 +185,11 @@ export function formatSerialDate(serial: number): string {
 
 /** Rewrites a spreadsheet serial, a Unix time or `YYYYMMDDhhmm` as ISO text. Null for other text. */
 export function convertNumericDate(text: string): string | null {
-  if (!/^\d{5,14}([.,]\d+)?$/.test(text)) return null;
+  if (!/^\d{5,19}([.,]\d+)?$/.test(text)) return null;
   const compact = /^(20\d\d)(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)?$/.exec(text);
   if (compact) return `${compact.slice(1, 4).join('-')}T${compact[4]}:${compact[5]}`;
-  const value = Number(text.replace(',', '.'));
+  // Microseconds and nanoseconds are cut to milliseconds.
+  const value = Number(text.replace(/^(\d{13})(\d{3})+$/, '$1').replace(',', '.'));
   // Each range spans about the years 1980 to 2070.
   if (value >= 29_000 && value < 62_000) return formatSerialDate(value);
   if (value >= 3e8 && value < 3.2e9) return new Date(value * 1000).toISOString();

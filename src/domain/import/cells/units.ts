@@ -16,16 +16,16 @@ const CUBIC_FOOT_LITRES = 28.316846592;
 const UNITS: UnitDefinition[] = [
   {
     symbol: 'kWh',
-    spellings: 'kw ?h|kilowattstunden?|kilowatt.hours?',
+    spellings: 'k ?w ?h|kilowattstunden?|kilowatt.hours?',
     dimension: 'energy',
     size: 1,
   },
-  { symbol: 'MWh', spellings: 'mwh', dimension: 'energy', size: 1000 },
+  { symbol: 'MWh', spellings: 'm ?wh', dimension: 'energy', size: 1000 },
   { symbol: 'Wh', spellings: 'wh|watt.?hours?|wattstunden?', dimension: 'energy', size: 0.001 },
   { symbol: 'GJ', spellings: 'gj', dimension: 'energy', size: 1000 / 3.6 },
   { symbol: 'MJ', spellings: 'mj', dimension: 'energy', size: 1 / 3.6 },
   { symbol: 'therm', spellings: 'therms?', dimension: 'energy', size: 29.3071 },
-  { symbol: 'kW', spellings: 'kw|kilowatts?', dimension: 'power', size: 1 },
+  { symbol: 'kW', spellings: 'k ?w|kilowatts?', dimension: 'power', size: 1 },
   { symbol: 'W', spellings: 'w|watts?', dimension: 'power', size: 0.001 },
   {
     symbol: 'm³',

@@ -32,11 +32,12 @@ const WORD_PATTERNS = {
     /reading|\brdg\b|stand\b|stande\b|standen\b|\bindex\b|counter|cumul|kumul|aggregate|odo|mileage|\btacho|releve|lectura|lettura|stallning|\bstan\b|\b[12]\.8\.\d/,
   usage:
     /consum|consom|\bconso\b|verbrauch|verbruik|gebruik|usage|\bused?\b|forbru|zuzycie|produc|yield|ertrag|opbrengst|volume|menge|quantity|delta|diff|verschil/,
-  value:
-    /\b(value|wert|messwert|waarde|valeur|valor|valore|state|meter|zahler|zaehler|total|amount)\b/,
+  value: /\b(value|wert|messwert|waarde|valeur|valor|valore|state|meter|zahler|zaehler|total)\b/,
   level:
     /level|fullstand|fuellstand|pegel|peil|niveau|nivel|livello|tankinhalt|tankstand|restmenge|bestand|remaining/,
-  cost: /cost|kost|price|preis|prijs|prix|precio|prezzo|cout|montant|betrag|bedrag|bill(?!ed|ing)|charges?\b|\bfees?\b|paid|payment|abschlag|zahlung|balance|saldo|credit|compensation|currency|wahrung|\b(eur|euros?|usd|gbp|chf|sek|nok|dkk|pln|ct|cents?|pence|tax|vat|mwst|btw|pris)\b|[€$£]/,
+  cost: /cost|kost|price|preis|prijs|prix|precio|prezzo|cout|montant|betrag|bedrag|\bfees?\b|paid|payment|abschlag|zahlung|compensation|currency|wahrung|\b(eur|euros?|usd|gbp|chf|sek|nok|dkk|pln|ct|cents?|pence|tax|vat|mwst|btw|pris)\b|[€$£]/,
+  // These mean money unless a unit says otherwise.
+  amount: /bill(?!ed|ing)|charges?\b|balance|saldo|credit/,
   derived:
     /\b(per|pro|par|je)\b|\w ?\/ ?(100|d|day|tag|dag|h|l|km|jahr|year|month|monat|week|woche)\b|\bavg|average|schnitt|gemiddeld|moyen|\bmean\b|ø|efficien|effizienz|coeffic|factor|faktor|brennwert|zustandszahl|calorific|\b(mpg|min|max|ratio|days|tage|dagen|jours|dur|duration|dauer|week|woche|kw ?nr|weekday|wochentag|hdd|cdd|lat|lon|lng)\b|latitude|longitude|forecast|prognose|hochrechnung|humid|feuchte|pressure|druck|volt|spannung|degree|gradtag|reactive|kvar/,
   identifier:
@@ -47,8 +48,9 @@ const WORD_PATTERNS = {
   note: /\bnot(es?|iz|izen|itie|as?)\b|comment|kommentar|bemerkung|anmerkung|beschreibung|descri|opmerking|omschrijving|remar|\bmemo|hinweis|observa|\binfo\b|uwagi/,
   meter:
     /meter|zahler|zaehler|zahlwerk|compteur|contador|register|telwerk|entity|sensor|device|gerat|\bname\b|\bnaam\b|\bnom\b|medium|sparte|utility|resource|commodity|channel|kanal|obis|\b(type|typ|art|kind|soort|category|kategorie)\b/,
+  device: /meter|zae?hler|compteur|sensor|device/,
   status:
-    /estimat|actual|geschatzt|schatzung|abgelesen|ablesung|geschat|estime|\breel|mesure|manu[ae]l|customer|kunde|smart|supplier|guess|valid|gemessen|measured/,
+    /estimat|actual|geschatzt|schatzung|abgelesen|ablesung|geschat|estime|\breel|mesure|manu[ae]l|customer|kunde|^smart ?(meter)?$|^[acer]$|supplier|guess|valid|gemessen|measured/,
   tariff: /tarif|tarief|\brate\b|register/,
   unit: /\bunits?\b|einheit|eenheid|unite|unidad|\buom\b|enhe[dt]/,
   utc: /\b(utc|gmt)\b(?! ?[+-] ?0?[1-9])/,

@@ -12,7 +12,7 @@ import {
   type ColumnProfile,
   type ColumnRole,
 } from './column';
-import { separatesMeters } from './meter-column';
+import { labelsOneCounter, separatesMeters } from './meter-column';
 import { isOwnFormat, OWN_COLUMN_ROLES } from './own-format';
 
 function getTextShare({ sample }: ColumnProfile, predicate: (text: string) => boolean): number {
@@ -23,12 +23,17 @@ function detectNumberRole({ header, sample }: ColumnProfile): ColumnRole {
   const label = `${header} ${splitNumberText(String(sample[0]))?.suffix ?? ''}`.trim();
   if (hasWord(label, 'note')) return 'note';
   if (hasWord(label, 'temperature')) return 'temperature';
-  if (hasWord(label, 'serial')) return 'serial';
+  const distinctCount = new Set(sample).size;
+  const isRepetitive = distinctCount <= Math.max(1, sample.length / 2);
+  const namesMeter = findMeterKind(label) !== null && !isRepetitive;
+  if (hasWord(label, 'serial') && !namesMeter) return 'serial';
+  if (hasWord(label, 'amount') && !findUnit(label)) return 'ignored';
   if (hasWord(label, 'cost', 'derived', 'year', 'month', 'hour')) return 'ignored';
   // In German, `KW` is the calendar week.
   if (header === 'KW') return 'ignored';
   const isMeasured = findUnit(label) !== null || hasWord(label, 'usage');
-  return hasWord(label, 'identifier') && !isMeasured ? 'ignored' : 'value';
+  if (!hasWord(label, 'identifier') || isMeasured || namesMeter) return 'value';
+  return hasWord(label, 'device') && isRepetitive && distinctCount > 1 ? 'meter' : 'ignored';
 }
 
 function detectTextRole(column: ColumnProfile): ColumnRole {
@@ -118,6 +123,10 @@ export function detectColumnRoles(table: Table, profiles: readonly ColumnProfile
   for (const column of listColumns(columns, 'temperature').slice(1)) column.role = 'ignored';
 
   for (const column of columns) {
+    if (column.role === 'meter' && labelsOneCounter(table, columns, column)) {
+      column.role = 'ignored';
+      continue;
+    }
     const isLabel =
       column.content === 'text' || hasWord(column.header, 'identifier', 'meter', 'tariff');
     const isUnassigned = ['ignored', 'serial', 'value'].includes(column.role);

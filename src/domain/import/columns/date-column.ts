@@ -5,6 +5,7 @@ import { getUtcOffsetMs, toInstant, toWallClock, type WallClock } from '../../ti
 import {
   convertNumericDate,
   findDateLength,
+  normalizeDateText,
   parseDateFields,
   parseTimeOfDay,
   resolveDate,
@@ -73,10 +74,10 @@ async function splitColumn(
     let text = cellText;
     let dateLength = dateText.length;
     if (!time) {
-      text = convertNumericDate(cellText) ?? cellText.replace(/\s/g, ' ');
+      text = convertNumericDate(cellText) ?? normalizeDateText(cellText);
       dateLength = findDateLength(text);
       time = dateLength < text.length ? parseTimeOfDay(text.slice(dateLength)) : null;
-      if (time) timeByText.set(text.slice(dateLength), time);
+      if (time && text === cellText) timeByText.set(text.slice(dateLength), time);
     }
     const nextDateText = text.slice(0, dateLength);
     if (nextDateText !== dateText) dateIndex = findDateIndex(nextDateText);

@@ -1,5 +1,5 @@
-import { getCellText, type Row } from '../cells/cell';
-import { convertNumericDate, findDateLength } from '../cells/date-cell';
+import { getCellText, getShare, type Row } from '../cells/cell';
+import { convertNumericDate, findDateLength, splitDateRange } from '../cells/date-cell';
 import { parseMonthName } from '../cells/month-names';
 import { hasWord } from '../cells/vocabulary';
 import type { Table } from '../table/find-tables';
@@ -44,9 +44,17 @@ export function createDateTextGetter(
 ): TextGetter | null {
   const timeColumn = findColumn(columns, edge === 'start' ? 'time' : 'endTime');
   const endDateColumn = edge === 'end' ? findColumn(columns, 'endDate') : undefined;
-  if (edge === 'end' && !endDateColumn && !timeColumn) return null;
 
   const dateColumn = endDateColumn ?? findColumn(columns, 'date');
+  if (
+    dateColumn &&
+    getShare(dateColumn.sample, (cell) => splitDateRange(String(cell)).length > 1) > 0.5
+  ) {
+    return (row) =>
+      splitDateRange(getCellText(row, dateColumn.index)).at(edge === 'start' ? 0 : 1) ?? '';
+  }
+  if (edge === 'end' && !endDateColumn && !timeColumn) return null;
+
   const getDate = dateColumn
     ? (row: Row) => getCellText(row, dateColumn.index)
     : createDatePartsGetter(columns);

@@ -2,9 +2,9 @@ import { groups, pairs, sum } from 'd3-array';
 
 import { getCellText, getShare, type Row } from '../cells/cell';
 import { parseNumberCell } from '../cells/number-cell';
-import { findMeterKind, hasWord } from '../cells/vocabulary';
+
 import type { Table } from '../table/find-tables';
-import type { Column, ColumnRole } from './column';
+import { findColumn, type Column, type ColumnRole } from './column';
 
 const SAMPLE_ROWS_PER_LABEL = 100;
 const MAX_LABEL_COUNT = 40;
@@ -24,6 +24,33 @@ function sampleByLabel(rows: readonly Row[], getLabel: (row: Row) => string): Ro
   return sample;
 }
 
+function isInterleaved(labels: readonly string[]): boolean {
+  return (
+    pairs(labels).filter(([previous, next]) => previous !== next).length > new Set(labels).size
+  );
+}
+
+/** True if the labels alternate along one steady counter, as the names of those who read it do. */
+export function labelsOneCounter(
+  { rows }: Table,
+  columns: readonly Column[],
+  column: Column,
+): boolean {
+  const sample = rows.slice(0, SAMPLE_ROWS_PER_LABEL);
+  const [valueIndex, dateIndex] = (['value', 'date'] as const).map(
+    (role) => findColumn(columns, role)?.index ?? -1,
+  );
+  const steps = pairs(
+    sample.map((row) => parseNumberCell(row[valueIndex] ?? '', '.')),
+    (previous, next) => next - previous,
+  );
+  return (
+    isInterleaved(sample.map((row) => getCellText(row, column.index))) &&
+    new Set(sample.map((row) => row[dateIndex])).size > 0.8 * sample.length &&
+    [1, -1].some((direction) => getShare(steps, (step) => direction * step > 0) >= 0.85)
+  );
+}
+
 /**
  * Tells from the data whether `column` names meters: its labels separate rows that share a time,
  * or they separate interleaved counters of different size.
@@ -35,7 +62,6 @@ export function separatesMeters(table: Table, columns: readonly Column[], column
   const rowGroups = groups(rows, getLabel);
   if (!valueColumn || rowGroups.length < 2 || rowGroups.length > rows.length / 2) return false;
   if (getShare(rows, (row) => getLabel(row) === '') > 0.1) return false;
-  if (rowGroups.some(([label]) => hasWord(label, 'status') && !findMeterKind(label))) return false;
 
   const keyColumns = columns.filter(({ role }) => KEY_ROLES.includes(role));
   const countKeys = (groupRows: Row[]): number =>
@@ -46,11 +72,9 @@ export function separatesMeters(table: Table, columns: readonly Column[], column
     const values = groupRows.map((row) => parseNumberCell(row[valueColumn.index] ?? '', '.'));
     return sum(pairs(values), ([previous, next]) => Math.abs(next - previous));
   };
-  const switchCount = pairs(rows).filter(
-    ([previous, next]) => getLabel(previous) !== getLabel(next),
-  ).length;
-  const isInterleaved = switchCount > rowGroups.length;
+
   return (
-    isInterleaved && sum(rowGroups, ([, groupRows]) => sumChanges(groupRows)) < sumChanges(rows) / 4
+    isInterleaved(rows.map(getLabel)) &&
+    sum(rowGroups, ([, groupRows]) => sumChanges(groupRows)) < sumChanges(rows) / 4
   );
 }

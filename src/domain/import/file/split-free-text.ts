@@ -19,10 +19,15 @@ const TIME_FORM =
   '(?:T|,? {1,4})\\d\\d?:\\d\\d(?::\\d\\d(?:\\.\\d+)?)?(?: ?[AP]M| Uhr|Z|[+-]\\d\\d:?\\d\\d)?';
 const DATE_PATTERN = new RegExp(`(?:${DATE_FORMS.join('|')})(?:${TIME_FORM})?`, 'i');
 
+/** A no-break space before three digits groups thousands. */
+const TOKEN_SEPARATOR_PATTERN = /[ \t]|\s(?!\d{3}\b)/;
+
 /** Splits at spaces, but keeps a unit with the word or number before it. */
 function splitTokens(text: string): string[] {
   const tokens: string[] = [];
-  for (const token of text.split(/[ \t]+/).filter((word) => /[^-–:=|#\s]/.test(word))) {
+  for (const token of text
+    .split(TOKEN_SEPARATOR_PATTERN)
+    .filter((word) => /[^-–:=|#\s]/.test(word))) {
     if (tokens.length > 0 && /^\D/.test(token) && parseUnit(token))
       tokens[tokens.length - 1] += ` ${token}`;
     else tokens.push(token.replace(/^[:=]|[:,;]$/g, ''));

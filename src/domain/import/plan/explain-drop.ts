@@ -6,7 +6,7 @@ import { isPlausibleUse } from './plausible-use';
 
 /** The most consecutive values that can be one fault, such as a sensor that reported 0. */
 const MAX_RUN_LENGTH = 200;
-const MAX_STEEP_STRAY_COUNT = 3;
+const MAX_SPIKE_LENGTH = 3;
 
 export type DropExplanation =
   | { type: 'exchange' }
@@ -104,13 +104,17 @@ export function explainDrop(drop: Drop, wholeDigits: number | null): DropExplana
   if (!jumpsBack && mentionsExchange(previous, point)) return { type: 'exchange' };
 
   const isStray = ({ count, anchor, isRemovable }: Run): boolean =>
-    isRemovable &&
-    (count === 1 || (anchor !== null && (!isSteep || count <= MAX_STEEP_STRAY_COUNT)));
+    isRemovable && (count === 1 || (anchor !== null && !isSteep));
+  const isSpike =
+    high.anchor !== null &&
+    high.count <= MAX_SPIKE_LENGTH &&
+    !isSteepDrop(point, high.anchor) &&
+    point.valueMicros > 0;
   const isAllZero =
     low.isRemovable &&
     points.slice(index, index + low.count).every(({ valueMicros }) => valueMicros <= 0);
   const lowCost = isStray(low) || jumpsBack || isAllZero ? low.count : Infinity;
-  const highCost = isStray(high) && !isAllZero ? high.count : Infinity;
+  const highCost = (isStray(high) || isSpike) && !isAllZero ? high.count : Infinity;
 
   const isBracketed = (lowCost < Infinity && low.anchor) || (highCost < Infinity && high.anchor);
   const rolloverDigits = isBracketed || isAllZero ? null : findRolloverDigits(drop, wholeDigits);

@@ -98,6 +98,9 @@ function prepareEntries(
           ...entry,
           valueMicros: Math.round(entry.valueMicros * factor),
         }));
+  // The entries are sorted, so the last one tells whether any unconverted reading breaks a rule.
+  if (factor === 1 && meter.mode !== 'usage' && entries[entries.length - 1].takenAt <= now)
+    return entries;
   return entries.filter((entry) => {
     const { takenAt, endsAt } = entry;
     if (takenAt > now) skipEntry(entry, 'future');

@@ -75,22 +75,22 @@ export async function listUnusableRows(
 }
 
 /** When the clocks go back, the second row with the same local time is the later hour. */
-function findLaterInstants(
+function resolveRepeatedHours(
   { instants, repeatedInstants }: DateColumn,
   rowIndexes: readonly number[],
-): Map<number, Instant> {
-  const laterInstants = new Map<number, Instant>();
-  if (repeatedInstants.size === 0) return laterInstants;
+): Float64Array {
+  if (repeatedInstants.size === 0) return instants;
+  const resolvedInstants = instants.slice();
   const repeatedRows = [...repeatedInstants].filter(
     ([rowIndex]) => rowIndexes[bisectLeft(rowIndexes, rowIndex)] === rowIndex,
   );
   const isNewestFirst = instants[rowIndexes[0]] > instants[rowIndexes[rowIndexes.length - 1]];
   const seenInstants = new Set<Instant>();
   for (const [rowIndex, laterInstant] of isNewestFirst ? repeatedRows.reverse() : repeatedRows) {
-    if (seenInstants.has(instants[rowIndex])) laterInstants.set(rowIndex, laterInstant);
+    if (seenInstants.has(instants[rowIndex])) resolvedInstants[rowIndex] = laterInstant;
     seenInstants.add(instants[rowIndex]);
   }
-  return laterInstants;
+  return resolvedInstants;
 }
 
 /** Reads one value column of the rows at `rowIndexes`, with the times as the file states them. */
@@ -103,14 +103,14 @@ export async function readEntries(
   const { table, tableName, starts, ends } = parsed;
   const { mark } = parsed.marks[columnIndex];
   const readDetails = createDetailReader(parsed.columns);
-  const laterInstants = findLaterInstants(starts, rowIndexes);
+  const instants = resolveRepeatedHours(starts, rowIndexes);
   const entries: ImportEntry[] = [];
   const skippedRows: SkippedRow[] = [];
 
   await processRows(rowIndexes.length, checkpoint, (position) => {
     const rowIndex = rowIndexes[position];
     const row = table.rows[rowIndex];
-    const takenAt = laterInstants.get(rowIndex) ?? starts.instants[rowIndex];
+    const takenAt = instants[rowIndex];
     const valueMicros = parseNumberCell(row[columnIndex] ?? '', mark);
     if (!isValidTime(takenAt) || !isValidValue(valueMicros)) {
       const text = getCellText(row, columnIndex);

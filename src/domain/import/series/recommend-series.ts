@@ -87,6 +87,11 @@ function selectColumns(columns: ImportSeries[]): ImportSeries[] {
 
   keepOnly(({ name }) => name !== '');
   keepOnly(({ entries }) => entries.length >= Math.min(5, maxCount / 10));
+  // The same header with far fewer values is the same meter at a coarser resolution.
+  keepOnly(
+    ({ name, entries }) =>
+      !columns.some((other) => other.name === name && other.entries.length >= 2 * entries.length),
+  );
   keepOnly((series) => hasMeterWords(series) || !isCodeOrRowIndex(series));
   keepOnly((series) => series.kind === 'cumulative' || hasMeterWords(series));
   keepOnly(({ kind, name }) => kind !== 'cumulative' || !hasWord(name, 'start'));

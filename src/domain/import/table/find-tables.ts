@@ -1,6 +1,13 @@
 import { sum } from 'd3-array';
 
-import { getCellText, listFilledTexts, type Cell, type Row, type Sheet } from '../cells/cell';
+import {
+  getCellText,
+  isFilledCell,
+  listFilledTexts,
+  type Cell,
+  type Row,
+  type Sheet,
+} from '../cells/cell';
 import { processRows, type Checkpoint } from '../checkpoint';
 import { ImportRefusal, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_SERIES_COUNT } from '../refusal';
 import { findHeader, hasDateHeader, isTextCell } from './find-header';
@@ -90,6 +97,25 @@ function createTable(section: Sheet): Table | null {
   };
 }
 
+/** Tables that stand side by side repeat the header of their date column. */
+function splitSideBySide(table: Table): Table[] {
+  const { headers, rows, columnCount } = table;
+  const dateHeader = headers.find((header) => hasDateHeader([header]));
+  const startIndexes = headers.flatMap((header, index) => (header === dateHeader ? [index] : []));
+  if (startIndexes.length < 2) return [table];
+  return startIndexes.map((start, position) => {
+    const end = startIndexes.at(position + 1) ?? columnCount;
+    const rowParts = rows.map((row) => row.slice(start, end));
+    return {
+      ...table,
+      headers: headers.slice(start, end),
+      rows: rowParts.filter((row) => row.some(isFilledCell)),
+      rowNumbers: table.rowNumbers.filter((_, index) => rowParts[index].some(isFilledCell)),
+      columnCount: end - start,
+    };
+  });
+}
+
 /** The second stage: finds the tables in a file's sheets, and the header of each. */
 export async function findTables(
   sheets: readonly Sheet[],
@@ -99,7 +125,7 @@ export async function findTables(
   for (const sheet of sheets) {
     for (const section of await splitSections(reshapeSheet(sheet), checkpoint)) {
       const table = createTable(section);
-      if (table) tables.push(table);
+      if (table) tables.push(...splitSideBySide(table));
       await checkpoint();
     }
   }

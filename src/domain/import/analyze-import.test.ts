@@ -1,0 +1,239 @@
+import {
+  buildHousehold,
+  buildMeter,
+  describeMonths,
+  describePeriod,
+  parseLocal,
+} from '../../../test/support/household-fixture';
+import {
+  describeSkippedRows,
+  importFile,
+  openStoreWith,
+  previewFile,
+} from '../../../test/support/import-fixture';
+import { getMeterCurve } from '../curve/meter-curve';
+import { toMicros, toUnits } from '../numbers/micros';
+import type { ImportEntry } from './series/import-series';
+
+const listValues = ({ entries }: { entries: ImportEntry[] }) =>
+  entries.map(({ valueMicros }) => toUnits(valueMicros));
+
+async function importCurve(text: string) {
+  const store = await openStoreWith();
+  await importFile(store, text);
+  return getMeterCurve(store.getHousehold(), store.getHousehold().meters[0]);
+}
+
+describe('dates', () => {
+  const NEW_YORK = 'America/New_York';
+  const AMBIGUOUS_CSV = 'Date,Gas\n01/02/2025,10\n01/03/2025,25\n01/04/2025,30';
+
+  describe.each([
+    ['its start', '2025-03-01,4000\n2025-04-01,4620', false],
+    ['its end', '2025-02-28,4000\n2025-03-31,4620', true],
+  ])('a date that means %s', (_, text, isEndOfDay) => {
+    test('case 6: March is 620 and complete, from 05:00 UTC on the first', async () => {
+      const store = await openStoreWith({}, NEW_YORK);
+      await importFile(store, text, { isEndOfDay });
+      const curve = getMeterCurve(store.getHousehold(), store.getHousehold().meters[0]);
+      const months = ['02', '03', '04'].map((month) =>
+        describePeriod(curve, 'month', `2025-${month}-01`, NEW_YORK),
+      );
+      expect(months).toEqual(['no data', '620', 'no data']);
+      expect(curve.times[0]).toBe(Date.parse('2025-03-01T05:00Z'));
+    });
+
+    test('case 6: a second import gives 0 imported and 2 duplicates', async () => {
+      const store = await openStoreWith({}, NEW_YORK);
+      await importFile(store, text, { isEndOfDay });
+      const plan = await importFile(store, text, { isEndOfDay });
+      expect([plan.importedCount, describeSkippedRows(plan)]).toEqual([
+        0,
+        ['1 duplicate', '2 duplicate'],
+      ]);
+    });
+  });
+
+  test('an order that stays open is asked, with both readings', async () => {
+    const { questions } = await previewFile(AMBIGUOUS_CSV);
+    expect(questions).toMatchObject([
+      {
+        text: '01/02/2025',
+        choices: [{ day: Date.UTC(2025, 1, 1) }, { day: Date.UTC(2025, 0, 2) }],
+      },
+    ]);
+  });
+
+  test('one unambiguous date decides the whole column', async () => {
+    const { series, questions } = await previewFile(`${AMBIGUOUS_CSV}\n01/13/2025,40`);
+    expect([series[0].entries[0].takenAt, questions]).toEqual([parseLocal('2025-01-02'), []]);
+  });
+
+  test('each unusable row is listed with its number and reason', async () => {
+    const { plan } = await previewFile(
+      'Datum;Stand\n\n01.01.2025;1\n31.02.2025;2\n02.03.2025;kaputt\n03.03.2025;\n04.03.2025;5\n04.03.2025;6\n01.01.2099;9',
+    );
+    expect(describeSkippedRows(plan)).toEqual([
+      '4 badDate',
+      '5 badValue',
+      '6 noValue',
+      '8 conflict',
+      '9 future',
+    ]);
+  });
+});
+
+describe('numbers', () => {
+  test.each([
+    ['continuity shows thousands', '997;1.006', [997, 1006]],
+    ['continuity shows decimals', '13;13.004', [13, 13.004]],
+    ['another cell shows decimals', '5.965;6.5', [5.965, 6.5]],
+    ['another cell shows thousands', '5.965;6.100,5', [5965, 6100.5]],
+  ])('%s', async (_, cells, expected) => {
+    const [first, second] = cells.split(';');
+    const { series, questions } = await previewFile(`01.01.2025;${first}\n01.02.2025;${second}`);
+    expect([listValues(series[0]), questions]).toEqual([expected, []]);
+  });
+
+  test('a separator that stays open is asked, with both readings', async () => {
+    const { questions } = await previewFile('01.01.2025;10.375\n01.02.2025;10.481');
+    expect(questions).toMatchObject([
+      { choices: [{ valueMicros: toMicros(10.375) }, { valueMicros: toMicros(10_375) }] },
+    ]);
+  });
+
+  test("values are converted to the target meter's unit", async () => {
+    const household = buildHousehold({ meters: [buildMeter('Heat', { kind: 'heat' })] });
+    const { plan } = await previewFile(
+      'Date,Heat (MWh)\n2025-01-01,5.96\n2025-02-01,6.5',
+      {},
+      household,
+    );
+    expect([plan.meters, listValues(plan.counters[0])]).toEqual([[], [5960, 6500]]);
+  });
+});
+
+describe('columns', () => {
+  test('high and low columns become one meter with tariffs', async () => {
+    const { plan } = await previewFile(
+      'Datum;Strom HT;Strom NT\n01.01.2025;100;50\n01.02.2025;180;70',
+    );
+    expect(plan).toMatchObject({
+      meters: [{ name: 'Strom', hasTariffs: true }],
+      counters: [{ tariff: 'high' }, { tariff: 'low' }],
+    });
+  });
+
+  test('a column with an unknown header names the meters if it separates them', async () => {
+    const { plan } = await previewFile(
+      'Date,Where,Reading\n2025-01-01,Attic,5\n2025-01-01,Shed,900\n2025-02-01,Attic,8\n2025-02-01,Shed,950',
+    );
+    expect(plan.meters.map(({ name }) => name)).toEqual(['Attic', 'Shed']);
+  });
+
+  test('names that alternate along one counter are no meters', async () => {
+    const rows = ['Anna', 'Ben', 'Anna', 'Ben'].map(
+      (name, index) => `2025-0${index + 1}-15,${name},${100 + 30 * index}`,
+    );
+    expect((await previewFile(['Date,Name,Reading', ...rows].join('\n'))).series).toHaveLength(1);
+  });
+
+  test('costs, ids and derived columns start unselected', async () => {
+    const rows = [100, 130, 140, 190, 215, 220].map((gas, index, all) =>
+      [
+        index + 1,
+        `2025-0${index + 1}-15`,
+        gas,
+        gas - (all[index - 1] ?? 100),
+        gas * 10.5,
+        gas * 1.2,
+      ].join(),
+    );
+    const { series } = await previewFile(
+      ['ID,Date,Gas (m3),Usage,Energy (kWh),Cost', ...rows].join('\n'),
+    );
+    expect(series.map(({ name }) => name)).toEqual(['Gas (m3)']);
+  });
+
+  test('a description becomes the note, and Fahrenheit becomes Celsius', async () => {
+    const { series } = await previewFile(
+      'Date,Gas,Temp (°F),Description\n2025-01-01,5,41,New boiler',
+    );
+    expect(series[0].entries).toMatchObject([{ temperature: 5, note: 'New boiler' }]);
+  });
+
+  test('falling values with refills are tank levels', async () => {
+    const { series } = await previewFile(
+      'Datum;Füllstand (l)\n01.01.2025;900\n01.02.2025;500\n01.03.2025;2800\n01.04.2025;2600',
+    );
+    expect(series).toMatchObject([{ kind: 'level', unit: 'l' }]);
+  });
+});
+
+describe('use per period', () => {
+  test('case 37: months hold their use, and a missing month is no data', async () => {
+    const curve = await importCurve('2025-01,310\n2025-02,280\n2025-04,300');
+    expect(describeMonths(curve, '2025-01', '2025-02', '2025-03', '2025-04')).toEqual([
+      '310',
+      '280',
+      'no data',
+      '300',
+    ]);
+  });
+
+  test('case 37: a bill covers the time since the bill before it', async () => {
+    const curve = await importCurve('2025-01-11,90\n2025-02-10,60');
+    expect(describeMonths(curve, '2024-12', '2025-01', '2025-02')).toEqual([
+      '60 partial',
+      '72',
+      '18 partial',
+    ]);
+  });
+
+  test('missing bills leave a gap', async () => {
+    const curve = await importCurve(
+      'Date,Usage\n2025-01-11,90\n2025-02-10,60\n2025-03-12,70\n2025-06-10,30',
+    );
+    expect(describeMonths(curve, '2025-04')).toEqual(['no data']);
+  });
+
+  test('an end date includes its day unless the next period starts on it', async () => {
+    const curve = await importCurve(
+      'Von;Bis;Verbrauch\n01.01.2025;31.01.2025;310\n01.02.2025;28.02.2025;280',
+    );
+    expect(describeMonths(curve, '2025-01', '2025-02')).toEqual(['310', '280']);
+  });
+
+  test('a period can stand in one cell', async () => {
+    const curve = await importCurve('Zeitraum;Verbrauch\n01.01.2025 - 31.01.2025;310');
+    expect(describeMonths(curve, '2025-01')).toEqual(['310']);
+  });
+
+  test('a table of months by years is one series', async () => {
+    const curve = await importCurve('Monat;2024;2025\nJanuar;310;290\nFebruar;280;270');
+    expect(describeMonths(curve, '2024-02', '2024-03', '2025-01')).toEqual([
+      '280',
+      'no data',
+      '290',
+    ]);
+  });
+
+  test('mean power becomes the energy of the period that its time ends', async () => {
+    const { series } = await previewFile(
+      'End time,Load (W)\n2025-01-01 10:30,400\n2025-01-01 11:00,1000\n2025-01-01 11:30,200',
+    );
+    expect(series[0].unit).toBe('kWh');
+    expect(series[0].entries[0]).toMatchObject({
+      takenAt: parseLocal('2025-01-01 10:00'),
+      valueMicros: toMicros(0.2),
+    });
+  });
+
+  test('the repeated hour of a clock change counts twice', async () => {
+    const rows = ['01:30', '02:00', '02:30', '02:00', '02:30', '03:00'].map(
+      (time) => `26.10.2025 ${time};1`,
+    );
+    const curve = await importCurve(['Beginn;Verbrauch (kWh)', ...rows].join('\n'));
+    expect(describePeriod(curve, 'day', '2025-10-26')).toBe('6 partial');
+  });
+});

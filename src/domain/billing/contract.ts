@@ -3,6 +3,7 @@ import { array, boolean, number, object, string, type ObjectSchema } from 'yup';
 import {
   decimalSchema,
   idSchema,
+  instantSchema,
   integerSchema,
   localDateSchema,
   MAX_UNIT_LENGTH,
@@ -10,7 +11,7 @@ import {
 } from '../field-schemas';
 import { factorSchema, type Factor } from '../meters/virtual-source';
 import type { DecimalString } from '../numbers/micros';
-import type { LocalDate } from '../time/local-date';
+import { createWallClock, type LocalDate } from '../time/local-date';
 
 export const BASE_PRICE_UNITS = ['day', 'month', 'year'] as const;
 export type BasePriceUnit = (typeof BASE_PRICE_UNITS)[number];
@@ -86,6 +87,18 @@ export interface Contract {
   isFeedIn: boolean;
 }
 
+// Bills cannot be calculated outside these limits, so a backup or a sync must not bring such values.
+const termDateSchema = localDateSchema.test({
+  name: 'supportedYear',
+  skipAbsent: true,
+  test: (date) => instantSchema.isValidSync(createWallClock(date)),
+});
+const nonZeroSchema = decimalSchema.test('nonZero', (value) => Number(value) !== 0);
+const conversionFactorSchema = factorSchema.shape({
+  value: nonZeroSchema,
+  changes: array(object({ from: localDateSchema, value: nonZeroSchema })).defined(),
+});
+
 const pricesSchema: ObjectSchema<Prices> = object({
   unitPrice: decimalSchema,
   lowPrice: decimalSchema.nullable(),
@@ -99,14 +112,14 @@ export const contractSchema: ObjectSchema<Contract> = object({
   id: idSchema,
   meterId: idSchema,
   name: nameSchema,
-  startsOn: localDateSchema,
-  endsOn: localDateSchema.nullable(),
+  startsOn: termDateSchema,
+  endsOn: termDateSchema.nullable(),
   billingMonths: number().defined().oneOf<number>(BILLING_MONTH_COUNTS),
   prices: pricesSchema.defined(),
   priceChanges: array(object({ from: localDateSchema, prices: pricesSchema.defined() })).defined(),
   conversion: object({
     unit: string().defined().max(MAX_UNIT_LENGTH),
-    factors: array(factorSchema).defined(),
+    factors: array(conversionFactorSchema).defined(),
   })
     .defined()
     .nullable(),

@@ -15,6 +15,8 @@ import type { SeasonKind } from './season-shapes';
 const Z_SCORE_80 = 1.28;
 /** The relative standard deviation of estimated use in months without own history. */
 const DEVIATION_WITHOUT_HISTORY = 0.22;
+/** The ratio of a normal distribution's standard deviation to its mean absolute deviation. */
+const DEVIATION_PER_MEAN_DISTANCE = Math.sqrt(Math.PI / 2);
 
 export interface UseForecast {
   /** Measured plus estimated use, in the curve's unit. */
@@ -43,11 +45,15 @@ function calculateDeviation(model: SeasonModel, durationsMs: MonthlyValues): num
   );
   const amounts = shapes.map((shape) => integrateRates(shape.rates, unobservedMs));
   const meanAmount = sum(shapes, (shape, index) => shape.weight * amounts[index]);
-  const shapeVariance = sum(
+  // Unlike a variance, the mean distance is not dominated by an unlikely shape that lies far off.
+  const meanDistance = sum(
     shapes,
-    (shape, index) => shape.weight * (amounts[index] - meanAmount) ** 2,
+    (shape, index) => shape.weight * Math.abs(amounts[index] - meanAmount),
   );
-  return Math.sqrt(integrateRates(deviationRates, durationsMs) ** 2 + shapeVariance);
+  return Math.hypot(
+    integrateRates(deviationRates, durationsMs),
+    DEVIATION_PER_MEAN_DISTANCE * meanDistance,
+  );
 }
 
 /** Returns the use in `range`: measured where the curve covers it, and estimated everywhere else. */

@@ -34,6 +34,16 @@ test('check 8: a hidden chart and a dragged order survive a restart', async ({ a
   await expect(app.getControl('Show Month comparison')).toBeVisible();
 });
 
+test('a chart is rendered once it is scrolled into view', async ({ app }) => {
+  await app.open('/charts', fixture);
+  await expect(app.getControl(MONTH_CHART, 'slider')).toBeVisible();
+  await expect(app.getControl('Costs per day', 'slider')).toHaveCount(0);
+  await app.getControl('Not enough data', 'heading').scrollIntoViewIfNeeded();
+
+  await expect(app.getControl('Costs per day', 'slider')).toBeVisible();
+  await expect(app.getControl(MONTH_CHART, 'slider')).toHaveCount(0);
+});
+
 test('the mouse and the keyboard show a value', async ({ app }) => {
   await app.open('/charts', fixture);
   const chart = app.getControl(MONTH_CHART, 'slider');

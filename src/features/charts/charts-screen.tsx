@@ -77,7 +77,7 @@ export function ChartsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fixedControls: { paddingHorizontal: spacing.lg },
+  fixedControls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   subject: { flexGrow: 1, flexBasis: 260 },
   interval: { flexGrow: 1, flexShrink: 1, flexBasis: 660 },
   temperature: { marginVertical: spacing.md / 2 },

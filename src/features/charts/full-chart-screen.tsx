@@ -90,7 +90,8 @@ function FullChart({ chart, context, onChange }: FullChartProps): ReactElement {
 
   const title = getChartTitle(t, chart);
   const result = computeChart(context, chart.id);
-  const picker = (
+  // The contract sets the billing period.
+  const picker = chart.id !== 'billingPeriod' && (
     <IntervalPicker context={context} onChange={(interval) => onChange({ interval })} />
   );
   if (!isChartData(result)) {

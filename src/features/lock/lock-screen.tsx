@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { AppState, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../ui/button';
@@ -19,6 +19,10 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement
   const insets = useSafeAreaInsets();
   const { isEnabled: hasBiometrics, startUnlock } = useBiometricUnlock(onUnlock);
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  // The user may leave the app while the PIN is being verified.
+  const unlockInForeground = (): void => {
+    if (AppState.currentState !== 'background') onUnlock();
+  };
   return (
     <ScrollView
       style={{ marginTop: insets.top, marginBottom: insets.bottom }}
@@ -38,7 +42,7 @@ export function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement
           <PinChallenge
             title={t('lock.enterPin')}
             submitLabel={t('lock.unlock')}
-            onSuccess={onUnlock}
+            onSuccess={unlockInForeground}
           />
           <Column gap="xs">
             {hasBiometrics && (

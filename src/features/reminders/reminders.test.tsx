@@ -15,9 +15,26 @@ import { installNotificationCenter } from '../../../test/support/notification-ce
 import { notifications } from '../../device/notifications/notifications';
 import { countReadings, getSeries } from '../../domain/household';
 
-jest.mock('expo-notifications');
-// jest-expo identifies as Expo Go, for which expo-notifications warns at import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// jest-expo does not provide all of this package's Android modules.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: {
+    DAILY: 'daily',
+    WEEKLY: 'weekly',
+    MONTHLY: 'monthly',
+    DATE: 'date',
+  },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const power = buildMeter('Power');
 const water = buildMeter('Water', { kind: 'water' });

@@ -23,6 +23,7 @@ import { CounterValueField } from '../readings/counter-value-field';
 import { appendTariffName } from '../readings/tariff-inputs';
 import { ScannedPicture } from '../scan/scanned-picture';
 import { Scanner, type ScanResult } from '../scan/scanner';
+import { useTemporaryPhotos } from '../scan/use-temporary-photos';
 import { useHousehold } from '../shell/store-context';
 import { RoundProgress } from './round-progress';
 import { useStepForm, type StepFormOptions } from './use-step-form';
@@ -42,6 +43,7 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
   const isFocused = useIsFocused();
   const { form, submission } = useStepForm(options);
   const scan = useWatch({ control: form.control, name: 'scan' });
+  const temporaryPhotos = useTemporaryPhotos();
   const [isScanning, setIsScanning] = useState(false);
   const inputRef = useRef<TextInput>(null);
 
@@ -66,6 +68,7 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
       shouldValidate: true,
     });
     form.setValue('scan', result);
+    temporaryPhotos.trackPhoto(result.picture);
     setIsScanning(false);
   };
 

@@ -65,7 +65,7 @@ export const lock = defineMessages({
     tooManyAttempts: 'Zu viele falsche PINs.',
     retryIn: 'Nächster Versuch in {{seconds}} s',
     introduction:
-      'Mit einer PIN sieht niemand deine Zählerstände, der dieses Gerät in die Hand nimmt. Die App fragt bei jeder Rückkehr danach.',
+      'Eine PIN schützt deine Zählerstände vor fremden Blicken. Die App fragt bei jeder Rückkehr danach.',
     warning: {
       title: 'Eine vergessene PIN lässt sich nicht zurücksetzen',
       message:

@@ -2,6 +2,8 @@ import { serve } from '@hono/node-server';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 
+import { securityHeaders } from '../../backend/server/http/security-headers';
+
 export interface WebAppServer {
   url: string;
   close: () => void;
@@ -10,6 +12,8 @@ export interface WebAppServer {
 /** Serves the production browser build on a free loopback port. */
 export function serveWebApp(): Promise<WebAppServer> {
   const app = new Hono()
+    // Every browser test thereby runs under the backend's content security policy.
+    .use(securityHeaders)
     .use(serveStatic({ root: 'dist/web' }))
     .use(serveStatic({ path: 'dist/web/index.html' }));
   return new Promise((resolve) => {

@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import type { SupporterStore, SupporterTier } from '../../cloud/supporter-store';
-import { detectLanguage } from '../../i18n/language';
+import { useLanguage } from '../../i18n/use-language';
 import { useKeyStore } from '../backup/backup-context';
 import { useDevice } from '../shell/services';
 import { SUPPORTER_STATUS_QUERY_KEY } from './use-supporter-status';
@@ -20,7 +19,7 @@ export function useStoreActions(
   supporters: SupporterStore,
   onError: (error: Error) => void,
 ): StoreActions {
-  const { i18n } = useTranslation();
+  const language = useLanguage();
   const { storePage } = useDevice();
   const keyStore = useKeyStore();
   const queryClient = useQueryClient();
@@ -30,7 +29,7 @@ export function useStoreActions(
       const { token } = await keyStore.getKeys();
       if (action === 'claimFreeOffer') return supporters.claimFreeOffer(token);
 
-      const options = { language: detectLanguage([i18n.language]), returnTo: storePage.returnTo };
+      const options = { language, returnTo: storePage.returnTo };
       const url = await (action === 'manage'
         ? supporters.startManagement(token, options)
         : supporters.startPurchase(token, action, options));

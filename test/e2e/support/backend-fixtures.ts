@@ -2,20 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { startTestBackend, type TestBackend } from '../../../dev/node/test-backend';
 import { AppDriver } from './app-driver';
-import { test as base, expect } from './fixtures';
+import { test as base, collectProblems, expect } from './fixtures';
 
 interface BackendFixtures {
   /** The real server on a throwaway database. It serves the browser build. */
   backend: TestBackend;
   /** Returns a driver for another device: a fresh browser profile on the same backend. */
   openProfile: () => Promise<AppDriver>;
-}
-
-function collectProblems(page: Page, problems: string[]) {
-  page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
-  page.on('console', (message) => {
-    if (message.text().includes('Content Security Policy')) problems.push(message.text());
-  });
 }
 
 /** Like the default `test`, but `app` is served by its backend. */

@@ -4,8 +4,9 @@ import mixPlugin from 'colord/plugins/mix';
 
 extend([a11yPlugin, mixPlugin]);
 
+// WCAG's 4.5 and 3, plus a margin for rounding each channel to 8 bits.
 export const TEXT_CONTRAST = 4.6;
-export const GRAPHIC_CONTRAST = 3;
+export const GRAPHIC_CONTRAST = 3.1;
 const LIGHTNESS_STEP = 0.02;
 
 export function mixColors(base: string, added: string, addedShare: number): string {

@@ -85,6 +85,6 @@ function StepList({ steps }: { steps: string[] }): ReactElement {
 
 const styles = StyleSheet.create({
   divided: { borderTopWidth: StyleSheet.hairlineWidth },
-  answer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  answer: { padding: spacing.lg, paddingTop: spacing.xs },
   step: { flex: 1 },
 });

@@ -40,7 +40,7 @@ export const listDataEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
     en: {
       question: 'I have forgotten my PIN. What now?',
       answer: [
-        'Nobody can reset a PIN, not even support. Only reinstalling removes it, and that deletes the data on this device.',
+        'Nobody can reset a PIN, not even support. Only reinstalling removes it, and that deletes the data on this device. Without your recovery code or a backup file, it is then gone for good.',
         [
           `While you can still open the app, save your recovery code or choose ${quoteLabel('backup.saveFile')}.`,
           'Reinstall the app. In a browser, clear this site’s data instead.',
@@ -52,7 +52,7 @@ export const listDataEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
     de: {
       question: 'Ich habe meine PIN vergessen. Was nun?',
       answer: [
-        'Eine PIN kann niemand zurücksetzen, auch nicht der Support. Nur eine Neuinstallation entfernt sie, und die löscht die Daten auf diesem Gerät.',
+        'Eine PIN kann niemand zurücksetzen, auch nicht der Support. Nur eine Neuinstallation entfernt sie, und die löscht die Daten auf diesem Gerät. Ohne Wiederherstellungscode oder Backup-Datei sind sie dann endgültig weg.',
         [
           `Solange du noch in die App kommst, sichere deinen Wiederherstellungscode oder wähle ${quoteLabel('backup.saveFile')}.`,
           'Installiere die App neu. Im Browser löschst du stattdessen die Daten dieser Website.',

@@ -36,7 +36,7 @@ export const privacy = defineMessages({
       },
     },
     mlKitNote:
-      'The phone app recognises digits with Google’s ML Kit. On an iPhone or iPad, it may send Google technical data when you scan: the device model, the app’s version, timings and an installation identifier. It sends neither photos nor digits.',
+      'The phone app recognises digits with Google’s ML Kit, which may send Google technical data: the device model, system and app versions, an installation identifier, timings, the image size and error codes. It sends neither photos nor digits.',
   },
   de: {
     title: 'Datenschutz',
@@ -73,6 +73,6 @@ export const privacy = defineMessages({
       },
     },
     mlKitNote:
-      'Die Handy-App erkennt Ziffern mit ML Kit von Google. Auf iPhone und iPad kann es beim Scannen technische Daten an Google senden: Gerätemodell, App-Version, Laufzeiten und eine Installationskennung. Fotos und Ziffern sendet es nicht.',
+      'Die Handy-App erkennt Ziffern mit ML Kit von Google. Es kann technische Daten an Google senden: Gerätemodell, System- und App-Version, eine Installationskennung, Laufzeiten, Bildgröße und Fehlercodes. Fotos und Ziffern sendet es nicht.',
   },
 });

@@ -3,8 +3,11 @@ import { join } from 'node:path';
 
 import { encryptBackup } from '../../src/cloud/backup/backup-encryption';
 import { BACKUP_SCHEMA_VERSION } from '../../src/cloud/backup/backup-header';
+import { SyncService } from '../../src/cloud/sync/sync-service';
 import { DATABASE_VERSION } from '../../src/db/migrations';
 import type { Writer } from '../../src/db/writer';
+import { createLocalCloud } from '../cloud/local-cloud';
+import { createMemoryFileStorage } from '../node/memory-storage';
 import { createNodeBackupService } from '../node/node-backups';
 import { createDatabaseFile, openNodeStore } from '../node/node-store';
 import { writeSampleHousehold } from '../sample/sample-household';
@@ -31,7 +34,18 @@ async function writeFormats(): Promise<void> {
     content: Buffer.from(content).toString('base64'),
   };
 
+  const cloud = createLocalCloud(createMemoryFileStorage());
+  await new SyncService(backups, cloud).runSync();
+  const syncLog = {
+    recoveryCode: keys.recoveryCode,
+    batches: (await cloud.syncLog.pull(keys.token, null)).batches.map((batch) => ({
+      ...batch,
+      content: Buffer.from(batch.content).toString('base64'),
+    })),
+  };
+
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await writeFile(join(OUTPUT_DIRECTORY, 'sync-log.json'), JSON.stringify(syncLog, null, 2));
   await writeFile(join(OUTPUT_DIRECTORY, 'household.db'), await createDatabaseFile(writeData));
   await writeFile(join(OUTPUT_DIRECTORY, 'backup.json'), bytes);
   await writeFile(

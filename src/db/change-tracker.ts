@@ -1,5 +1,6 @@
+import { EARLIEST_INSTANT, LATEST_INSTANT } from '../domain/field-schemas';
 import { getCounterKey } from '../domain/household';
-import type { ReadingKey } from '../domain/readings/reading';
+import { TARIFFS, type ReadingKey } from '../domain/readings/reading';
 import type { CollectionName } from '../domain/records';
 import type { CounterRange } from './series-blocks';
 
@@ -19,6 +20,15 @@ export class ChangeTracker {
   trackRecord(collection: CollectionName, id: string, record: { id: string } | null): void {
     const changedRecords: ChangedRecords = this.records.get(collection) ?? new Map<string, null>();
     this.records.set(collection, changedRecords.set(id, record));
+  }
+
+  trackAllReadings(meterId: string): void {
+    for (const tariff of TARIFFS) {
+      this.trackReadings([
+        { meterId, tariff, takenAt: EARLIEST_INSTANT },
+        { meterId, tariff, takenAt: LATEST_INSTANT },
+      ]);
+    }
   }
 
   trackReadings(keys: readonly ReadingKey[]): void {

@@ -12,13 +12,21 @@ export async function deleteMeter(
   const [dependent] = listDependentMeters(household, meterId);
   if (dependent) throw new Error(`Meter ${meterId} is a source of virtual meter ${dependent.id}`);
 
+  await deleteMeterEntries(writer, household, meterId);
+  await writer.deleteRecords('meters', [meterId]);
+}
+
+export async function deleteMeterEntries(
+  writer: Writer,
+  household: Household,
+  meterId: string,
+): Promise<void> {
   for (const collection of COLLECTION_NAMES) {
     const records: readonly { id: string; meterId?: string | null }[] = household[collection];
     const ownedIds = records.filter((record) => record.meterId === meterId).map(({ id }) => id);
     await writer.deleteRecords(collection, ownedIds);
   }
   await writer.deleteAllReadings(meterId);
-  await writer.deleteRecords('meters', [meterId]);
 }
 
 /** The group's meters are kept, without a group. */

@@ -12,6 +12,7 @@ const MIGRATIONS = [
     tie_break INTEGER NOT NULL,
     deleted INTEGER NOT NULL,
     dirty INTEGER NOT NULL,
+    synced_stamp INTEGER,
     PRIMARY KEY (collection, id)
   ) STRICT;
 
@@ -29,8 +30,11 @@ const MIGRATIONS = [
     tie_break INTEGER NOT NULL,
     deleted INTEGER NOT NULL,
     dirty INTEGER NOT NULL,
+    synced_stamp INTEGER,
     PRIMARY KEY (meter_id, taken_at, tariff)
   ) STRICT, WITHOUT ROWID;
+
+  CREATE INDEX dirty_readings ON readings (meter_id, taken_at, tariff) WHERE dirty;
 
   CREATE TABLE series_blocks (
     counter_key TEXT NOT NULL,

@@ -10,6 +10,7 @@ const syncColumns = {
   tieBreak: integer('tie_break').notNull(),
   deleted: integer('deleted', { mode: 'boolean' }).notNull(),
   dirty: integer('dirty', { mode: 'boolean' }).notNull(),
+  syncedStamp: integer('synced_stamp'),
 };
 
 export const records = sqliteTable('records', {

@@ -1,7 +1,6 @@
 import { and, eq, inArray, not, sql, type SQL } from 'drizzle-orm';
 
-import { EARLIEST_INSTANT, LATEST_INSTANT } from '../domain/field-schemas';
-import { TARIFFS, type Reading, type ReadingKey } from '../domain/readings/reading';
+import type { Reading, ReadingKey } from '../domain/readings/reading';
 import { isStorableReading } from '../domain/readings/storable-reading';
 import { RECORD_SCHEMAS, type CollectionName, type RecordOf } from '../domain/records';
 import type { Instant } from '../domain/time/time-range';
@@ -100,12 +99,7 @@ export class Writer {
 
   async deleteAllReadings(meterId: string): Promise<void> {
     await this.markReadingsDeleted(eq(readings.meterId, meterId));
-    for (const tariff of TARIFFS) {
-      this.changes.trackReadings([
-        { meterId, tariff, takenAt: EARLIEST_INSTANT },
-        { meterId, tariff, takenAt: LATEST_INSTANT },
-      ]);
-    }
+    this.changes.trackAllReadings(meterId);
   }
 
   async setDeviceSetting<Value>(setting: DeviceSetting<Value>, value: Value): Promise<void> {

@@ -7,6 +7,7 @@ import { groupSchema } from './meters/group';
 import { meterSchema } from './meters/meter';
 import { exchangeSchema } from './readings/exchange';
 import { reminderSchema } from './reminders/reminder';
+import { readingConflictSchema } from './sync/reading-conflict';
 
 /**
  * Every kind of household data except readings. A collection listed here is stored, backed up
@@ -19,6 +20,7 @@ export const RECORD_SCHEMAS = {
   groups: groupSchema,
   householdSettings: householdSettingsSchema,
   meters: meterSchema,
+  readingConflicts: readingConflictSchema,
   reminders: reminderSchema,
 };
 

@@ -2,6 +2,8 @@ import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'no
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { createLocalCloud } from '../../dev/cloud/local-cloud';
+import { createMemoryFileStorage } from '../../dev/node/memory-storage';
 import { nodeCryptography } from '../../dev/node/node-cryptography';
 import { openNodeDatabase } from '../../dev/node/node-sqlite';
 import { openNodeStore } from '../../dev/node/node-store';
@@ -11,6 +13,7 @@ import { parseRecoveryCode } from '../../src/cloud/keys/recovery-code';
 import type { Store } from '../../src/db/store';
 import { countAllReadings } from '../../src/domain/backup/household-data';
 import { createBackupDevice, dumpRows } from '../support/backup-device';
+import { createSyncDevice } from '../support/sync-device';
 
 const versions = readdirSync(__dirname).filter((name) => name.startsWith('database-'));
 
@@ -41,6 +44,22 @@ describe.each(versions)('stored files of %s', (version) => {
   test('the backup file restores the same rows as the database holds', async () => {
     const device = await createBackupDevice();
     await device.restoreFile(backupBytes);
+    expect(await device.dumpRows()).toEqual(await dumpRows(store));
+  });
+
+  test('the sync log gives a joining device the same rows as the database holds', async () => {
+    const stored = JSON.parse(readFileSync(join(__dirname, version, 'sync-log.json'), 'utf8'));
+    const { secret } = parseRecoveryCode(stored.recoveryCode) as { secret: Uint8Array };
+    const { token } = new HouseholdKeys(nodeCryptography, secret);
+    const cloud = createLocalCloud(createMemoryFileStorage());
+    for (const [index, { batchId, content }] of stored.batches.entries()) {
+      const head = stored.batches[index - 1] ?? null;
+      await cloud.syncLog.push(token, { head, batchId, content: Buffer.from(content, 'base64') });
+    }
+
+    const device = await createSyncDevice(cloud);
+    await device.joinHousehold(secret);
+
     expect(await device.dumpRows()).toEqual(await dumpRows(store));
   });
 

@@ -44,7 +44,7 @@ export async function createBackupDevice(
     ...options,
   };
   const clock = { now: Date.UTC(2025, 6, 25, 10, 30) };
-  const store = await openNodeStore(storage.connection);
+  const store = await openNodeStore(storage.connection, { getCurrentTime: () => clock.now });
   const saveData = (data: HouseholdFixture) => store.write((writer) => writeFixture(writer, data));
   await saveData(fixture);
   const backups = createNodeBackupService(store, { ...storage, getCurrentTime: () => clock.now });

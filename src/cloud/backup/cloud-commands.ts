@@ -3,6 +3,7 @@ import { isCloudError } from '../cloud-error';
 import { CLOUD_MODE } from '../cloud-mode';
 import type { CloudServices } from '../cloud-services';
 import type { HouseholdKeys } from '../keys/household-keys';
+import { LAST_SYNC } from '../sync/sync-settings';
 import type { BackupService } from './backup-service';
 import { SAVED_CODE_ID, UPLOAD_STATE } from './backup-settings';
 import { recordErasure } from './upload-queue';
@@ -43,6 +44,18 @@ export class CloudCommands {
     return this.backups.uploads.runExclusively(() => keyStore.changeCode(this.cloud.households));
   }
 
+  /** Takes on the code to which another device has moved this device's household. */
+  adoptNewCode(keys: HouseholdKeys): Promise<void> {
+    const { store, keyStore } = this.backups.environment;
+    return this.backups.uploads.runExclusively(async () => {
+      await keyStore.adoptKeys(keys);
+      await store.write(async (writer) => {
+        await writer.setDeviceSetting(SAVED_CODE_ID, keys.id);
+        await writer.setDeviceSetting(CLOUD_MODE, 'on');
+      });
+    });
+  }
+
   /** Moves this device, with its data, to a new household with a new code. */
   async startNewHousehold(): Promise<void> {
     const { keyStore } = this.backups.environment;
@@ -66,7 +79,13 @@ export class CloudCommands {
         await this.cloud.supporters
           .transferSubscription(token, keys.token)
           .catch(ignoreRevokedToken);
-      const result = await loadData();
+      // If the app stops before the keys are switched, the loaded data must not reach the old log.
+      const previousMode = store.getDeviceSetting(CLOUD_MODE);
+      await this.turnCloudOff();
+      const result = await loadData().catch(async (error: unknown) => {
+        await store.write((writer) => writer.setDeviceSetting(CLOUD_MODE, previousMode));
+        throw error;
+      });
       await this.switchKeys(keys, lastBackupAt);
       // The user has just entered this code.
       await store.write((writer) => writer.setDeviceSetting(SAVED_CODE_ID, keys.id));
@@ -77,9 +96,10 @@ export class CloudCommands {
   /** Empties the queue first, because its backups belong to the previous household. */
   private async switchKeys(keys: HouseholdKeys, lastBackupAt: Instant | null): Promise<void> {
     const { store, keyStore } = this.backups.environment;
-    await store.write((writer) =>
-      writer.setDeviceSetting(UPLOAD_STATE, { ...UPLOAD_STATE.defaultValue, lastBackupAt }),
-    );
+    await store.write(async (writer) => {
+      await writer.setDeviceSetting(UPLOAD_STATE, { ...UPLOAD_STATE.defaultValue, lastBackupAt });
+      await writer.setDeviceSetting(LAST_SYNC, null);
+    });
     await keyStore.adoptKeys(keys);
     await store.write((writer) => writer.setDeviceSetting(CLOUD_MODE, 'on'));
   }

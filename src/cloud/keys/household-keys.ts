@@ -64,6 +64,11 @@ export class HouseholdKeys {
       });
   }
 
+  /** True if `other` derives from this recovery code or from a former one of this household. */
+  includesKeyOf(other: HouseholdKeys): boolean {
+    return [this.key, ...this.formerKeys].map(bytesToHex).includes(bytesToHex(other.key));
+  }
+
   /** Returns the keys of a new recovery code, which can still decrypt all that these can. */
   deriveSuccessor(newSecret: Uint8Array): HouseholdKeys {
     return new HouseholdKeys(this.cryptography, newSecret, [this.key, ...this.formerKeys]);

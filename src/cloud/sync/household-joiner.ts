@@ -1,0 +1,123 @@
+import { saveConflicts } from '../../db/sync/conflict-writes';
+import { prepareMerge, removeAllRows, resetRowVersions } from '../../db/sync/join-writes';
+import { mergeRemoteRows } from '../../db/sync/merge-rows';
+import type { Writer } from '../../db/writer';
+import { isHouseholdEmpty } from '../../domain/backup/household-data';
+import { reportProgress, type JobControl } from '../../domain/job-control';
+import { createStageControl, waitUnlessCancelled } from '../../domain/job-stage';
+import type { MeterMatch } from '../../domain/sync/match-meters';
+import { countRows, type SyncedReading } from '../../domain/sync/synced-rows';
+import type { BackupService } from '../backup/backup-service';
+import { CloudBackups } from '../backup/cloud-backups';
+import { CloudCommands } from '../backup/cloud-commands';
+import type { BackupEntry } from '../backup/local-backups';
+import type { CloudServices } from '../cloud-services';
+import type { HouseholdKeys } from '../keys/household-keys';
+import type { SyncCursor } from '../sync-log';
+import { decodeRows } from './batch-format';
+import { downloadLog, type DownloadedLog } from './download-log';
+import { SENT_BATCH_ID, SYNC_CURSOR } from './sync-settings';
+
+/** The safety copy's share of a join's progress. */
+const SAFETY_COPY_FRACTION = 0.1;
+const ROWS_PER_PROGRESS_REPORT = 200;
+
+/** What a recovery code opens. */
+export interface FoundHousehold {
+  keys: HouseholdKeys;
+  log: DownloadedLog | null;
+  /** Newest first. */
+  backupEntries: BackupEntry[];
+}
+
+/** What becomes of the joining device's data. Each of `matches` is merged into one meter. */
+export type JoinStrategy = { type: 'replace' } | { type: 'merge'; matches: readonly MeterMatch[] };
+
+async function mergeLog(writer: Writer, log: DownloadedLog, control: JobControl): Promise<void> {
+  const losingReadings: SyncedReading[][] = [];
+  let unreportedRowCount = 0;
+  for (const [index, batch] of log.batches.entries()) {
+    const rows = decodeRows(batch);
+    losingReadings.push(await mergeRemoteRows(writer, rows, { isJoining: true }));
+    unreportedRowCount += countRows(rows);
+    if (unreportedRowCount >= ROWS_PER_PROGRESS_REPORT) {
+      unreportedRowCount = 0;
+      await reportProgress(control, (index + 1) / log.batches.length);
+    }
+  }
+  await saveConflicts(writer, losingReadings.flat());
+}
+
+async function startAtCursor(writer: Writer, cursor: SyncCursor | null): Promise<void> {
+  await writer.setDeviceSetting(SYNC_CURSOR, cursor);
+  await writer.setDeviceSetting(SENT_BATCH_ID, null);
+}
+
+/** Moves this device to the household of a recovery code. */
+export class HouseholdJoiner {
+  private readonly commands: CloudCommands;
+
+  constructor(
+    private readonly backups: BackupService,
+    private readonly cloud: CloudServices,
+  ) {
+    this.commands = new CloudCommands(backups, cloud);
+  }
+
+  /**
+   * Looks up the household of `secret`, and changes nothing if it is another one. If it is this
+   * device's own, the device takes on that code and keeps its unsynced changes.
+   */
+  async openCode(
+    secret: Uint8Array,
+    control: JobControl = {},
+  ): Promise<FoundHousehold | 'ownHousehold'> {
+    const { keyStore, store } = this.backups.environment;
+    const { households, backups, syncLog } = this.cloud;
+    const { keys } = await waitUnlessCancelled(
+      control,
+      keyStore.fetchHousehold(households, secret),
+    );
+    const backupEntries = await new CloudBackups(backups, keys).listBackups();
+    if (keys.includesKeyOf(await keyStore.getKeys()) && !isHouseholdEmpty(store.getHousehold())) {
+      await this.commands.adoptNewCode(keys);
+      return 'ownHousehold';
+    }
+    return { keys, backupEntries, log: await downloadLog(syncLog, keys, control) };
+  }
+
+  /** Makes a safety copy, then takes on the household's data in one transaction. */
+  async joinLog(
+    { keys, log, backupEntries }: FoundHousehold & { log: DownloadedLog },
+    strategy: JoinStrategy,
+    control: JobControl = {},
+  ): Promise<void> {
+    const { store } = this.backups.environment;
+    const writeData = async (writer: Writer): Promise<void> => {
+      const household = store.getHousehold();
+      if (strategy.type === 'replace') await removeAllRows(writer, household);
+      else await prepareMerge(writer, household, log.collections, strategy.matches);
+      await mergeLog(writer, log, createStageControl(control, SAFETY_COPY_FRACTION, 1));
+      await startAtCursor(writer, log.head);
+    };
+    const copyControl = createStageControl(control, 0, SAFETY_COPY_FRACTION);
+    await this.commands.joinHousehold(keys, backupEntries.at(0)?.createdAt ?? null, () =>
+      this.backups.writeAfterSafetyCopy(writeData, copyControl),
+    );
+  }
+
+  /** For a household without a log. The restored rows lose to any that other devices upload later. */
+  joinFromBackup(
+    { keys, backupEntries }: FoundHousehold,
+    restoreData: () => Promise<unknown>,
+  ): Promise<void> {
+    const { store } = this.backups.environment;
+    return this.commands.joinHousehold(keys, backupEntries[0].createdAt, async () => {
+      await restoreData();
+      await store.write(async (writer) => {
+        await resetRowVersions(writer);
+        await startAtCursor(writer, null);
+      });
+    });
+  }
+}

@@ -10,6 +10,9 @@ import { expect, test } from './support/fixtures';
 // A JPEG file is a Motion JPEG video of one frame.
 const VIDEO_PATH = resolve('test-results', `counter-${process.pid}.mjpeg`);
 
+/** Each test downloads and compiles the model before its first value appears. */
+const FIRST_SCAN_OPTIONS = { timeout: 60_000 };
+
 const power = buildMeter('Power');
 const at4100 = { meters: [power], readings: buildReadings(power, { '2025-01-22': 4100 }) };
 
@@ -52,7 +55,7 @@ test('a counter in front of the camera becomes a saved reading', async ({ app })
   await app.open('/meters/Power', at4100);
   await app.pressControl('Scan');
   await takePhoto(app);
-  await app.pressControl(/^4,235\.6/);
+  await app.getControl(/^4,235\.6/).click(FIRST_SCAN_OPTIONS);
   await expect(app.getField('Meter reading')).toHaveValue('4235.6');
   await app.pressControl('Save');
 
@@ -77,7 +80,7 @@ test('a chosen photo is read after it is rotated and dragged into the frame', as
   await app.getControl('Zoom in').click({ clickCount: 2 });
   await app.pressControl('Read digits');
 
-  await expect(app.getControl(/^4,190\.2/)).toBeVisible();
+  await expect(app.getControl(/^4,190\.2/)).toBeVisible(FIRST_SCAN_OPTIONS);
 });
 
 test('scanning recovers after the download of the model failed', async ({ app, context }) => {
@@ -89,5 +92,5 @@ test('scanning recovers after the download of the model failed', async ({ app, c
   await app.pressControl('Try again');
   await takePhoto(app);
 
-  await expect(app.getControl(/^4,235\.6/)).toBeVisible();
+  await expect(app.getControl(/^4,235\.6/)).toBeVisible(FIRST_SCAN_OPTIONS);
 });

@@ -51,5 +51,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.wheel,
     borderColor: colors.onWheel,
   },
-  hint: { padding: spacing.lg, textAlign: 'center', color: colors.onWheel },
+  hint: {
+    margin: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.backdrop,
+    textAlign: 'center',
+    color: colors.onWheel,
+  },
 });

@@ -151,6 +151,11 @@ describe('limits', () => {
     await expect(previewFile(createContent())).rejects.toMatchObject({ refusalCause });
   });
 
+  test('a cell of a million digits is a bad value', async () => {
+    const { plan } = await previewFile(`Date,Gas\n2025-01-01,5\n2025-02-01,${'1'.repeat(1e6)}x`);
+    expect(describeSkippedRows(plan)).toEqual(['3 badValue']);
+  });
+
   test('an oversized file is refused without being read', async () => {
     const file = { ...buildFile(''), byteCount: MAX_FILE_BYTES + 1, readBytes: jest.fn() };
     await expect(readImportSource(file, createCheckpoint())).rejects.toThrow('fileTooLarge');

@@ -92,7 +92,7 @@ test('an ignored column can be mapped to values', async () => {
 });
 
 test('a proposed exchange can be declined', async () => {
-  await openPreview('Date,Cellar\n2025-02-01,30\n2025-03-01,90\n2024-12-01,4900', {
+  await openPreview('Date,Cellar reading\n2025-02-01,30\n2025-03-01,90\n2024-12-01,4900', {
     meters: [cellar],
     readings: buildReadings(cellar, { '2025-01-01': 5000 }),
   });

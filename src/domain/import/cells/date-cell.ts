@@ -159,7 +159,7 @@ export function splitDateRange(text: string): string[] {
 
 /** True for text in the form of a date that could not be a plain number. */
 export function isDateCell(cell: Cell): boolean {
-  if (typeof cell === 'number') return false;
+  if (typeof cell === 'number' || cell.length > 2 * MAX_DATE_LENGTH) return false;
   const text = normalizeDateText(splitDateRange(cell.trim())[0]);
   if (/^\d*[.,]?\d*$/.test(text) && !/^(0[1-9]|1[0-2])\.20[0-4]\d$/.test(text)) return false;
   if (!/\d/.test(text)) return false;

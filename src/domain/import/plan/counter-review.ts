@@ -1,4 +1,5 @@
 import { isExtraDigit } from '../../readings/check-reading';
+import { subtractCounterValues } from '../../readings/counter-log';
 import type { ExchangedCounter } from '../../readings/exchange';
 import type { Instant } from '../../time/time-range';
 import type { ImportEntry } from '../series/import-series';
@@ -85,26 +86,38 @@ export class CounterReview {
       this.addExchange(previous, point, point.valueMicros);
     const isStoredDrop =
       !isImported(point) && previous.takenAt === this.findStoredBefore(index)?.takenAt;
-    if (point.event === 'newStart' || point.rolloverDigits !== null || isStoredDrop) {
+    const stepMicros = subtractCounterValues(
+      point.valueMicros,
+      previous.valueMicros,
+      point.rolloverDigits ?? 0,
+    );
+    if (point.event === 'newStart' || stepMicros >= 0 || isStoredDrop) {
       this.restartAt(point);
       return 1;
     }
-    const dropMicros = previous.valueMicros - point.valueMicros;
+    if (
+      isImported(point) &&
+      this.exchanges.at(-1)?.exchangedAt === point.takenAt &&
+      previous.event !== 'newStart'
+    ) {
+      settings.skipEntry(point, 'conflict');
+      return 1;
+    }
+
     if (
       settings.maxBackwardsMicros > 0 &&
-      (dropMicros <= settings.maxBackwardsMicros || point.event === 'backwards')
+      (-stepMicros <= settings.maxBackwardsMicros || point.event === 'backwards')
     ) {
       return this.acceptBackwards(point);
     }
 
-    const explanation = explainDrop({ accepted, points, index }, settings.wholeDigits);
+    const drop = { accepted, points, index };
+    const explanation = explainDrop(drop, settings.wholeDigits);
     const isSingleStray = 'count' in explanation && explanation.count === 1;
     if (settings.maxBackwardsMicros > 0 && !isSingleStray && !isSteepDrop(previous, point)) {
       return this.acceptBackwards(point);
     }
-    switch (
-      this.addFinding(explanation.type, previous, point, listChoices(explanation, previous, point))
-    ) {
+    switch (this.addFinding(explanation.type, previous, point, listChoices(explanation, drop))) {
       case 'exchange':
         return this.acceptExchange(previous, point);
       case 'rollover':

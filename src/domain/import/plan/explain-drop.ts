@@ -116,7 +116,8 @@ export function explainDrop(drop: Drop, wholeDigits: number | null): DropExplana
   const lowCost = isStray(low) || jumpsBack || isAllZero ? low.count : Infinity;
   const highCost = (isStray(high) || isSpike) && !isAllZero ? high.count : Infinity;
 
-  const isBracketed = (lowCost < Infinity && low.anchor) || (highCost < Infinity && high.anchor);
+  const continuesEarlierValue = point.valueMicros >= (accepted.at(-2)?.valueMicros ?? Infinity);
+  const isBracketed = (lowCost < Infinity && low.anchor !== null) || continuesEarlierValue;
   const rolloverDigits = isBracketed || isAllZero ? null : findRolloverDigits(drop, wholeDigits);
   if (rolloverDigits !== null) return { type: 'rollover', rolloverDigits };
   if (lowCost === Infinity && highCost === Infinity) return { type: 'exchange' };

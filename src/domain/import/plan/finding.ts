@@ -1,5 +1,5 @@
 import { isExchangeValue, isImported, type Point } from './counter-points';
-import type { DropExplanation } from './explain-drop';
+import type { Drop, DropExplanation } from './explain-drop';
 
 export type Resolution = 'exchange' | 'rollover' | 'backwards' | 'keep' | 'skip';
 
@@ -15,18 +15,22 @@ export interface Finding {
   resolution: Resolution;
 }
 
-/** Lists the ways to resolve a drop from `previous` to `point`, the proposal first. */
+/** Lists the ways to resolve a drop, the proposal first. */
 export function listChoices(
   { type }: DropExplanation,
-  previous: Point,
-  point: Point,
+  { accepted, points, index }: Drop,
 ): Resolution[] {
+  const previous = accepted[accepted.length - 1];
+  const point = points[index];
+  const sharesMinuteWithExchange = [previous, ...points.slice(index, index + 2)].some(
+    (other) => other.takenAt === point.takenAt && isExchangeValue(other),
+  );
   const isReading = !isExchangeValue(point);
   const isSameMinute = previous.takenAt === point.takenAt;
   const isPossible: Record<Resolution, boolean> = {
     rollover: type === 'rollover',
     // A minute holds at most one exchange.
-    exchange: isReading && !(isSameMinute && isExchangeValue(previous)),
+    exchange: !sharesMinuteWithExchange,
     skip: type === 'tooHigh' || (isImported(point) && isReading),
     backwards: !isSameMinute || !isReading || isExchangeValue(previous),
     keep: false,

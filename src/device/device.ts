@@ -4,6 +4,7 @@ import type { CaptureView } from './capture/capture-types';
 import type { Cryptography } from './crypto/cryptography';
 import type { OpenDirectory } from './files/file-directory';
 import type { PickFile, ShareFile } from './files/file-types';
+import type { FontFiles } from './fonts/font-types';
 import type { Biometrics, SetAppSwitcherPrivacy } from './lock/lock-types';
 import type { Notifications } from './notifications/notification-types';
 import type { PhotoTools } from './photos/photo-tools';
@@ -34,6 +35,7 @@ export interface Device {
   getRegion: () => DeviceRegion;
   /** True while a picker, share sheet or permission prompt that the app opened is showing. */
   isSystemUiOpen: () => boolean;
+  loadPdfFonts: () => Promise<FontFiles>;
   notifications: Notifications | null;
   openDatabase: OpenDatabase;
   openDirectory: OpenDirectory;

@@ -9,6 +9,7 @@ import type { Device } from './device';
 import { openDirectory } from './files/open-directory';
 import { pickFile } from './files/pick-file';
 import { shareFile } from './files/share-file';
+import { loadPdfFonts } from './fonts/load-pdf-fonts';
 import { setAppSwitcherPrivacy } from './lock/app-switcher-privacy';
 import { biometrics } from './lock/biometrics';
 import { notifications } from './notifications/notifications';
@@ -34,6 +35,7 @@ export const platformDevice: Device = {
   cryptography: platformCryptography,
   getRegion,
   isSystemUiOpen,
+  loadPdfFonts,
   notifications,
   openDatabase,
   openDirectory,

@@ -5,6 +5,7 @@ import { chartTexts } from './messages/chart-texts';
 import { charts } from './messages/charts';
 import { common } from './messages/common';
 import { contracts } from './messages/contracts';
+import { exportMessages } from './messages/export';
 import { form } from './messages/form';
 import { help } from './messages/help';
 import { importMessages } from './messages/import';
@@ -16,6 +17,7 @@ import { privacy } from './messages/privacy';
 import { readings } from './messages/readings';
 import { recoveryCode } from './messages/recovery-code';
 import { reminders } from './messages/reminders';
+import { report } from './messages/report';
 import { restore } from './messages/restore';
 import { round } from './messages/round';
 import { savings } from './messages/savings';
@@ -36,6 +38,7 @@ export const CATALOG = {
   charts,
   common,
   contracts,
+  export: exportMessages,
   form,
   help,
   import: importMessages,
@@ -47,6 +50,7 @@ export const CATALOG = {
   readings,
   recoveryCode,
   reminders,
+  report,
   restore,
   round,
   savings,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createMemoryFileStorage, createMemorySecretStore } from '../../dev/node/memory-storage';
 import { nodeCryptography } from '../../dev/node/node-cryptography';
+import { loadNodePdfFonts } from '../../dev/node/node-fonts';
 import type { Device } from '../../src/device/device';
 import type { SqliteConnection } from '../../src/device/sqlite/sqlite-connection';
 import { createTestScanDevice } from './test-scan-device';
@@ -18,6 +19,7 @@ export function createTestDevice(connection: SqliteConnection): Device {
     cryptography: nodeCryptography,
     getRegion: () => ({ languageTags: ['en-GB'], timeZone: 'Europe/Berlin', currency: 'EUR' }),
     isSystemUiOpen: () => false,
+    loadPdfFonts: loadNodePdfFonts,
     notifications: null,
     openDatabase: async () => connection,
     openDirectory: createMemoryFileStorage(),

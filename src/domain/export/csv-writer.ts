@@ -28,9 +28,17 @@ function formatCell(cell: CsvCell, decimalMark: DecimalMark): string {
   return new Big(cell).toFixed().replace('.', decimalMark);
 }
 
-/** Writes CSV for a spreadsheet whose locale uses `decimalMark`. Encode the result as UTF-8. */
-export function writeCsv(rows: readonly (readonly CsvCell[])[], decimalMark: DecimalMark): string {
+/** Writes rows that continue a file which `writeCsv` began. */
+export function writeCsvLines(
+  rows: readonly (readonly CsvCell[])[],
+  decimalMark: DecimalMark,
+): string {
   const textRows = rows.map((row) => row.map((cell) => formatCell(cell, decimalMark)));
   const delimiter = decimalMark === ',' ? ';' : ',';
-  return `${BYTE_ORDER_MARK}${Papa.unparse(textRows, { delimiter, newline: '\r\n' })}\r\n`;
+  return `${Papa.unparse(textRows, { delimiter, newline: '\r\n' })}\r\n`;
+}
+
+/** Writes CSV for a spreadsheet whose locale uses `decimalMark`. Encode the result as UTF-8. */
+export function writeCsv(rows: readonly (readonly CsvCell[])[], decimalMark: DecimalMark): string {
+  return BYTE_ORDER_MARK + writeCsvLines(rows, decimalMark);
 }

@@ -11,10 +11,14 @@ import { previewFile } from '../../../test/support/import-fixture';
 import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { toReading } from '../import/plan/plan-import';
 import { listTariffs, METER_KINDS, type Meter } from '../meters/meter';
+import type { DecimalMark } from '../numbers/parse-typed-number';
 import { createExchange, type Exchange } from '../readings/exchange';
 import { createReading, type Reading } from '../readings/reading';
 import { MINUTE_MS } from '../time/time-range';
-import { writeReadingsCsv, type ReadingsCsvOptions } from './readings-csv';
+import { writeCsv } from './csv-writer';
+import { generateReadingsCsvRows, type ReadingsCsvOptions } from './readings-csv';
+
+type CsvOptions = ReadingsCsvOptions & { decimalMark: DecimalMark };
 
 interface Logs {
   meters: Meter[];
@@ -134,8 +138,9 @@ function describeLogs({ meters, readings, exchanges }: Logs) {
   }));
 }
 
-function writeLogs(logs: Logs, options: ReadingsCsvOptions) {
-  return writeReadingsCsv(buildHousehold(logs), logs.meters, logs.readings, options);
+function writeLogs(logs: Logs, options: CsvOptions) {
+  const rows = generateReadingsCsvRows(buildHousehold(logs), logs.meters, logs.readings, options);
+  return writeCsv([...rows], options.decimalMark);
 }
 
 test('export and import lose nothing', () =>

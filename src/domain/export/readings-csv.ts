@@ -1,17 +1,15 @@
-import { group } from 'd3-array';
-
 import { getCounterLog } from '../curve/meter-curve';
 import { listExchanges, type Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
 import { toUnits } from '../numbers/micros';
-import type { DecimalMark } from '../numbers/parse-typed-number';
 import { findReadingIndex, getStepMicros, isOldCounterValue } from '../readings/counter-log';
 import type { Exchange } from '../readings/exchange';
 import type { Reading, Tariff } from '../readings/reading';
 import { getWallClockTime } from '../time/local-date';
 import type { Instant, TimeRange } from '../time/time-range';
 import { getUtcOffsetMs, toWallClock } from '../time/time-zone';
-import { writeCsv, type CsvCell } from './csv-writer';
+import type { CsvCell } from './csv-writer';
+import { ALL_TIME, getReadingRange } from './export-scope';
 import {
   READINGS_CSV_COLUMNS,
   READINGS_CSV_LABELS,
@@ -23,7 +21,6 @@ import {
 
 export interface ReadingsCsvOptions {
   language: CsvLanguage;
-  decimalMark: DecimalMark;
   /** Limits the readings and exchanges. Defaults to all time. */
   range?: TimeRange;
 }
@@ -133,7 +130,7 @@ function formatRow(
 }
 
 /** The name identifies a meter in the file, so equal names get a number. */
-function assignUniqueNames(meters: readonly Meter[]): Meter[] {
+export function assignUniqueNames(meters: readonly Meter[]): Meter[] {
   const usedNames = new Set<string>();
   return meters.map((meter) => {
     let { name } = meter;
@@ -144,36 +141,28 @@ function assignUniqueNames(meters: readonly Meter[]): Meter[] {
 }
 
 /**
- * Writes the readings and exchanges of `meters` in a form that imports back to the same data.
- * `readings` may be in any order; they are passed in because `household` holds no notes.
+ * Yields the header, then the readings and exchanges of `meters` in a form that imports back to the
+ * same data. `readings` may be in any order; they are passed in because `household` holds no notes.
  */
-export function writeReadingsCsv(
+export function* generateReadingsCsvRows(
   household: Household,
   meters: readonly Meter[],
   readings: readonly Reading[],
-  { language, decimalMark, range }: ReadingsCsvOptions,
-): string {
+  { language, range = ALL_TIME }: ReadingsCsvOptions,
+): Generator<CsvCell[]> {
   const labels = READINGS_CSV_LABELS[language];
-  const readingsByCounter = group(
-    readings,
-    (reading) => reading.meterId,
-    (reading) => reading.tariff,
-  );
   const namedMeters = assignUniqueNames(meters);
-  const rows = meters.flatMap((meter, index) =>
-    listTariffs(meter)
-      .flatMap((tariff) =>
-        listCounterRows(
-          household,
-          meter,
-          tariff,
-          readingsByCounter.get(meter.id)?.get(tariff) ?? [],
-        ),
-      )
-      .filter(({ takenAt }) => !range || (takenAt >= range.start && takenAt < range.end))
-      .sort((first, second) => first.takenAt - second.takenAt)
-      .map((row) => formatRow(row, namedMeters[index], labels, household.settings.timeZone)),
-  );
-  const header = READINGS_CSV_COLUMNS.map((column) => labels.columns[column]);
-  return writeCsv([header, ...rows], decimalMark);
+
+  yield READINGS_CSV_COLUMNS.map((column) => labels.columns[column]);
+  for (const [index, meter] of meters.entries()) {
+    const { start, end } = getReadingRange(meter, range);
+    const listReadings = (tariff: Tariff): Reading[] =>
+      readings.filter((reading) => reading.meterId === meter.id && reading.tariff === tariff);
+    const rows = listTariffs(meter)
+      .flatMap((tariff) => listCounterRows(household, meter, tariff, listReadings(tariff)))
+      .filter(({ takenAt }) => takenAt >= start && takenAt < end)
+      .sort((first, second) => first.takenAt - second.takenAt);
+    for (const row of rows)
+      yield formatRow(row, namedMeters[index], labels, household.settings.timeZone);
+  }
 }

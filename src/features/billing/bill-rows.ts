@@ -1,3 +1,4 @@
+import { rollups } from 'd3-array';
 import type { TFunction } from 'i18next';
 
 import type { BillItem, BillLine } from '../../domain/billing/bill';
@@ -5,6 +6,7 @@ import type { Contract } from '../../domain/billing/contract';
 import { getBilledUnit } from '../../domain/billing/contract-queries';
 import { isUseEstimated } from '../../domain/billing/estimates';
 import type { Money } from '../../domain/billing/money';
+import { classifyBalance } from '../../domain/billing/outcome';
 import { getPaymentSign } from '../../domain/billing/price-spans';
 import type { BillingSubject } from '../../domain/billing/projected-cost';
 import type { Settlement } from '../../domain/billing/statement';
@@ -90,4 +92,36 @@ export function listBillRows(
   }
   if (bill.bonus !== 0) rows.push({ label: t('contracts.bonus'), value: formatCost(-bill.bonus) });
   return [...rows, { label: t('billing.total'), value: formatCost(bill.total), isTotal: true }];
+}
+
+export function createPaidRow(
+  t: TFunction,
+  { formatMoney }: Formatter,
+  contract: Contract,
+  { advances, paid }: Settlement,
+): BillRow {
+  const advanceTerms = rollups(
+    advances,
+    (group) => group.length,
+    (advance) => advance.amount,
+  ).map(([amount, count]) => `${count} × ${formatMoney(amount)}`);
+  return {
+    label: t(`billing.${getDirection(contract)}.paid`),
+    value: formatMoney(getPaymentSign(contract) * paid),
+    details: advances.length > 0 ? [advanceTerms.join(' + ')] : [],
+  };
+}
+
+/** The balance of a period that is not over yet. */
+export function createRunningBalanceRow(
+  t: TFunction,
+  { formatMoney }: Formatter,
+  { balance }: Settlement,
+): BillRow {
+  const { type, amount } = classifyBalance(balance, true);
+  return {
+    label: t('billing.balance'),
+    value: t(`billing.runningBalance.${type}`, { amount: formatMoney(amount) }),
+    isTotal: true,
+  };
 }

@@ -1,17 +1,15 @@
-import { rollups } from 'd3-array';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BillingPeriod } from '../../domain/billing/billing-periods';
 import { getBilledUnit } from '../../domain/billing/contract-queries';
 import { isUseEstimated } from '../../domain/billing/estimates';
-import { classifyBalance } from '../../domain/billing/outcome';
 import { getPaymentSign } from '../../domain/billing/price-spans';
 import type { BillingSubject } from '../../domain/billing/projected-cost';
 import type { Projection, Settlement } from '../../domain/billing/statement';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card, Section } from '../../ui/card';
-import { getDirection } from './bill-rows';
+import { createPaidRow, createRunningBalanceRow, getDirection } from './bill-rows';
 import { describeBalance } from './describe-billing';
 import { FigureRow } from './figure-row';
 
@@ -23,16 +21,11 @@ interface SettlementProps<Figures extends Settlement> {
 
 export function ToDateCard(props: SettlementProps<Settlement>): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormatter();
-  const { until, balance } = props.settlement;
-  const { type, amount } = classifyBalance(balance, true);
+  const formatter = useFormatter();
+  const date = formatter.formatDate(props.settlement.until);
   return (
-    <SettlementCard {...props} title={t('billing.toDateTitle', { date: formatDate(until) })}>
-      <FigureRow
-        isTotal
-        label={t('billing.balance')}
-        value={t(`billing.runningBalance.${type}`, { amount: formatMoney(amount) })}
-      />
+    <SettlementCard {...props} title={t('billing.toDateTitle', { date })}>
+      <FigureRow {...createRunningBalanceRow(t, formatter, props.settlement)} />
     </SettlementCard>
   );
 }
@@ -79,9 +72,10 @@ function SettlementCard({
   children,
 }: SettlementCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAmount, formatMoney } = useFormatter();
+  const formatter = useFormatter();
+  const { formatAmount, formatMoney } = formatter;
   const { household, meter, contract } = subject;
-  const { bill, advances, paid, until } = settlement;
+  const { bill, until } = settlement;
   const direction = getDirection(contract);
   const sign = getPaymentSign(contract);
 
@@ -93,11 +87,6 @@ function SettlementCard({
       ? [t('billing.includesEstimate')]
       : []),
   ];
-  const advanceTerms = rollups(
-    advances,
-    (group) => group.length,
-    (advance) => advance.amount,
-  ).map(([amount, count]) => `${count} × ${formatMoney(amount)}`);
   return (
     <Section title={title}>
       <Card>
@@ -107,11 +96,7 @@ function SettlementCard({
           details={useDetails}
         />
         <FigureRow label={t(`billing.${direction}.cost`)} value={formatMoney(sign * bill.total)} />
-        <FigureRow
-          label={t(`billing.${direction}.paid`)}
-          value={formatMoney(sign * paid)}
-          details={advances.length > 0 ? [advanceTerms.join(' + ')] : []}
-        />
+        <FigureRow {...createPaidRow(t, formatter, contract, settlement)} />
         {children}
       </Card>
     </Section>

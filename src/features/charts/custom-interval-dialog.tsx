@@ -1,27 +1,14 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object, type AnyObjectSchema } from 'yup';
+import { object } from 'yup';
 
 import type { CustomInterval } from '../../domain/charts/chart-interval';
 import { Button } from '../../ui/button';
-import { createDateSchema } from '../../ui/form/date-schema';
+import { createDayRangeSchemas } from '../../ui/form/date-schema';
 import { DateTimeField } from '../../ui/form/date-time-field';
 import { FormField } from '../../ui/form/form-field';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { Dialog } from '../../ui/overlay/dialog';
-
-function createIntervalSchema(t: TFunction): AnyObjectSchema {
-  const dateSchema = createDateSchema(t, { isRequired: true });
-  return object({
-    firstDay: dateSchema,
-    lastDay: dateSchema.test(
-      'order',
-      t('form.endBeforeStart'),
-      (lastDay, { parent }) => lastDay === '' || lastDay >= (parent as CustomInterval).firstDay,
-    ),
-  });
-}
 
 interface CustomIntervalDialogProps {
   initialInterval: CustomInterval;
@@ -35,7 +22,10 @@ export function CustomIntervalDialog({
   onDismiss,
 }: CustomIntervalDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useValidatedForm(createIntervalSchema(t), initialInterval);
+  const { control, handleSubmit } = useValidatedForm(
+    object(createDayRangeSchemas(t)),
+    initialInterval,
+  );
   const submitInterval = handleSubmit((interval) => {
     onDismiss();
     onSubmit(interval);

@@ -1,4 +1,5 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
@@ -12,6 +13,7 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useOpenMeterCharts } from '../charts/chart-routes';
+import { openExport } from '../export/export-routes';
 import { openExchangeForm, openScan } from './meter-routes';
 
 export function MeterActions({ meter }: { meter: Meter }): ReactElement {
@@ -35,6 +37,7 @@ export function MeterActions({ meter }: { meter: Meter }): ReactElement {
         icon={ChartColumn}
         onPress={() => void openMeterCharts(meter.id)}
       />
+      <Action label={t('export.title')} icon={FileOutput} onPress={() => openExport(meter.id)} />
     </Card>
   );
 }

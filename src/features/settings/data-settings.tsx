@@ -1,9 +1,11 @@
 import FileInput from 'lucide-react-native/icons/file-input';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
+import { openExport } from '../export/export-routes';
 import { openImport } from '../import/import-routes';
 
 export function DataSettings(): ReactElement {
@@ -16,6 +18,12 @@ export function DataSettings(): ReactElement {
           title={t('import.action')}
           description={t('import.actionHint')}
           onPress={() => openImport()}
+        />
+        <ListRow
+          icon={FileOutput}
+          title={t('export.title')}
+          description={t('export.settingsHint')}
+          onPress={() => openExport()}
         />
       </Card>
     </Section>

@@ -19,3 +19,19 @@ export function createDateSchema(t: TFunction, { isRequired = false } = {}): Str
     .test('required', t('form.dateRequired'), (date) => date !== '' || !isRequired)
     .test('supported', t('form.dateOutOfRange'), (date) => date === '' || isSupportedDate(date));
 }
+
+/** Validates two required sibling fields named `firstDay` and `lastDay`. */
+export function createDayRangeSchemas(
+  t: TFunction,
+): Record<'firstDay' | 'lastDay', StringSchema<string>> {
+  const dateSchema = createDateSchema(t, { isRequired: true });
+  return {
+    firstDay: dateSchema,
+    lastDay: dateSchema.test(
+      'order',
+      t('form.endBeforeStart'),
+      (lastDay, { parent }) =>
+        lastDay === '' || lastDay >= (parent as { firstDay: string }).firstDay,
+    ),
+  };
+}

@@ -1,0 +1,4 @@
+export type FontWeight = 'regular' | 'semibold';
+
+/** The contents of one TrueType file for each weight. */
+export type FontFiles = Record<FontWeight, Uint8Array>;

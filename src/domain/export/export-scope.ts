@@ -1,0 +1,108 @@
+import { sum } from 'd3-array';
+
+import { getCurveRange } from '../curve/curve';
+import { getMeterCurve } from '../curve/meter-curve';
+import { EARLIEST_INSTANT, LATEST_INSTANT } from '../field-schemas';
+import { getSeries, type Household } from '../household';
+import { listActiveMeters } from '../meters/arrangement';
+import { listTariffs, type Meter } from '../meters/meter';
+import type { Tariff } from '../readings/reading';
+import { sliceSeries, type ReadingSeries } from '../readings/reading-series';
+import { sortRecords } from '../records';
+import { addDays, addMonths, getStartOfDate, type LocalDate } from '../time/local-date';
+import { getPeriod } from '../time/periods';
+import { intersectRanges, type TimeRange } from '../time/time-range';
+
+/** About 125 pages. */
+export const MAX_PDF_READINGS = 5000;
+
+export const ALL_TIME: TimeRange = { start: EARLIEST_INSTANT, end: LATEST_INSTANT + 1 };
+
+export const RANGE_PRESETS = ['all', 'thisYear', 'lastYear', 'twelveMonths', 'custom'] as const;
+
+export interface RangeSelection {
+  rangePreset: (typeof RANGE_PRESETS)[number];
+  /** The days apply only to the `custom` preset. Both are included. */
+  firstDay: LocalDate;
+  lastDay: LocalDate;
+}
+
+/** What an export is about. */
+export interface ExportScope {
+  household: Household;
+  meters: readonly Meter[];
+  range: TimeRange;
+}
+
+export function resolveRange(
+  selection: RangeSelection,
+  today: LocalDate,
+  timeZone: string,
+): TimeRange {
+  const createDayRange = (firstDay: LocalDate, lastDay: LocalDate): TimeRange => ({
+    start: getStartOfDate(firstDay, timeZone),
+    end: getStartOfDate(addDays(lastDay, 1), timeZone),
+  });
+  switch (selection.rangePreset) {
+    case 'all':
+      return ALL_TIME;
+    case 'thisYear':
+      return getPeriod(getStartOfDate(today, timeZone), 'year', timeZone);
+    case 'lastYear':
+      return getPeriod(getStartOfDate(today, timeZone), 'year', timeZone, -1);
+    case 'twelveMonths':
+      return createDayRange(addDays(addMonths(today, -12), 1), today);
+    case 'custom':
+      return createDayRange(selection.firstDay, selection.lastDay);
+  }
+}
+
+/** In the order of the Meters screen. Archived meters come last. */
+export function listExportableMeters(household: Household): Meter[] {
+  const archivedMeters = sortRecords(household.meters.filter((meter) => meter.archived));
+  return [...listActiveMeters(household), ...archivedMeters];
+}
+
+/** A reading at the very end of `range` is its closing value, and is included. */
+export function getReadingRange(meter: Meter, range: TimeRange): TimeRange {
+  return meter.mode === 'usage' ? range : { start: range.start, end: range.end + 1 };
+}
+
+export function getExportedSeries(
+  { household, range }: ExportScope,
+  meter: Meter,
+  tariff: Tariff,
+): ReadingSeries {
+  return sliceSeries(getSeries(household, meter.id, tariff), getReadingRange(meter, range));
+}
+
+function listExportedSeries(scope: ExportScope): ReadingSeries[] {
+  return scope.meters.flatMap((meter) =>
+    listTariffs(meter).map((tariff) => getExportedSeries(scope, meter, tariff)),
+  );
+}
+
+export function countExportedReadings(scope: ExportScope): number {
+  return sum(listExportedSeries(scope), (series) => series.takenAt.length);
+}
+
+/** Returns the part of the scope's range between the meter's first and last known use. */
+export function getUseRange({ household, range }: ExportScope, meter: Meter): TimeRange | null {
+  const curveRange = getCurveRange(getMeterCurve(household, meter));
+  return curveRange && intersectRanges(curveRange, range);
+}
+
+/** Spans all readings and all known use in the scope. Null if there is neither. */
+export function getDataRange(scope: ExportScope): TimeRange | null {
+  const ranges = [
+    ...scope.meters.flatMap((meter) => getUseRange(scope, meter) ?? []),
+    ...listExportedSeries(scope).flatMap(({ takenAt }) =>
+      takenAt.length > 0 ? { start: takenAt[0], end: takenAt[takenAt.length - 1] + 1 } : [],
+    ),
+  ];
+  if (ranges.length === 0) return null;
+  return {
+    start: Math.min(...ranges.map(({ start }) => start)),
+    end: Math.max(...ranges.map(({ end }) => end)),
+  };
+}

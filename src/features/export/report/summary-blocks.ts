@@ -1,0 +1,73 @@
+import { selectCostMeters } from '../../../domain/billing/cost-meters';
+import { sumMoney } from '../../../domain/billing/money';
+import { measureFigures, type PeriodFigures } from '../../../domain/export/analysis';
+import { getUseRange } from '../../../domain/export/export-scope';
+import type { Meter } from '../../../domain/meters/meter';
+import type { PdfBlock, TableRow } from '../../../ui/pdf/pdf-content';
+import { createTitledTable } from '../titled-table';
+import {
+  describeCounter,
+  describeReportRemarks,
+  listFigureCells,
+  listFigureColumns,
+} from './describe-figures';
+import type { ReportContext } from './report-context';
+
+interface MeterSummary {
+  meter: Meter;
+  figures: PeriodFigures;
+}
+
+function createMeterRow(context: ReportContext, { meter, figures }: MeterSummary): TableRow {
+  const counter = describeCounter(context, meter);
+  const remarks = describeReportRemarks(context, figures);
+  return {
+    cells: [
+      { text: meter.name, isStrong: true, details: counter ? [counter] : [] },
+      figures.use === null
+        ? remarks
+        : {
+            text: context.formatter.formatDateRange(figures.period),
+            details: remarks ? [remarks] : [],
+          },
+      ...listFigureCells(context, meter, figures),
+    ],
+  };
+}
+
+export function listSummaryBlocks(context: ReportContext): PdfBlock[] {
+  const { t, formatter, scope, options } = context;
+  const { household, meters } = scope;
+  const summaries = meters.map((meter) => ({
+    meter,
+    figures: measureFigures(household, meter, getUseRange(scope, meter) ?? scope.range),
+  }));
+  const rows = summaries.map((summary) => createMeterRow(context, summary));
+  const notes: string[] = [t('report.useNote')];
+
+  const priced = summaries.filter(({ figures }) => options.includesCosts && figures.cost !== null);
+  const pricedMeters = priced.map(({ meter }) => meter);
+  if (priced.length > 0) notes.push(t('report.costNote'));
+  if (priced.some(({ figures }) => (figures.cost ?? 0) < 0)) notes.push(t('report.earningsNote'));
+  if (priced.length > 1) {
+    const costMeters = selectCostMeters(household, pricedMeters);
+    const counted = priced.filter(({ meter }) => costMeters.includes(meter));
+    const total = sumMoney(counted.flatMap(({ figures }) => figures.cost ?? []));
+    rows.push({
+      isTotal: true,
+      cells: [t('billing.total'), '', '', '', formatter.formatMoney(total)],
+    });
+    const names = pricedMeters.flatMap((meter) => (costMeters.includes(meter) ? [] : meter.name));
+    if (names.length > 0) notes.push(t('report.totalNote', { names: names.join(', ') }));
+  }
+
+  const columns = [
+    { title: t('report.columns.meter'), flex: 5 },
+    { title: t('report.columns.period'), flex: 5.6 },
+    ...listFigureColumns(context),
+  ];
+  return [
+    ...createTitledTable(t, { title: t('report.summary'), columns, rows }),
+    { type: 'paragraph', style: 'detail', text: notes.join(' ') },
+  ];
+}

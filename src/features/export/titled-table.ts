@@ -1,0 +1,23 @@
+import type { TFunction } from 'i18next';
+
+import type { PdfBlock, TableBlock } from '../../ui/pdf/pdf-content';
+
+interface TitledTable extends Pick<TableBlock, 'columns' | 'rows'> {
+  title: string;
+  subtitle?: string;
+  /** Repeated on further pages, where the section's heading is out of sight. */
+  sectionTitle?: string;
+}
+
+export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function createTitledTable(t: TFunction, table: TitledTable): PdfBlock[] {
+  const { title, subtitle, sectionTitle, columns, rows } = table;
+  const continuationTitle = t('report.continued', { title: joinDetails([sectionTitle, title]) });
+  return [
+    { type: 'heading', level: 'subsection', text: title, subtitle },
+    { type: 'table', columns, rows, continuationTitle },
+  ];
+}

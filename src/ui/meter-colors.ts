@@ -16,10 +16,11 @@ export interface MeterColors {
 export function getMeterColors(color: string, theme: AppTheme): MeterColors {
   const { surface } = theme.colors;
   const container = mixColors(surface, color, theme.dark ? 0.22 : 0.18);
+  const onSurface = ensureContrast(color, surface, TEXT_CONTRAST);
   return {
     mark: ensureContrast(color, surface, GRAPHIC_CONTRAST),
     container,
-    onContainer: ensureContrast(color, container, TEXT_CONTRAST),
+    onContainer: ensureContrast(onSurface, container, TEXT_CONTRAST),
   };
 }
 

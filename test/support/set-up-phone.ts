@@ -19,7 +19,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('@exodus/bytes/encoding-browser.js', () => {
   const { Buffer } = globalThis;
   Object.assign(globalThis, { Buffer: undefined });
-  const actual = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  let actual;
+  // Another module of the package may already have detected Buffer.
+  jest.isolateModules(() => {
+    actual = jest.requireActual('@exodus/bytes/encoding-browser.js');
+  });
   Object.assign(globalThis, { Buffer });
   return actual;
 });

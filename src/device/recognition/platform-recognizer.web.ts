@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { DigitSequence } from '../../domain/scan/digit-sequence';
+import { createCanvasContext, loadImage } from '../photos/browser-canvas';
 import type { Photo } from '../photos/photo-tools';
 import type { DigitRecognizer } from './digit-recognizer';
 import type { WorkerRequest, WorkerResponse } from './recognition-worker';
@@ -29,14 +30,10 @@ function sendRequest(request: WorkerRequest): Promise<DigitSequence[]> {
   });
 }
 
-async function decodePhoto({ uri, width, height }: Photo): Promise<ImageData> {
-  const image = new Image();
-  image.src = uri;
-  await image.decode();
-  const context = new OffscreenCanvas(width, height).getContext('2d');
-  if (!context) throw new Error('OffscreenCanvas has no 2d context');
-  context.drawImage(image, 0, 0);
-  return context.getImageData(0, 0, width, height);
+async function decodePhoto(photo: Photo): Promise<ImageData> {
+  const context = createCanvasContext(photo);
+  context.drawImage(await loadImage(photo.uri), 0, 0);
+  return context.getImageData(0, 0, photo.width, photo.height);
 }
 
 export const platformRecognizer: DigitRecognizer = {

@@ -58,6 +58,13 @@ async function expectWorkbookToOpen(app: AppDriver) {
   await expect(app.getText('1 meter gets a new look')).toBeVisible();
 }
 
+async function expectPdfToDownload(app: AppDriver) {
+  await app.open('/export');
+  const download = app.page.waitForEvent('download');
+  await app.pressControl('Export PDF');
+  expect((await download).suggestedFilename()).toMatch(/\.pdf$/);
+}
+
 /** Starts on Meters. */
 async function expectPhotoToScan(app: AppDriver) {
   await app.pressControl(/^Electricity/);
@@ -96,7 +103,7 @@ test('the app asks for persistent storage once it has a meter', async ({ app, pa
   await expect(app.getText('Storage is protected')).toBeVisible();
 });
 
-test('offline, the app starts on any route, saves a reading and opens a workbook', async ({
+test('offline, the app starts on any route, saves a reading and loads its lazy bundles', async ({
   app,
   backend,
 }) => {
@@ -110,6 +117,7 @@ test('offline, the app starts on any route, saves a reading and opens a workbook
 
   await expect(app.getControl(/^Electricity.*1,234/)).toBeVisible();
   await expectWorkbookToOpen(app);
+  await expectPdfToDownload(app);
 });
 
 test('the service worker leaves the paths of the server to the server', async ({ app, page }) => {

@@ -1,4 +1,4 @@
-const ESM_PACKAGES = ['d3-', 'internmap', '@noble', '@scure', '@exodus'];
+const ESM_PACKAGES = ['d3-', 'internmap', '@noble', '@scure', '@exodus', 'qr/'];
 const NATIVE_PACKAGES = [
   'react-native',
   '@react-native',

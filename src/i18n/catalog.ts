@@ -26,6 +26,8 @@ import { settings } from './messages/settings';
 import { shell } from './messages/shell';
 import { styling } from './messages/styling';
 import { supporter } from './messages/supporter';
+import { sync } from './messages/sync';
+import { syncReview } from './messages/sync-review';
 import { tutorial } from './messages/tutorial';
 import { virtualMeters } from './messages/virtual-meters';
 
@@ -59,6 +61,8 @@ export const CATALOG = {
   shell,
   styling,
   supporter,
+  sync,
+  syncReview,
   tutorial,
   virtualMeters,
 };

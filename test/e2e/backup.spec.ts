@@ -61,7 +61,7 @@ test('check 11: a restore brings back a deleted meter and its readings', async (
   await expectBothMeters(app);
 });
 
-test('a backup made offline is uploaded on reconnect, and a fresh profile restores it with the code', async ({
+test('a backup made offline is uploaded on reconnect, and the code brings the data to a fresh profile', async ({
   app,
   backend,
   context,
@@ -84,7 +84,6 @@ test('a backup made offline is uploaded on reconnect, and a fresh profile restor
   await freshApp.pressControl(/^Enter a recovery code/);
   await freshApp.fillFields({ 'Recovery code': code.toLowerCase() });
   await freshApp.page.keyboard.press('Enter');
-  await restoreManualBackup(freshApp);
 
   await expectBothMeters(freshApp);
 });
@@ -112,6 +111,8 @@ test('after damage to the database, a new one takes a backup and outlives a relo
   await createBackup(app);
   await seedBrowserDatabase(app.page, app.url, Buffer.alloc(32_768, 'damaged'));
   await app.open();
+  // Sync would otherwise refill the new database before the restore.
+  await app.page.route('**/sync/batches*', (route) => route.abort());
   await app.pressControl('Continue with a new database');
   await app.pressControl('Restore');
   await restoreManualBackup(app);

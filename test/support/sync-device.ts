@@ -30,7 +30,7 @@ export async function createSyncDevice(
     /** Resolves with the run's failure, or null. */
     runSync: async () => {
       await syncService.runSync();
-      return syncService.getActivity().failure;
+      return syncService.getFailure();
     },
     pushSnapshot: async () =>
       pushSnapshot({ store, syncLog, keys: await keyStore.getKeys(), createId: randomUUID }),

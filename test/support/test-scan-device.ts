@@ -23,6 +23,7 @@ export function createTestScanDevice(): Pick<Device, 'camera' | 'photos' | 'reco
       requestPermission: async () => true,
       openSettings: async () => undefined,
       Preview: createTestPreview(),
+      QrCodePreview: () => null,
     },
     photos: {
       pickPhoto: async () => null,

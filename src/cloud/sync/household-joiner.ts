@@ -26,6 +26,7 @@ const ROWS_PER_PROGRESS_REPORT = 200;
 export interface FoundHousehold {
   keys: HouseholdKeys;
   log: DownloadedLog | null;
+  cloudBackups: CloudBackups;
   /** Newest first. */
   backupEntries: BackupEntry[];
 }
@@ -78,12 +79,13 @@ export class HouseholdJoiner {
       control,
       keyStore.fetchHousehold(households, secret),
     );
-    const backupEntries = await new CloudBackups(backups, keys).listBackups();
+    const cloudBackups = new CloudBackups(backups, keys);
+    const backupEntries = await waitUnlessCancelled(control, cloudBackups.listBackups());
     if (keys.includesKeyOf(await keyStore.getKeys()) && !isHouseholdEmpty(store.getHousehold())) {
       await this.commands.adoptNewCode(keys);
       return 'ownHousehold';
     }
-    return { keys, backupEntries, log: await downloadLog(syncLog, keys, control) };
+    return { keys, cloudBackups, backupEntries, log: await downloadLog(syncLog, keys, control) };
   }
 
   /** Makes a safety copy, then takes on the household's data in one transaction. */

@@ -17,10 +17,13 @@ const MAX_PUSH_ATTEMPTS = 20;
 /** `deviceError` is a failure of the device's own storage. */
 export type SyncFailure = CloudErrorCode | InvalidBatchError['reason'] | 'deviceError';
 
-export interface SyncActivity {
-  isRunning: boolean;
-  /** Why the last completed run failed, or null if it succeeded. */
-  failure: SyncFailure | null;
+const BLOCKING_FAILURES = ['newerBatch', 'unreadableBatch', 'tokenRevoked'] as const;
+
+/** True for a failure that a retry does not resolve. */
+export function isBlockingFailure(
+  failure: SyncFailure | null,
+): failure is (typeof BLOCKING_FAILURES)[number] {
+  return BLOCKING_FAILURES.some((blockingFailure) => blockingFailure === failure);
 }
 
 function classifyFailure(error: unknown): SyncFailure | null {
@@ -32,7 +35,7 @@ function classifyFailure(error: unknown): SyncFailure | null {
 /** Exchanges this device's rows with the household's log. docs/sync.md describes the protocol. */
 export class SyncService {
   private readonly listeners = new Set<() => void>();
-  private activity: SyncActivity = { isRunning: false, failure: null };
+  private failure: SyncFailure | null = null;
   private queuedRun: Promise<void> | null = null;
 
   constructor(
@@ -40,9 +43,10 @@ export class SyncService {
     private readonly cloud: CloudServices,
   ) {}
 
-  readonly getActivity = (): SyncActivity => this.activity;
+  /** Returns why the last completed run failed, or null if it succeeded. */
+  readonly getFailure = (): SyncFailure | null => this.failure;
 
-  /** Calls `listener` when the activity changes. Returns a function that unsubscribes. */
+  /** Calls `listener` after each run. Returns a function that unsubscribes. */
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -55,14 +59,13 @@ export class SyncService {
     );
   };
 
-  /** Never rejects: `getActivity` reports a failure. Calls during a run share the next run. */
+  /** Never rejects: `getFailure` reports a failure. Calls during a run share the next run. */
   runSync(): Promise<void> {
     // The upload queue's lock also keeps the keys from changing during a run.
     this.queuedRun ??= this.backups.uploads.runExclusively(async () => {
       this.queuedRun = null;
-      this.setActivity({ ...this.activity, isRunning: true });
-      const failure = await this.syncIfCloudOn().then(() => null, classifyFailure);
-      this.setActivity({ isRunning: false, failure });
+      this.failure = await this.syncIfCloudOn().then(() => null, classifyFailure);
+      for (const listener of this.listeners) listener();
     });
     return this.queuedRun;
   }
@@ -108,10 +111,5 @@ export class SyncService {
       return;
     }
     throw new CloudError('rateLimited', `The log's head moved in ${MAX_PUSH_ATTEMPTS} attempts`);
-  }
-
-  private setActivity(activity: SyncActivity): void {
-    this.activity = activity;
-    for (const listener of this.listeners) listener();
   }
 }

@@ -1,10 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Household } from '../../domain/household';
+import { findMeter, type Household } from '../../domain/household';
 import type { Meter } from '../../domain/meters/meter';
 import type { CollectionName, RecordOf } from '../../domain/records';
 import { countOrphanedEntries } from '../../domain/sync/review-items';
 import type { Database } from '../database';
+import { deleteMeterEntries } from '../meter-writes';
 import { records } from '../schema';
 import type { Writer } from '../writer';
 import { queryReadingPage, queryRecords, queryRecordsByIds } from './sync-queries';
@@ -26,6 +27,15 @@ export async function listDeletedMetersWithEntries(
     meter: data as Meter,
     lateEntryCount: entryCounts.get(data.id) ?? 0,
   }));
+}
+
+/** Does nothing if another device has restored the meter in the meantime. */
+export async function discardLateEntries(
+  writer: Writer,
+  household: Household,
+  meterId: string,
+): Promise<void> {
+  if (!findMeter(household, meterId)) await deleteMeterEntries(writer, household, meterId);
 }
 
 /** Also restores the rows that were deleted with the meter, which share its tie-break. */

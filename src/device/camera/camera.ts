@@ -20,6 +20,12 @@ export interface CameraPreviewProps {
   onError: () => void;
 }
 
+export interface QrCodePreviewProps {
+  /** Called with the code's text, for each frame that shows one. */
+  onScan: (text: string) => void;
+  onError: () => void;
+}
+
 export interface Camera {
   /** Never shows a prompt. */
   hasPermission: () => Promise<boolean>;
@@ -29,4 +35,6 @@ export interface Camera {
   openSettings: (() => Promise<void>) | null;
   /** Fills its parent with the back camera's picture, cropped to cover it. */
   Preview: ComponentType<CameraPreviewProps>;
+  /** Like `Preview`, but decodes QR codes on the device. */
+  QrCodePreview: ComponentType<QrCodePreviewProps>;
 }

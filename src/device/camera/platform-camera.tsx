@@ -5,6 +5,7 @@ import { Linking, Platform, StyleSheet } from 'react-native';
 import { runWithSystemUi } from '../system-ui';
 import type { Camera, CameraPreviewProps } from './camera';
 import { isPhotoSideways } from './photo-orientation';
+import { QrCodePreview } from './qr-code-preview';
 
 function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
@@ -39,4 +40,5 @@ export const platformCamera: Camera = {
     (await runWithSystemUi(() => ExpoCamera.requestCameraPermissionsAsync())).granted,
   openSettings: Platform.OS === 'web' ? null : () => Linking.openSettings(),
   Preview: CameraPreview,
+  QrCodePreview,
 };

@@ -1,14 +1,35 @@
 import { sum } from 'd3-array';
 
+import { decodeReadingBlock } from '../backup/reading-block';
 import { findMeter, type Household } from '../household';
+import type { Meter } from '../meters/meter';
+import type { Reading } from '../readings/reading';
 import { COLLECTION_NAMES } from '../records';
 import type { ReadingConflict } from './reading-conflict';
+
+export interface ConflictItem {
+  conflict: ReadingConflict;
+  meter: Meter;
+  losingReading: Reading;
+}
 
 /** Leaves out the conflicts of deleted meters. */
 export function listOpenConflicts(household: Household): ReadingConflict[] {
   return household.readingConflicts
     .filter(({ meterId }) => findMeter(household, meterId))
     .sort((first, second) => (first.id < second.id ? -1 : 1));
+}
+
+/** Returns the first `limit` conflicting readings. */
+export function listConflictItems(household: Household, limit: number): ConflictItem[] {
+  return listOpenConflicts(household)
+    .slice(0, limit)
+    .flatMap((conflict) => {
+      const meter = findMeter(household, conflict.meterId);
+      const readings = decodeReadingBlock(conflict.losingReadings);
+      return meter ? readings.map((losingReading) => ({ conflict, meter, losingReading })) : [];
+    })
+    .slice(0, limit);
 }
 
 export function countConflictingReadings(household: Household): number {

@@ -104,7 +104,7 @@ test('damage that a backup finds in the database offers a new database', async (
 test('a mistyped recovery code is refused', async () => {
   await renderApp({ url: '/backup/enter-code', services: { cloud: createCloud() } });
   await fillField('Recovery code', 'ABCD'.repeat(8));
-  await pressControl('Find my backups');
+  await pressControl('Find my household');
   expect(await screen.findByText(/There is a typo in this code/)).toBeVisible();
 });
 

@@ -5,6 +5,7 @@ import { BACKUP_SCHEMA_VERSION, type BackupHeader } from '../../cloud/backup/bac
 import { MAX_BACKUP_MEGABYTES } from '../../cloud/backup/parse-backup-file';
 import { CloudError, type CloudErrorCode } from '../../cloud/cloud-error';
 import { DecryptionError } from '../../cloud/keys/household-keys';
+import { InvalidBatchError } from '../../cloud/sync/batch-format';
 import { describeWriteFailure } from '../../i18n/describe-failure';
 import type { Formatter } from '../../i18n/formatter';
 
@@ -39,6 +40,7 @@ export function describeCloudProblem(t: TFunction, code: CloudErrorCode): string
 export function describeBackupFailure(t: TFunction, error: unknown): string {
   if (error instanceof CloudError) return describeCloudProblem(t, error.code);
   if (error instanceof DecryptionError) return t('restore.problem.damaged');
+  if (error instanceof InvalidBatchError) return t(`sync.problem.${error.reason}`);
   if (error instanceof InvalidBackupError)
     return t(`restore.problem.${error.reason}`, { megabytes: MAX_BACKUP_MEGABYTES });
   if (error instanceof NewerBackupError)

@@ -1,15 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CloudBackups } from '../../cloud/backup/cloud-backups';
-import type { CloudCommands } from '../../cloud/backup/cloud-commands';
-import type { CloudServices } from '../../cloud/cloud-services';
+import type { FoundHousehold, HouseholdJoiner } from '../../cloud/sync/household-joiner';
 import { Section } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { useServices } from '../shell/services';
-import { useBackupContext, useKeyStore } from './backup-context';
+import { JoinOptions } from '../sync/join-options';
+import { useSyncServices } from '../sync/sync-context';
+import { useJoinHousehold } from '../sync/use-join-household';
 import { BackupList } from './backup-list';
 import { CloudNotSetUp } from './cloud-not-set-up';
 import { describeBackupFailure } from './describe-backup';
@@ -18,69 +16,69 @@ import { useRestore } from './use-restore';
 
 export function EnterCodeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { cloud } = useServices();
-  const { cloudCommands } = useBackupContext();
+  const joiner = useSyncServices()?.joiner;
+  if (joiner) return <JoinSteps joiner={joiner} />;
   return (
     <Screen title={t('restore.enterCode')}>
-      {cloud && cloudCommands ? (
-        <RestoreWithCode cloud={cloud} commands={cloudCommands} />
-      ) : (
-        <CloudNotSetUp />
-      )}
+      <CloudNotSetUp />
     </Screen>
   );
 }
 
-interface RestoreWithCodeProps {
-  cloud: CloudServices;
-  commands: CloudCommands;
-}
-
-function RestoreWithCode({ cloud, commands }: RestoreWithCodeProps): ReactElement {
+/** Offers backups only if there is no sync log, because restoring one would undo later edits. */
+function JoinSteps({ joiner }: { joiner: HouseholdJoiner }): ReactElement {
   const { t } = useTranslation();
-  const keyStore = useKeyStore();
-  const { startRestore, dialog } = useRestore();
-  const lookup = useMutation({
-    mutationFn: async (secret: Uint8Array) => {
-      const { keys } = await keyStore.fetchHousehold(cloud.households, secret);
-      const cloudBackups = new CloudBackups(cloud.backups, keys);
-      return { keys, cloudBackups, entries: await cloudBackups.listBackups() };
-    },
-  });
+  const { lookup, startJoin, dialog } = useJoinHousehold(joiner);
   const household = lookup.data;
+  const log = household?.log;
   return (
     <>
-      <RecoveryCodeForm
-        submitLabel={t('recoveryCode.find')}
-        isBusy={lookup.isPending}
-        onEdit={lookup.reset}
-        onSubmit={lookup.mutate}
-      />
-      {lookup.isError && (
-        <Notice severity="error" message={describeBackupFailure(t, lookup.error)} />
-      )}
-      {household?.entries.length === 0 && (
-        <Notice severity="warning" message={t('recoveryCode.noBackups')} />
-      )}
-      {household && household.entries.length > 0 && (
-        <Section title={t('recoveryCode.chooseBackup')}>
-          <BackupList
-            entries={household.entries}
-            onSelect={(entry) =>
-              startRestore({
-                readBytes: () => household.cloudBackups.readBackup(entry),
-                joinHousehold: (restoreData) =>
-                  commands.joinHousehold(
-                    household.keys,
-                    household.entries[0].createdAt,
-                    restoreData,
-                  ),
-              })
-            }
+      {log ? (
+        <JoinOptions
+          remote={log.collections}
+          onJoin={(strategy) => startJoin(household, log, strategy)}
+          onBack={lookup.reset}
+        />
+      ) : (
+        <Screen title={t('restore.enterCode')}>
+          <RecoveryCodeForm
+            isBusy={lookup.isPending}
+            onEdit={lookup.reset}
+            onSubmit={lookup.mutate}
           />
-        </Section>
+          {lookup.isError && (
+            <Notice severity="error" message={describeBackupFailure(t, lookup.error)} />
+          )}
+          {household && <HouseholdBackups joiner={joiner} household={household} />}
+        </Screen>
       )}
       {dialog}
     </>
+  );
+}
+
+interface HouseholdBackupsProps {
+  joiner: HouseholdJoiner;
+  household: FoundHousehold;
+}
+
+function HouseholdBackups({ joiner, household }: HouseholdBackupsProps): ReactElement {
+  const { t } = useTranslation();
+  const { startRestore, dialog } = useRestore();
+  if (household.backupEntries.length === 0)
+    return <Notice severity="warning" message={t('recoveryCode.noData')} />;
+  return (
+    <Section title={t('recoveryCode.chooseBackup')}>
+      <BackupList
+        entries={household.backupEntries}
+        onSelect={(entry) =>
+          startRestore({
+            readBytes: () => household.cloudBackups.readBackup(entry),
+            joinHousehold: (restoreData) => joiner.joinFromBackup(household, restoreData),
+          })
+        }
+      />
+      {dialog}
+    </Section>
   );
 }

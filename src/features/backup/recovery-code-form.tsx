@@ -1,3 +1,4 @@
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -5,9 +6,9 @@ import { Keyboard } from 'react-native';
 import { parseRecoveryCode, RECOVERY_CODE_LENGTH } from '../../cloud/keys/recovery-code';
 import { Button } from '../../ui/button';
 import { TextField } from '../../ui/form/text-field';
+import { CodeScanner } from '../sync/code-scanner';
 
 interface RecoveryCodeFormProps {
-  submitLabel: string;
   isBusy: boolean;
   onEdit: () => void;
   /** Receives the secret of a code whose checksum is valid. */
@@ -15,7 +16,6 @@ interface RecoveryCodeFormProps {
 }
 
 export function RecoveryCodeForm({
-  submitLabel,
   isBusy,
   onEdit,
   onSubmit,
@@ -23,14 +23,15 @@ export function RecoveryCodeForm({
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  const [isScanning, setIsScanning] = useState(false);
 
   const editCode = (newText: string): void => {
     setText(newText);
     setError(undefined);
     onEdit();
   };
-  const submitCode = (): void => {
-    const code = parseRecoveryCode(text);
+  const submitCode = (codeText: string): void => {
+    const code = parseRecoveryCode(codeText);
     if (code.problem) {
       const { problem, characterCount } = code;
       setError(t(`recoveryCode.${problem}`, { length: RECOVERY_CODE_LENGTH, characterCount }));
@@ -39,8 +40,23 @@ export function RecoveryCodeForm({
     Keyboard.dismiss();
     onSubmit(code.secret);
   };
+  const openScanner = (): void => {
+    Keyboard.dismiss();
+    setIsScanning(true);
+  };
+  const submitScannedCode = (codeText: string): void => {
+    setIsScanning(false);
+    editCode(codeText);
+    submitCode(codeText);
+  };
   return (
     <>
+      <Button
+        variant="secondary"
+        icon={ScanQrCode}
+        label={t('sync.scan.action')}
+        onPress={openScanner}
+      />
       <TextField
         label={t('recoveryCode.title')}
         hint={t('recoveryCode.inputHint', { length: RECOVERY_CODE_LENGTH })}
@@ -51,14 +67,16 @@ export function RecoveryCodeForm({
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
-        autoFocus
         multiline
         numberOfLines={2}
         blurOnSubmit
         enterKeyHint="search"
-        onSubmitEditing={submitCode}
+        onSubmitEditing={() => submitCode(text)}
       />
-      <Button label={submitLabel} isBusy={isBusy} onPress={submitCode} />
+      <Button label={t('recoveryCode.find')} isBusy={isBusy} onPress={() => submitCode(text)} />
+      {isScanning && (
+        <CodeScanner onScan={submitScannedCode} onClose={() => setIsScanning(false)} />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BackupHeader } from '../../cloud/backup/backup-header';
 import { parseBackupFile } from '../../cloud/backup/parse-backup-file';
+import { SYNC_CURSOR } from '../../cloud/sync/sync-settings';
 import { countAllReadings, isHouseholdEmpty } from '../../domain/backup/household-data';
 import { waitUnlessCancelled } from '../../domain/job-stage';
 import { useFormatter } from '../../i18n/formatter-context';
@@ -43,6 +44,7 @@ export function useRestore(): Restore {
   const confirmRestore = async (header: BackupHeader, adoptsCode: boolean): Promise<boolean> => {
     const household = store.getHousehold();
     const replacesData = !isHouseholdEmpty(household);
+    const reachesOtherDevices = !adoptsCode && store.getDeviceSetting(SYNC_CURSOR) !== null;
     const currentCounts = {
       meterCount: household.meters.length,
       readingCount: countAllReadings(household),
@@ -54,6 +56,7 @@ export function useRestore(): Restore {
       }),
       replacesData &&
         t('restore.replacesData', { contents: describeContents(t, formatter, currentCounts) }),
+      reachesOtherDevices && t('restore.reachesOtherDevices'),
       adoptsCode && t('restore.adoptsCode'),
     ];
     const choice = await showPrompt({

@@ -25,6 +25,8 @@ import { TutorialOffer } from '../help/tutorial-offer';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
 import { openImport } from '../import/import-routes';
 import { useHousehold } from '../shell/store-context';
+import { JoinButton } from '../sync/join-button';
+import { SyncNotices } from '../sync/sync-notices';
 import { MeterCard } from './meter-card';
 import { openMeter } from './meter-routes';
 
@@ -36,6 +38,7 @@ export function MetersScreen(): ReactElement {
   if (household.meters.length === 0) {
     return (
       <Screen isTab width="wide" title={t('meters.title')}>
+        <SyncNotices />
         <TutorialOffer />
         <NoMeters />
       </Screen>
@@ -66,6 +69,7 @@ export function MetersScreen(): ReactElement {
       }
     >
       <UpdateNotice />
+      <SyncNotices />
       <HouseholdBalanceCard onPress={() => router.navigate('/bills')} />
       <DueRoundButton />
       <RecoveryCodeNotice />
@@ -98,6 +102,7 @@ function NoMeters(): ReactElement {
         label={t('import.action')}
         onPress={() => openImport()}
       />
+      <JoinButton />
       <RestoreButton />
     </EmptyState>
   );

@@ -11,6 +11,7 @@ import { LockSettings } from '../lock/lock-settings';
 import { ReminderSettings } from '../reminders/reminder-settings';
 import { StylingSettings } from '../styling/styling-settings';
 import { SupporterSettings } from '../supporter/supporter-settings';
+import { SyncSettings } from '../sync/sync-settings';
 import { DataSettings } from './data-settings';
 import { RegionSettings } from './region-settings';
 
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
           <>
             <ReminderSettings />
             <BackupSettings />
+            <SyncSettings />
             <DataSettings />
             <LockSettings />
             <BrowserAppSettings />

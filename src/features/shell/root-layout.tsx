@@ -12,6 +12,7 @@ import { BackupProvider } from '../backup/backup-provider';
 import { PersistentStorageRequest } from '../browser-app/persistent-storage-request';
 import { LockGate } from '../lock/lock-gate';
 import { NotificationScheduler } from '../reminders/notification-scheduler';
+import { SyncProvider } from '../sync/sync-provider';
 import { AppThemeProvider } from './app-theme-provider';
 import { LocalizationProvider } from './localization-provider';
 import { NavigationRail } from './navigation-bars';
@@ -25,19 +26,21 @@ export function RootLayout(): ReactElement {
         <AppThemeProvider>
           <StoreGate>
             <BackupProvider>
-              <LocalizationProvider>
-                <LockGate>
-                  <Portal.Host>
-                    <PromptProvider>
-                      <SnackbarProvider>
-                        <Navigation />
-                        <PersistentStorageRequest />
-                        <NotificationScheduler />
-                      </SnackbarProvider>
-                    </PromptProvider>
-                  </Portal.Host>
-                </LockGate>
-              </LocalizationProvider>
+              <SyncProvider>
+                <LocalizationProvider>
+                  <LockGate>
+                    <Portal.Host>
+                      <PromptProvider>
+                        <SnackbarProvider>
+                          <Navigation />
+                          <PersistentStorageRequest />
+                          <NotificationScheduler />
+                        </SnackbarProvider>
+                      </PromptProvider>
+                    </Portal.Host>
+                  </LockGate>
+                </LocalizationProvider>
+              </SyncProvider>
             </BackupProvider>
           </StoreGate>
         </AppThemeProvider>

@@ -1,6 +1,8 @@
 import type { FaqEntry, QuoteLabel } from './faq-entry';
+import { listSyncEntries } from './sync-entries';
 
 export const listDataEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
+  ...listSyncEntries(quoteLabel),
   {
     links: [
       { labelKey: 'help.links.openBackup', path: '/backup' },
@@ -14,7 +16,7 @@ export const listDataEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
           `Write down your recovery code, or choose ${quoteLabel('backup.saveFile')} and send the file to the new phone.`,
           `On the new phone, choose ${quoteLabel('restore.title')}, then ${quoteLabel('restore.enterCode')} or ${quoteLabel('restore.chooseFile')}.`,
         ],
-        'If the old phone is lost, the code alone brings back your last cloud backup. Your PIN doesn’t move with the data, so set it again.',
+        'If the old phone is lost, the code alone brings back your data from the cloud. Your PIN doesn’t move with the data, so set it again.',
       ],
       keywords: 'transfer device tablet iPhone Android stolen broken migrate',
     },
@@ -26,7 +28,7 @@ export const listDataEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
           `Notiere deinen Wiederherstellungscode, oder wähle ${quoteLabel('backup.saveFile')} und schicke die Datei ans neue Handy.`,
           `Wähle auf dem neuen Handy ${quoteLabel('restore.title')} und dann ${quoteLabel('restore.enterCode')} oder ${quoteLabel('restore.chooseFile')}.`,
         ],
-        'Ist das alte Handy verloren, holt der Code allein dein letztes Cloud-Backup zurück. Deine PIN zieht nicht mit um, lege sie also neu fest.',
+        'Ist das alte Handy verloren, holt der Code allein deine Daten aus der Cloud zurück. Deine PIN zieht nicht mit um, lege sie also neu fest.',
       ],
       keywords:
         'übertragen Gerätewechsel Handywechsel Smartphone Telefon Tablet iPhone Android gestohlen kaputt',

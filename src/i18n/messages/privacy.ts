@@ -16,7 +16,7 @@ export const privacy = defineMessages({
     topics: {
       cloud: {
         title: 'The cloud',
-        text: 'Your data is encrypted on this device before it goes to the app’s own server. The key comes from your recovery code, which the server never receives.\n\nThe server sees a random identifier for your household, the size and time of each upload, and your IP address. It keeps a hash of the address for about a day to limit abuse. You can turn the cloud off, or erase your data there, at any time.',
+        text: 'Your data is encrypted on this device before it goes to the app’s own server. The key comes from your recovery code, which the server never receives.\n\nThe server sees a random identifier for your household, the size and time of each upload, and your IP address. It also sees when the open app checks for changes from your other devices. It keeps a hash of the address for about a day to limit abuse. You can turn the cloud off, or erase your data there, at any time.',
       },
       payments: {
         title: 'Supporting the app',
@@ -36,7 +36,7 @@ export const privacy = defineMessages({
       },
     },
     mlKitNote:
-      'The phone app recognises digits with Google’s ML Kit, which may send Google technical data: the device model, system and app versions, an installation identifier, timings, the image size and error codes. It sends neither photos nor digits.',
+      'The phone app recognises digits, and on Android also QR codes, with Google’s ML Kit, which may send Google technical data: the device model, system and app versions, an installation identifier, timings, the image size and error codes. It sends neither photos nor digits.',
   },
   de: {
     title: 'Datenschutz',
@@ -53,7 +53,7 @@ export const privacy = defineMessages({
     topics: {
       cloud: {
         title: 'Die Cloud',
-        text: 'Deine Daten werden auf diesem Gerät verschlüsselt, bevor sie an den eigenen Server der App gehen. Der Schlüssel entsteht aus deinem Wiederherstellungscode, den der Server nie erhält.\n\nDer Server sieht eine zufällige Kennung deines Haushalts, Größe und Zeitpunkt jedes Uploads und deine IP-Adresse. Einen Hash der Adresse behält er etwa einen Tag, um Missbrauch zu begrenzen. Du kannst die Cloud jederzeit ausschalten oder deine Daten dort löschen.',
+        text: 'Deine Daten werden auf diesem Gerät verschlüsselt, bevor sie an den eigenen Server der App gehen. Der Schlüssel entsteht aus deinem Wiederherstellungscode, den der Server nie erhält.\n\nDer Server sieht eine zufällige Kennung deines Haushalts, Größe und Zeitpunkt jedes Uploads und deine IP-Adresse. Er sieht auch, wann die geöffnete App nach Änderungen deiner anderen Geräte fragt. Einen Hash der Adresse behält er etwa einen Tag, um Missbrauch zu begrenzen. Du kannst die Cloud jederzeit ausschalten oder deine Daten dort löschen.',
       },
       payments: {
         title: 'Die App unterstützen',
@@ -73,6 +73,6 @@ export const privacy = defineMessages({
       },
     },
     mlKitNote:
-      'Die Handy-App erkennt Ziffern mit ML Kit von Google. Es kann technische Daten an Google senden: Gerätemodell, System- und App-Version, eine Installationskennung, Laufzeiten, Bildgröße und Fehlercodes. Fotos und Ziffern sendet es nicht.',
+      'Die Handy-App erkennt Ziffern, unter Android auch QR-Codes, mit ML Kit von Google. Es kann technische Daten an Google senden: Gerätemodell, System- und App-Version, eine Installationskennung, Laufzeiten, Bildgröße und Fehlercodes. Fotos und Ziffern sendet es nicht.',
   },
 });

@@ -7,7 +7,7 @@ export const recoveryCode = defineMessages({
     notSaved: 'Not saved yet',
     headline: 'This code brings your data back',
     explanation:
-      'If you lose this device, enter the code on a new one to restore your cloud backups. There is no account, so nobody can reset it for you.',
+      'If you lose this device, enter the code on a new one to get your data from the cloud. There is no account, so nobody can reset it for you.',
     keepPrivate:
       'Keep it away from this device, on paper or in a password manager. Anyone who has it can read your data.',
     cloudOff: 'The cloud is off, so this code does not bring back your current data.',
@@ -29,12 +29,12 @@ export const recoveryCode = defineMessages({
     changeConfirm: 'Replace code',
     changed: 'This is your new code. Please save it.',
     inputHint: '{{length}} letters and digits. Case and spaces do not matter.',
-    find: 'Find my backups',
+    find: 'Find my household',
     chooseBackup: 'Choose a backup',
     wrongLength: 'A recovery code has {{length}} characters. This has {{characterCount}}.',
     wrongChecksum: 'There is a typo in this code. Please check each character.',
-    noBackups:
-      'The code is valid, but there are no cloud backups for it. Do you have a newer code or a backup file?',
+    noData:
+      'The code is valid, but the cloud has no data for it. Check that your other device is online and has the cloud on, or use a newer code or a backup file.',
   },
   de: {
     title: 'Wiederherstellungscode',
@@ -42,7 +42,7 @@ export const recoveryCode = defineMessages({
     notSaved: 'Noch nicht gespeichert',
     headline: 'Dieser Code holt deine Daten zurück',
     explanation:
-      'Geht dieses Gerät verloren, stellst du mit dem Code deine Cloud-Backups auf einem neuen wieder her. Es gibt kein Konto, also kann ihn niemand zurücksetzen.',
+      'Geht dieses Gerät verloren, holst du mit dem Code deine Daten aus der Cloud auf ein neues. Es gibt kein Konto, also kann ihn niemand zurücksetzen.',
     keepPrivate:
       'Bewahre ihn getrennt vom Gerät auf, auf Papier oder im Passwort-Manager. Wer ihn hat, kann deine Daten lesen.',
     cloudOff: 'Die Cloud ist aus. Deine aktuellen Daten holt dieser Code deshalb nicht zurück.',
@@ -64,12 +64,12 @@ export const recoveryCode = defineMessages({
     changeConfirm: 'Code ersetzen',
     changed: 'Das ist dein neuer Code. Bitte speichere ihn.',
     inputHint: '{{length}} Buchstaben und Ziffern. Großschreibung und Leerzeichen sind egal.',
-    find: 'Meine Backups suchen',
+    find: 'Meinen Haushalt suchen',
     chooseBackup: 'Wähle ein Backup',
     wrongLength:
       'Ein Wiederherstellungscode hat {{length}} Zeichen. Dieser hat {{characterCount}}.',
     wrongChecksum: 'In diesem Code steckt ein Tippfehler. Bitte prüfe jedes Zeichen.',
-    noBackups:
-      'Der Code ist gültig, aber es gibt keine Cloud-Backups dazu. Hast du einen neueren Code oder eine Backup-Datei?',
+    noData:
+      'Der Code ist gültig, aber in der Cloud gibt es keine Daten dazu. Prüfe, ob dein anderes Gerät online ist und die Cloud nutzt, oder verwende einen neueren Code oder eine Backup-Datei.',
   },
 });

@@ -6,7 +6,7 @@ export const restore = defineMessages({
     hint: 'From this device, the cloud or a file',
     fromElsewhere: 'From another device',
     enterCode: 'Enter a recovery code',
-    enterCodeHint: 'Brings back your cloud backups',
+    enterCodeHint: 'Brings back your data from the cloud',
     chooseFile: 'Choose a backup file',
     chooseFileHint: 'A file that you saved from this app',
     noLocalBackups: 'There are no backups on this device yet.',
@@ -26,6 +26,8 @@ export const restore = defineMessages({
     backupContents: 'The backup from {{date}} holds {{contents}}.',
     replacesData:
       'It replaces all data on this device ({{contents}}). A safety copy is made first.',
+    reachesOtherDevices:
+      'Any devices that sync with this one change too: what was added after this backup is removed there as well.',
     adoptsCode: 'This device then uses the recovery code that you entered.',
     confirm: 'Restore backup',
     restoring: 'Restoring…',
@@ -47,7 +49,7 @@ export const restore = defineMessages({
     hint: 'Vom Gerät, aus Cloud oder Datei',
     fromElsewhere: 'Von einem anderen Gerät',
     enterCode: 'Code eingeben',
-    enterCodeHint: 'Dein Wiederherstellungscode holt deine Cloud-Backups zurück',
+    enterCodeHint: 'Dein Wiederherstellungscode holt deine Daten aus der Cloud zurück',
     chooseFile: 'Backup-Datei wählen',
     chooseFileHint: 'Eine Datei, die du aus dieser App gespeichert hast',
     noLocalBackups: 'Auf diesem Gerät gibt es noch keine Backups.',
@@ -68,6 +70,8 @@ export const restore = defineMessages({
     backupContents: 'Das Backup vom {{date}} enthält {{contents}}.',
     replacesData:
       'Es ersetzt alle Daten auf diesem Gerät ({{contents}}). Vorher wird eine Sicherheitskopie angelegt.',
+    reachesOtherDevices:
+      'Das gilt auch für alle Geräte, die mit diesem synchronisiert werden: Was nach dem Backup dazukam, wird auch dort entfernt.',
     adoptsCode: 'Dieses Gerät nutzt danach den eingegebenen Wiederherstellungscode.',
     confirm: 'Backup wiederherstellen',
     restoring: 'Wird wiederhergestellt …',

@@ -2,9 +2,11 @@ import type { InferType } from 'yup';
 
 import { contractSchema } from './billing/contract';
 import { chartConfigSchema } from './charts/chart-config';
+import { dismissalSchema } from './dismissal';
 import { householdSettingsSchema } from './household-settings';
 import { groupSchema } from './meters/group';
 import { meterSchema } from './meters/meter';
+import { offerSchema } from './offers/offer';
 import { exchangeSchema } from './readings/exchange';
 import { reminderSchema } from './reminders/reminder';
 import { readingConflictSchema } from './sync/reading-conflict';
@@ -16,10 +18,12 @@ import { readingConflictSchema } from './sync/reading-conflict';
 export const RECORD_SCHEMAS = {
   chartConfigs: chartConfigSchema,
   contracts: contractSchema,
+  dismissals: dismissalSchema,
   exchanges: exchangeSchema,
   groups: groupSchema,
   householdSettings: householdSettingsSchema,
   meters: meterSchema,
+  offers: offerSchema,
   readingConflicts: readingConflictSchema,
   reminders: reminderSchema,
 };

@@ -13,6 +13,7 @@ import { importProblems } from './messages/import-problems';
 import { lock } from './messages/lock';
 import { meterEditor } from './messages/meter-editor';
 import { meters } from './messages/meters';
+import { offers } from './messages/offers';
 import { privacy } from './messages/privacy';
 import { readings } from './messages/readings';
 import { recoveryCode } from './messages/recovery-code';
@@ -24,11 +25,13 @@ import { savings } from './messages/savings';
 import { scan } from './messages/scan';
 import { settings } from './messages/settings';
 import { shell } from './messages/shell';
+import { solar } from './messages/solar';
 import { styling } from './messages/styling';
 import { supporter } from './messages/supporter';
 import { sync } from './messages/sync';
 import { syncReview } from './messages/sync-review';
 import { tutorial } from './messages/tutorial';
+import { unusualUse } from './messages/unusual-use';
 import { virtualMeters } from './messages/virtual-meters';
 
 /** Each key is the first segment of its messages' keys, as in `t('common.save')`. */
@@ -48,6 +51,7 @@ export const CATALOG = {
   lock,
   meterEditor,
   meters,
+  offers,
   privacy,
   readings,
   recoveryCode,
@@ -59,10 +63,12 @@ export const CATALOG = {
   scan,
   settings,
   shell,
+  solar,
   styling,
   supporter,
   sync,
   syncReview,
   tutorial,
+  unusualUse,
   virtualMeters,
 };

@@ -11,6 +11,7 @@ import {
 } from '../field-schemas';
 import { factorSchema, type Factor } from '../meters/virtual-source';
 import type { DecimalString } from '../numbers/micros';
+import { noticePeriodSchema, type NoticePeriod } from '../offers/notice-period';
 import { createWallClock, type LocalDate } from '../time/local-date';
 
 export const BASE_PRICE_UNITS = ['day', 'month', 'year'] as const;
@@ -85,6 +86,8 @@ export interface Contract {
   dueDay: number;
   /** The household is paid for each unit, and receives the advances. */
   isFeedIn: boolean;
+  /** Set if the user wants a reminder before the last day to give notice. */
+  noticePeriod?: NoticePeriod | null;
 }
 
 // Bills cannot be calculated outside these limits, so a backup or a sync must not bring such values.
@@ -99,7 +102,7 @@ const conversionFactorSchema = factorSchema.shape({
   changes: array(object({ from: localDateSchema, value: nonZeroSchema })).defined(),
 });
 
-const pricesSchema: ObjectSchema<Prices> = object({
+export const pricesSchema: ObjectSchema<Prices> = object({
   unitPrice: decimalSchema,
   lowPrice: decimalSchema.nullable(),
   tiers: array(object({ threshold: decimalSchema, unitPrice: decimalSchema })).defined(),
@@ -130,6 +133,7 @@ export const contractSchema: ObjectSchema<Contract> = object({
   advancesPerYear: integerSchema.min(11).max(12),
   dueDay: integerSchema.min(1).max(31),
   isFeedIn: boolean().defined(),
+  noticePeriod: noticePeriodSchema.shape({ termEndsOn: termDateSchema }).nullable().optional(),
 });
 
 export function createPrices(unitPrice: DecimalString, fields: Partial<Prices> = {}): Prices {

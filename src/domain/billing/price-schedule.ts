@@ -7,6 +7,7 @@ import { DependencyCache } from '../dependency-cache';
 import type { Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
 import type { Tariff } from '../readings/reading';
+import { earnsIncome, getMeterFlow } from '../solar/meter-flow';
 import { getStartOfDate, toLocalDate } from '../time/local-date';
 import { intersectRanges, type Instant, type TimeRange } from '../time/time-range';
 import { listBillingPeriods, type BillingPeriod } from './billing-periods';
@@ -89,13 +90,11 @@ function listSpanWeights(
 }
 
 function listPriceWeights(
-  meter: Meter,
+  meterPrice: number,
   spans: readonly ContractSpan[],
   curve: Curve,
   tariff: Tariff,
 ): DatedWeight[] {
-  // A weight of NaN becomes a gap in the curve.
-  const meterPrice = meter.pricePerUnit === null ? NaN : Number(meter.pricePerUnit);
   const weights = [{ from: -Infinity, weight: meterPrice }];
   const quantityByPeriod = new Map<BillingPeriod, number>();
   for (const span of spans) {
@@ -110,20 +109,27 @@ function listPriceWeights(
   return weights;
 }
 
+/** Returns the cost of one unit outside contracts. NaN becomes a gap in the cost curve. */
+function getMeterPrice(household: Household, meter: Meter): number {
+  if (meter.pricePerUnit === null) return NaN;
+  return Number(meter.pricePerUnit) * (earnsIncome(getMeterFlow(household, meter)) ? -1 : 1);
+}
+
 const scheduleCache = new DependencyCache<PriceSchedule>();
 
 export function getPriceSchedule(household: Household, meter: Meter): PriceSchedule {
   const { timeZone } = household.settings;
   const meterCurve = getMeterCurve(household, meter);
   const contracts = listContracts(household, meter.id);
-  return scheduleCache.getOrCompute(meter, timeZone, [meterCurve, ...contracts], () => {
+  const dependencies = [meterCurve, getMeterFlow(household, meter), ...contracts];
+  return scheduleCache.getOrCompute(meter, timeZone, dependencies, () => {
     const range = getCurveRange(meterCurve);
     const spans = range ? listContractSpans(contracts, range, timeZone) : [];
     const terms = listTariffs(meter).map((tariff) => {
       const curve = getTariffCurve(household, meter, tariff);
       return {
         curve,
-        weights: listPriceWeights(meter, spans, curve, tariff),
+        weights: listPriceWeights(getMeterPrice(household, meter), spans, curve, tariff),
         zeroBefore: -Infinity,
       };
     });

@@ -7,6 +7,7 @@ import { forecastUse } from '../forecast/forecast-use';
 import type { SeasonKind } from '../forecast/season-shapes';
 import type { Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
+import { getMeterFlow } from '../solar/meter-flow';
 import { addDays, addMonths, type LocalDate } from '../time/local-date';
 import { DAY_MS, type Instant, type TimeRange } from '../time/time-range';
 import { calculateBill, type Bill } from './bill';
@@ -29,8 +30,9 @@ interface ProjectionOptions {
   estimate?: 'total' | 'low' | 'high';
 }
 
-export function getSeasonKind({ meter, contract }: BillingSubject): SeasonKind {
-  return contract.isFeedIn && meter.kind === 'electricity' ? 'solar' : meter.kind;
+export function getSeasonKind({ household, meter, contract }: BillingSubject): SeasonKind {
+  const isGenerated = contract.isFeedIn || getMeterFlow(household, meter) !== 'consumption';
+  return isGenerated && meter.kind === 'electricity' ? 'solar' : meter.kind;
 }
 
 /**
@@ -72,20 +74,24 @@ export function projectBill(
   });
 }
 
+/** Projects the bills of the twelve months from `firstDay`, without the contract's bonus. */
+export function projectTwelveMonths(subject: BillingSubject, firstDay: LocalDate): Bill[] {
+  const lastDay = addDays(addMonths(firstDay, 12), -1);
+  const contract = { ...subject.contract, startsOn: firstDay, endsOn: lastDay, bonus: null };
+  const periods = listBillingPeriods(contract, lastDay, subject.household.settings.timeZone);
+  return periods.map((period) => projectBill({ ...subject, contract }, period));
+}
+
 /** Projects the twelve months from `firstDay` at the contract's latest prices, without its bonus. */
 export function projectAnnualCost(subject: BillingSubject, firstDay: LocalDate): Money {
   const { priceChanges, prices } = subject.contract;
-  const lastDay = addDays(addMonths(firstDay, 12), -1);
   const contract: Contract = {
     ...subject.contract,
-    startsOn: firstDay,
-    endsOn: lastDay,
     prices: greatest(priceChanges, (change) => change.from)?.prices ?? prices,
     priceChanges: [],
-    bonus: null,
   };
-  const periods = listBillingPeriods(contract, lastDay, subject.household.settings.timeZone);
-  return sumMoney(periods.map((period) => projectBill({ ...subject, contract }, period).total));
+  const bills = projectTwelveMonths({ ...subject, contract }, firstDay);
+  return sumMoney(bills.map((bill) => bill.total));
 }
 
 /** Divides `annualCost` among the year's advances, rounding up to a whole currency unit. */

@@ -5,9 +5,9 @@ import { getMeterCurve } from '../curve/meter-curve';
 import type { Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { toMicros, toUnits } from '../numbers/micros';
+import { getMeterFlow } from '../solar/meter-flow';
 import { getPeriod, getPeriodStart, listPeriods } from '../time/periods';
 import { DAY_MS, type Instant, type TimeRange } from '../time/time-range';
-import { listContracts } from './contract-queries';
 import { selectCostMeters } from './cost-meters';
 import { hasReadingsNearEdges } from './estimates';
 import { roundMoney, sumMoney, type Money } from './money';
@@ -45,8 +45,8 @@ export function listMonthlySavings(
   meter: Meter,
   range: TimeRange,
 ): MonthlySavings[] {
-  // Feeding in more than in an earlier year is no waste.
-  if (listContracts(household, meter.id).some((contract) => contract.isFeedIn)) return [];
+  // Generating more than in an earlier year is no waste.
+  if (getMeterFlow(household, meter) !== 'consumption') return [];
   const { timeZone } = household.settings;
   const curve = getMeterCurve(household, meter);
 

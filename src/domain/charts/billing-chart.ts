@@ -48,17 +48,21 @@ export function computeBillingChart(context: ChartContext): ChartData | null {
   if (!settlement) return null;
 
   const axis = getPeriodAxis(context, 'day', period);
+  // Feed-in is drawn as positive income.
+  const sign = getPaymentSign(billing.contract);
   const createSeries = (
     role: UnnamedRole,
     getAmount: (end: Instant, start: Instant) => number,
   ): ChartSeries => {
-    const values = axis.edges.subarray(1).map((end, index) => getAmount(end, axis.edges[index]));
+    const values = axis.edges
+      .subarray(1)
+      .map((end, index) => sign * getAmount(end, axis.edges[index]));
     return { role, color: meter.color, values, qualities: new Uint8Array(values.length) };
   };
 
   const measuredUntil = toDate?.until ?? period.start;
   const getCost = createRunningCost(billing, measuredUntil, settlement.until);
-  const cost = createSeries('cost', (end, start) =>
+  const cost = createSeries(sign < 0 ? 'income' : 'cost', (end, start) =>
     start < measuredUntil ? getCost(Math.min(end, measuredUntil)) : NaN,
   );
   if (missingStart) markEstimatedPeriods(cost.qualities, axis.edges, [missingStart], 0);
@@ -71,10 +75,11 @@ export function computeBillingChart(context: ChartContext): ChartData | null {
         const progress = (end - measuredUntil) / (period.end - measuredUntil);
         return progress < 0 ? NaN : getCost(end) + progress * (projection.balance - balance);
       });
+    const { lowBalance, highBalance } = projection;
     series.push(
       createForecast('forecast', projection.balance),
-      createForecast('forecastLow', projection.highBalance),
-      createForecast('forecastHigh', projection.lowBalance),
+      createForecast('forecastLow', sign < 0 ? lowBalance : highBalance),
+      createForecast('forecastHigh', sign < 0 ? highBalance : lowBalance),
     );
   }
 

@@ -117,6 +117,11 @@ export function isChartData(result: ChartResult): result is ChartData {
   return typeof result !== 'string';
 }
 
+/** Only consumption has a savings potential. */
+export function isChartApplicable(context: ChartContext, chartId: ChartId): boolean {
+  return chartId !== 'savingsPotential' || context.flow === 'consumption';
+}
+
 /** Lets a list set a chart aside without computing it. */
 export function findUnmetRequirement(
   context: ChartContext,
@@ -129,10 +134,10 @@ const resultCache = new DependencyCache<ChartResult>();
 
 /** The result is cached for as long as `context` lives. */
 export function computeChart(context: ChartContext, chartId: ChartId): ChartResult {
-  return resultCache.getOrCompute(
-    context,
-    chartId,
-    [],
-    () => findUnmetRequirement(context, chartId) ?? CHART_CATALOG[chartId].compute(context),
-  );
+  return resultCache.getOrCompute(context, chartId, [], () => {
+    const { flow } = context;
+    const result =
+      findUnmetRequirement(context, chartId) ?? CHART_CATALOG[chartId].compute(context);
+    return isChartData(result) && flow !== 'consumption' ? { ...result, flow } : result;
+  });
 }

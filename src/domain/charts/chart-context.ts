@@ -1,5 +1,6 @@
 import { DependencyCache } from '../dependency-cache';
 import type { Household } from '../household';
+import type { MeterFlow } from '../solar/meter-flow';
 import { getPeriodStart, listPeriods, type PeriodUnit } from '../time/periods';
 import { DAY_MS, HOUR_MS, type Instant, type TimeRange } from '../time/time-range';
 import type { PeriodAxis } from './chart-data';
@@ -10,6 +11,7 @@ import {
   type ChartInterval,
 } from './chart-interval';
 import {
+  getSubjectFlow,
   getSubjectRange,
   listConsumptionParts,
   type ChartSubject,
@@ -31,6 +33,7 @@ export interface ChartContext extends ChartRequest {
   household: Household;
   timeZone: string;
   parts: StackPart[];
+  flow: MeterFlow;
   /** Spans all known consumption of the subject. */
   dataRange: TimeRange;
   /** The time that `interval` stands for. */
@@ -65,6 +68,7 @@ export function createChartContext(
     household,
     timeZone,
     dataRange,
+    flow: getSubjectFlow(household, request.subject),
     parts: listConsumptionParts(household, request.subject),
     range: trimEmptyYears(intervalRange, dataRange, timeZone),
   };

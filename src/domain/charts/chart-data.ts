@@ -1,3 +1,4 @@
+import type { MeterFlow } from '../solar/meter-flow';
 import type { PeriodUnit } from '../time/periods';
 import type { TimeRange } from '../time/time-range';
 
@@ -25,11 +26,12 @@ export type ValueUnit = { type: 'amount'; unit: string } | { type: 'money' } | {
 
 /** The roles whose label is a fixed text. */
 export type UnnamedRole =
-  | 'consumption'
+  | MeterFlow
   | 'high'
   | 'low'
   | 'change'
   | 'cost'
+  | 'income'
   | 'basePrice'
   | 'savings'
   | 'advances'
@@ -75,6 +77,8 @@ export interface ChartData {
   finding: ChartFinding;
   /** Mean degrees Celsius for each position of the axis. NaN stands for no data. */
   temperatures?: Float64Array;
+  /** Absent means consumption. */
+  flow?: Exclude<MeterFlow, 'consumption'>;
 }
 
 /** What a chart lacks before it can be drawn. */

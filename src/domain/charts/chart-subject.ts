@@ -7,6 +7,7 @@ import { listMeterSections } from '../meters/arrangement';
 import type { Group } from '../meters/group';
 import { listTariffs, type Meter } from '../meters/meter';
 import { sortRecords } from '../records';
+import { earnsIncome, getMeterFlow, type MeterFlow } from '../solar/meter-flow';
 import type { TimeRange } from '../time/time-range';
 import type { SeriesIdentity } from './chart-data';
 import { getQuantityKey, selectDistinctMeters } from './group-members';
@@ -39,11 +40,14 @@ export function createMeterSubject(meter: Meter): ChartSubject {
   };
 }
 
-/** Returns one subject for each quantity. A meter without consumption is left out. */
+/** Returns one subject for each quantity. Generation and export count only towards its costs. */
 function listGroupSubjects(household: Household, group: Group, members: Meter[]): ChartSubject[] {
   const groupMeters = members.filter((meter) => getCurveRange(getMeterCurve(household, meter)));
   if (groupMeters.length < 2) return [];
-  return groupByKey(groupMeters, getQuantityKey).map(([quantityKey, meters]) => ({
+  const consumingMeters = groupMeters.filter(
+    (meter) => !earnsIncome(getMeterFlow(household, meter)),
+  );
+  return groupByKey(consumingMeters, getQuantityKey).map(([quantityKey, meters]) => ({
     key: `${group.id}/${quantityKey}`,
     name: group.name,
     color: GROUP_COLOR,
@@ -62,6 +66,10 @@ export function listChartSubjects(household: Household): ChartSubject[] {
   return [...activeSubjects, ...archivedMeters.map(createMeterSubject)];
 }
 
+export function getSubjectFlow(household: Household, subject: ChartSubject): MeterFlow {
+  return subject.groupMeters ? 'consumption' : getMeterFlow(household, subject.meters[0]);
+}
+
 export function listConsumptionParts(
   household: Household,
   { meters, groupMeters }: ChartSubject,
@@ -71,7 +79,7 @@ export function listConsumptionParts(
     if (groupMeters)
       return [{ role: 'meter', name, color, curve: getMeterCurve(household, meter) }];
     return listTariffs(meter).map((tariff) => ({
-      role: tariff === 'single' ? 'consumption' : tariff,
+      role: tariff === 'single' ? getMeterFlow(household, meter) : tariff,
       color,
       curve: getTariffCurve(household, meter, tariff),
     }));

@@ -2,7 +2,10 @@ import { getCostCurve, listCostComponents } from '../billing/cost-curve';
 import { selectCostMeters } from '../billing/cost-meters';
 import { sumMoney } from '../billing/money';
 import { listMonthlySavings } from '../billing/savings';
+import type { Curve } from '../curve/curve';
+import { DependencyCache } from '../dependency-cache';
 import type { Meter } from '../meters/meter';
+import { earnsIncome, getMeterFlow } from '../solar/meter-flow';
 import { getPeriodAxis, type ChartContext } from './chart-context';
 import {
   getAxisRange,
@@ -19,12 +22,23 @@ function listCostMeters({ household, subject }: ChartContext): Meter[] {
   return selectCostMeters(household, subject.groupMeters ?? subject.meters);
 }
 
+const negatedCurveCache = new DependencyCache<Curve>();
+
+function getNegatedCurve(curve: Curve): Curve {
+  return negatedCurveCache.getOrCompute(curve, 'negated', [], () => ({
+    ...curve,
+    totalMicros: curve.totalMicros.map((micros) => -micros),
+  }));
+}
+
 export function listCostParts(context: ChartContext): StackPart[] {
   const { household, subject } = context;
   return listCostMeters(context).flatMap((meter): StackPart[] => {
     const { name, color } = meter;
     const curve = getCostCurve(household, meter);
     if (subject.groupMeters) return [{ role: 'meter', name, color, curve }];
+    if (earnsIncome(context.flow))
+      return [{ role: 'income', color, curve: getNegatedCurve(curve) }];
     if (!meter.hasTariffs || curve.times.length === 0) return [{ role: 'cost', color, curve }];
 
     const [high, low, fixed] = listCostComponents(household, meter);
@@ -54,7 +68,10 @@ export function computeSavingsChart(context: ChartContext): ChartData | null {
   const { household, subject } = context;
   const axis = getPeriodAxis(context, 'month');
   const range = getAxisRange(axis);
-  const meters = listCostMeters(context);
+  const meters = listCostMeters(context).filter(
+    (meter) => getMeterFlow(household, meter) === 'consumption',
+  );
+  if (meters.length === 0) return null;
   const qualities = createQualities(context, axis, meters);
   const series = meters.map((meter): ChartSeries => {
     const ratedMonths = listMonthlySavings(household, meter, range);

@@ -4,6 +4,7 @@ import { NOMINAL_PERIOD_MS } from '../charts/chart-context';
 import { createCustomInterval } from '../charts/chart-interval';
 import { measureUse } from '../curve/curve';
 import { getTariffCurve } from '../curve/meter-curve';
+import { getMeterFlow, type MeterFlow } from '../solar/meter-flow';
 import { generatePeriodFigures, roundUse, type Remark } from './analysis';
 import type { CsvCell } from './csv-writer';
 import type { AnalysisUnit } from './export-options';
@@ -12,6 +13,7 @@ import { assignUniqueNames } from './readings-csv';
 
 const COLUMNS = [
   'meter',
+  'flow',
   'firstDay',
   'lastDay',
   'use',
@@ -27,6 +29,7 @@ type AnalysisColumn = (typeof COLUMNS)[number];
 
 export interface AnalysisCsvLabels {
   getColumnTitle: (column: AnalysisColumn) => string;
+  describeFlow: (flow: MeterFlow) => string;
   describeRemarks: (remarks: readonly Remark[]) => string;
 }
 
@@ -44,7 +47,13 @@ export function* generateAnalysisCsvRows(
   const { household, meters } = scope;
   const { timeZone, currency } = household.settings;
   const hasTariffs = meters.some((meter) => meter.hasTariffs);
-  const columns = COLUMNS.filter((column) => hasTariffs || (column !== 'high' && column !== 'low'));
+  const flows = meters.map((meter) => getMeterFlow(household, meter));
+  const optionalColumns: Partial<Record<AnalysisColumn, boolean>> = {
+    flow: flows.some((flow) => flow !== 'consumption'),
+    high: hasTariffs,
+    low: hasTariffs,
+  };
+  const columns = COLUMNS.filter((column) => optionalColumns[column] ?? true);
   const namedMeters = assignUniqueNames(meters);
 
   yield columns.map(labels.getColumnTitle);
@@ -57,6 +66,7 @@ export function* generateAnalysisCsvRows(
       const { firstDay, lastDay } = createCustomInterval(period, timeZone);
       const cells: Record<AnalysisColumn, CsvCell> = {
         meter: namedMeters[index].name,
+        flow: labels.describeFlow(flows[index]),
         firstDay,
         lastDay,
         use,

@@ -20,6 +20,9 @@ export type MeterKind = (typeof METER_KINDS)[number];
 export const METER_MODES = ['counter', 'usage', 'virtual'] as const;
 export type MeterMode = (typeof METER_MODES)[number];
 
+export const COUNTED_FLOWS = ['consumption', 'generation', 'export'] as const;
+export type CountedFlow = (typeof COUNTED_FLOWS)[number];
+
 export interface Meter {
   id: string;
   name: string;
@@ -37,6 +40,8 @@ export interface Meter {
   groupId: string | null;
   hasTariffs: boolean;
   mayRunBackwards: boolean;
+  /** Absent means consumption. Read it with `getMeterFlow`, which also covers virtual meters. */
+  flow?: CountedFlow;
   /** Applies outside the dates of the meter's contracts. */
   pricePerUnit: DecimalString | null;
   /** Empty unless `mode` is `virtual`. */
@@ -62,6 +67,7 @@ export const meterSchema: ObjectSchema<Meter> = object({
   groupId: idSchema.nullable(),
   hasTariffs: boolean().defined(),
   mayRunBackwards: boolean().defined(),
+  flow: string().oneOf(COUNTED_FLOWS),
   pricePerUnit: decimalSchema.nullable(),
   sources: array(virtualSourceSchema).defined(),
   sortIndex: integerSchema,

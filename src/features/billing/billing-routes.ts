@@ -13,8 +13,12 @@ export function useRouteContract(): BillingSubject | null {
   return contract && meter ? { household, meter, contract } : null;
 }
 
+export function getBillingRoute(contractId: string): string {
+  return `/contracts/${contractId}`;
+}
+
 export function openBilling(contractId: string): void {
-  router.navigate(`/contracts/${contractId}`);
+  router.navigate(getBillingRoute(contractId));
 }
 
 export function openContractEditor(contractId: string): void {

@@ -17,6 +17,8 @@ import { Card } from '../../ui/card';
 import { Column, ResponsiveGrid, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { DeadlineNotices } from '../offers/deadline-notices';
+import { TariffSection } from '../offers/tariff-section';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { AdvanceCard } from './advance-card';
 import { BillLinesCard } from './bill-lines-card';
@@ -64,6 +66,7 @@ function ContractBilling({ subject }: { subject: BillingSubject }): ReactElement
         />
       }
     >
+      <DeadlineNotices contractId={contract.id} />
       <ResponsiveGrid>
         <Column>
           <Card>
@@ -90,6 +93,7 @@ function ContractBilling({ subject }: { subject: BillingSubject }): ReactElement
             <AdvanceCard contract={contract} {...suggestion} />
           )}
           <BillLinesCard subject={subject} statement={statement} />
+          <TariffSection subject={subject} />
         </Column>
       </ResponsiveGrid>
     </Screen>

@@ -19,8 +19,10 @@ import { SelectSheet } from '../../ui/form/select-sheet';
 import { ResponsiveGrid } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { DeadlineNotices } from '../offers/deadline-notices';
 import { useHousehold } from '../shell/store-context';
 import { useCurrentTime } from '../shell/use-current-time';
+import { HouseholdSolarLinks } from '../solar/solar-links';
 import { openNewContractForm } from './billing-routes';
 import { ContractCard } from './contract-card';
 import { describeSavings } from './describe-billing';
@@ -57,7 +59,9 @@ export function BillsScreen(): ReactElement {
           <AddContractButton variant="primary" />
         </EmptyState>
       )}
+      <DeadlineNotices />
       <HouseholdBalanceCard />
+      <HouseholdSolarLinks />
       {household.meters.length > 0 && <SavingsLink />}
       {sections.map((section) => (
         <Section key={section.title} title={section.title}>

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getPaymentSign } from '../../domain/billing/price-spans';
 import type { BillingSubject } from '../../domain/billing/projected-cost';
 import type { Projection } from '../../domain/billing/statement';
-import { useFormatter } from '../../i18n/formatter-context';
-import { Column, Row } from '../../ui/layout';
 import { useMeterColors } from '../../ui/meter-colors';
-import { Text } from '../../ui/text';
-import { radius, spacing, useAppTheme } from '../../ui/theme';
+import { useAppTheme } from '../../ui/theme';
 import { getDirection } from './bill-rows';
+import { MoneyBars } from './money-bars';
 
 interface CostBarsProps {
   subject: BillingSubject;
@@ -23,7 +20,6 @@ export function CostBars({
   projection,
 }: CostBarsProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
   const { colors } = useAppTheme();
   const meterColors = useMeterColors(meter.color);
   const direction = getDirection(contract);
@@ -39,26 +35,5 @@ export function CostBars({
     },
     { label: t('billing.advances'), amount: paid, backgroundColor: colors.outline },
   ];
-  return (
-    <Column gap="sm">
-      {bars.map(({ label, amount, backgroundColor }) => (
-        <Column key={label} gap="xs">
-          <Row justify="space-between">
-            <Text tone="muted">{label}</Text>
-            <Text>{formatMoney(amount, 0)}</Text>
-          </Row>
-          <View
-            style={[
-              styles.bar,
-              { backgroundColor, width: `${(100 * amount) / Math.max(cost, paid)}%` },
-            ]}
-          />
-        </Column>
-      ))}
-    </Column>
-  );
+  return <MoneyBars bars={bars} />;
 }
-
-const styles = StyleSheet.create({
-  bar: { height: spacing.sm, borderRadius: radius.wheel },
-});

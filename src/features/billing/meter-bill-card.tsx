@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { findBilledMeter } from '../../domain/billing/cost-meters';
 import { findCurrentBilling } from '../../domain/billing/household-balance';
 import type { Meter } from '../../domain/meters/meter';
+import { earnsIncome, getMeterFlow } from '../../domain/solar/meter-flow';
+import { findSolarSystem } from '../../domain/solar/solar-system';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -14,18 +16,21 @@ import { describeOutlook } from './describe-billing';
 import { useToday } from './use-today';
 
 /** Summarizes the meter's current bill, or offers to add a contract. */
-export function MeterBillCard({ meter }: { meter: Meter }): ReactElement {
+export function MeterBillCard({ meter }: { meter: Meter }): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const household = useHousehold();
   const billing = findCurrentBilling(household, findBilledMeter(household, meter), useToday());
   if (!billing) {
+    // No supplier bills own use or house use.
+    if (meter.mode === 'virtual' && findSolarSystem(household, meter.id)) return null;
+    const isIncome = earnsIncome(getMeterFlow(household, meter));
     return (
       <Card isList>
         <ListRow
           icon={ReceiptText}
           title={t('contracts.add')}
-          description={t('contracts.addDescription')}
+          description={t(isIncome ? 'solar.addContractDescription' : 'contracts.addDescription')}
           onPress={() => openNewContractForm(meter.id)}
         />
       </Card>

@@ -8,7 +8,12 @@ import type { ChartContext } from '../../domain/charts/chart-context';
 import type { ChartData } from '../../domain/charts/chart-data';
 import { Card } from '../../ui/card';
 import { ChartView } from '../../ui/chart/chart-view';
-import { describeFinding, describeScope, getChartTitle } from '../../ui/chart/describe-chart';
+import {
+  describeFinding,
+  describeScope,
+  getChartTitle,
+  reportsGain,
+} from '../../ui/chart/describe-chart';
 import { useChartLocale } from '../../ui/chart/use-chart-locale';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
@@ -35,7 +40,11 @@ export function ChartHeading({ title, data, context }: ChartHeadingProps): React
       <Text role="heading" aria-level={2} variant="titleSmall" style={[styles.title, { color }]}>
         {title}
       </Text>
-      <Text variant="titleMedium" style={styles.finding}>
+      <Text
+        variant="titleMedium"
+        tone={reportsGain(data) ? 'positive' : 'normal'}
+        style={styles.finding}
+      >
         {describeFinding(locale, data)}
       </Text>
       <Text variant="bodySmall" tone="muted">
@@ -68,7 +77,7 @@ export const ChartCard = memo(function ChartCard({
     );
   }
 
-  const title = getChartTitle(t, chart);
+  const title = getChartTitle(t, chart, context.flow);
   const openFullScreen = (): void => openChart(chart.id, meterId);
   return (
     <Card role="group" aria-label={title} style={styles.card}>

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listVisibleCharts } from '../../domain/charts/chart-arrangement';
-import { findUnmetRequirement } from '../../domain/charts/chart-catalog';
+import { findUnmetRequirement, isChartApplicable } from '../../domain/charts/chart-catalog';
 import type { ChartContext } from '../../domain/charts/chart-context';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
@@ -22,7 +22,9 @@ interface ChartListProps {
 export function ChartList({ context, header }: ChartListProps): ReactElement {
   const { t } = useTranslation();
   const chartsByRequirement = useMemo(() => {
-    const charts = listVisibleCharts(context.household.chartConfigs, context.interval.type);
+    const charts = listVisibleCharts(context.household.chartConfigs, context.interval.type).filter(
+      (chart) => isChartApplicable(context, chart.id),
+    );
     return groupByKey(charts, (chart) => findUnmetRequirement(context, chart.id));
   }, [context]);
 

@@ -88,7 +88,7 @@ function FullChart({ chart, context, onChange }: FullChartProps): ReactElement {
   const isShort = useIsShort();
   const { viewRef, isExporting, exportImage } = useImageExport();
 
-  const title = getChartTitle(t, chart);
+  const title = getChartTitle(t, chart, context.flow);
   const result = computeChart(context, chart.id);
   // The contract sets the billing period.
   const picker = chart.id !== 'billingPeriod' && (

@@ -42,6 +42,7 @@ function encodeAnalysisCsv(
 ): Promise<Uint8Array> {
   const rows = generateAnalysisCsvRows(scope, unit, {
     getColumnTitle: (column) => t(`report.columns.${column}`),
+    describeFlow: (flow) => t(`chartTexts.series.${flow}`),
     describeRemarks: (remarks) => describeRemarks(t, remarks),
   });
   const estimatedRowCount = estimateAnalysisRowCount(scope, unit);

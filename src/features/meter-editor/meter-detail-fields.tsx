@@ -15,6 +15,7 @@ import type { Option } from '../../ui/form/select-sheet';
 import { SwitchField } from '../../ui/form/switch-field';
 import { TextField } from '../../ui/form/text-field';
 import { useHousehold } from '../shell/store-context';
+import { FlowField } from '../solar/flow-field';
 import { ColorPicker } from '../styling/color-picker';
 import { IconPicker } from '../styling/icon-picker';
 import { GroupField } from './group-field';
@@ -147,6 +148,7 @@ function RecordingFields({ form, hasHistory }: DetailFieldsProps): ReactElement 
           />
         )}
       />
+      <FlowField form={form} />
       <FormField
         control={control}
         name="decimals"

@@ -6,6 +6,7 @@ import { MAX_NAME_LENGTH } from '../../domain/field-schemas';
 import { countReadings, listExchanges } from '../../domain/household';
 import { createMeter, type Meter } from '../../domain/meters/meter';
 import { getNextSortIndex } from '../../domain/records';
+import { listRedirectedContracts } from '../../domain/solar/meter-flow';
 import { useFormatter } from '../../i18n/formatter-context';
 import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -17,6 +18,7 @@ import { useRouteMeter } from '../meters/meter-routes';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
+import { SolarSetupLink } from '../solar/solar-links';
 import { KindPicker } from './kind-picker';
 import { MeterDetailFields, UnitField } from './meter-detail-fields';
 import {
@@ -70,6 +72,7 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
     const saved = toMeter(values, suggestedName, currency);
     await store.write(async (writer) => {
       await writer.saveRecords('meters', [saved.meter]);
+      await writer.saveRecords('contracts', listRedirectedContracts(household, saved.meter));
       await writer.saveReadings(saved.startReadings);
     });
     return navigateBack;
@@ -102,6 +105,7 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
       {mode === 'virtual' && <SourceFields form={form} />}
       {mode === 'virtual' && <UnitField form={form} />}
       {isNew && otherMeters.length > 0 && <PresetPicker form={form} />}
+      {isNew && kind === 'electricity' && mode !== 'virtual' && <SolarSetupLink />}
       <MeterDetailFields form={form} hasHistory={hasHistory} />
     </FormScreen>
   );

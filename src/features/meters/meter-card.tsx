@@ -14,6 +14,7 @@ import { spacing, TOUCH_TARGET, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { DueBadge } from '../reminders/due-badge';
 import { useHousehold } from '../shell/store-context';
+import { RecentUnusualUseNotice } from '../unusual-use/unusual-use-notice';
 import { LastReadingAge, LatestValue } from './latest-value';
 import { openMeter, openReadingForm } from './meter-routes';
 import { Sparkline } from './sparkline';
@@ -42,12 +43,13 @@ export function MeterCard({ meter }: { meter: Meter }): ReactElement {
         {curve.times.length > 0 && (
           <Row gap="md" align="flex-end">
             <Column fill>
-              <TrendLabel curve={curve} />
+              <TrendLabel meter={meter} />
             </Column>
             <Sparkline curve={curve} color={meter.color} />
           </Row>
         )}
       </Touchable>
+      <RecentUnusualUseNotice meter={meter} style={styles.notice} />
       {meter.mode !== 'virtual' && (
         <IconButton
           label={t('meters.addReadingFor', { name: meter.name })}
@@ -63,6 +65,7 @@ export function MeterCard({ meter }: { meter: Meter }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  notice: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   header: { paddingRight: TOUCH_TARGET },
   // A sibling of the card's button, because screen readers cannot reach nested buttons.
   addButton: { position: 'absolute', top: spacing.md, right: spacing.md },

@@ -12,6 +12,8 @@ import { Notice } from '../../ui/notice';
 import { MeterBillCard } from '../billing/meter-bill-card';
 import { MeterChart } from '../charts/meter-chart';
 import { useHousehold } from '../shell/store-context';
+import { MeterSolarLink } from '../solar/solar-links';
+import { UnusualUseNotice } from '../unusual-use/unusual-use-notice';
 import { LastReadingAge, LatestValue } from './latest-value';
 import { MeterActions } from './meter-actions';
 import { TrendLabel } from './trend-label';
@@ -31,12 +33,14 @@ export function MeterOverview({ meter }: { meter: Meter }): ReactElement {
         </Notice>
       )}
       {problem && <ProblemNotice problem={problem} />}
+      <UnusualUseNotice meter={meter} />
       <Card>
         <LastReadingAge meter={meter} />
         <LatestValue meter={meter} size="large" />
-        {curve.times.length > 0 && <TrendLabel curve={curve} />}
+        {curve.times.length > 0 && <TrendLabel meter={meter} />}
       </Card>
       <MeterActions meter={meter} />
+      <MeterSolarLink meterId={meter.id} />
       <MeterBillCard meter={meter} />
       <MeterChart meter={meter} />
     </Column>

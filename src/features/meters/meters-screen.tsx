@@ -22,9 +22,11 @@ import { RecoveryCodeNotice } from '../backup/recovery-code-notice';
 import { HouseholdBalanceCard } from '../billing/household-balance-card';
 import { UpdateNotice } from '../browser-app/update-notice';
 import { TutorialOffer } from '../help/tutorial-offer';
+import { DeadlineNotices } from '../offers/deadline-notices';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
 import { openImport } from '../import/import-routes';
 import { useHousehold } from '../shell/store-context';
+import { HouseholdSolarLinks } from '../solar/solar-links';
 import { JoinButton } from '../sync/join-button';
 import { SyncNotices } from '../sync/sync-notices';
 import { MeterCard } from './meter-card';
@@ -70,7 +72,9 @@ export function MetersScreen(): ReactElement {
     >
       <UpdateNotice />
       <SyncNotices />
+      <DeadlineNotices />
       <HouseholdBalanceCard onPress={() => router.navigate('/bills')} />
+      <HouseholdSolarLinks />
       <DueRoundButton />
       <RecoveryCodeNotice />
       {sections.map((section) => (

@@ -4,23 +4,29 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Curve } from '../../domain/curve/curve';
+import { getMeterCurve } from '../../domain/curve/meter-curve';
 import { calculateTrend } from '../../domain/curve/trend';
+import type { Meter } from '../../domain/meters/meter';
+import { getMeterFlow } from '../../domain/solar/meter-flow';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useHousehold } from '../shell/store-context';
 
-const APPEARANCE_BY_DIRECTION = {
-  up: { icon: ArrowUp, tone: 'warning' },
-  down: { icon: ArrowDown, tone: 'positive' },
-  level: { icon: ArrowRight, tone: 'normal' },
+const ICON_BY_DIRECTION = { up: ArrowUp, down: ArrowDown, level: ArrowRight };
+
+/** Less generation is mostly the season, so it is no warning. */
+const TONES = {
+  consumption: { up: 'warning', down: 'positive', level: 'normal' },
+  generation: { up: 'positive', down: 'normal', level: 'normal' },
 } as const;
 
-export function TrendLabel({ curve }: { curve: Curve }): ReactElement {
+export function TrendLabel({ meter }: { meter: Meter }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const trend = calculateTrend(curve);
+  const household = useHousehold();
+  const trend = calculateTrend(getMeterCurve(household, meter));
   if (!trend) {
     return (
       <Text variant="bodySmall" tone="muted">
@@ -29,12 +35,13 @@ export function TrendLabel({ curve }: { curve: Curve }): ReactElement {
     );
   }
 
-  const { icon, tone } = APPEARANCE_BY_DIRECTION[trend.direction];
+  const isConsumption = getMeterFlow(household, meter) === 'consumption';
+  const tone = TONES[isConsumption ? 'consumption' : 'generation'][trend.direction];
   const percent = trend.change === null ? '' : formatter.formatPercent(Math.abs(trend.change));
   return (
     <Column gap="none">
       <Row gap="xs">
-        <Icon source={icon} size={16} tone={tone} />
+        <Icon source={ICON_BY_DIRECTION[trend.direction]} size={16} tone={tone} />
         <Text variant="titleSmall" tone={tone}>
           {t(`meters.trend.${trend.direction}`, { percent }).trim()}
         </Text>

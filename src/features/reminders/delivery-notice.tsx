@@ -20,18 +20,17 @@ interface DeliveryNoticeProps {
 /** Explains why this device will not show notifications, if it will not. */
 export function DeliveryNotice(props: DeliveryNoticeProps): ReactElement {
   return useDevice().notifications ? (
-    <PermissionNotice {...props} />
+    <PermissionNotice hasReminders={props.activeReminders.length > 0} />
   ) : (
     <CalendarNotice {...props} />
   );
 }
 
-function PermissionNotice({ activeReminders }: DeliveryNoticeProps): ReactElement | null {
+export function PermissionNotice({ hasReminders }: { hasReminders: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { permission, requestPermission } = useNotificationPermission();
   // Saving the first reminder requests the permission, so until then nothing was refused.
-  const isRefused =
-    permission === 'blocked' || (permission === 'requestable' && activeReminders.length > 0);
+  const isRefused = permission === 'blocked' || (permission === 'requestable' && hasReminders);
   if (!isRefused) return null;
   return (
     <Notice

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Notifications } from '../../device/notifications/notification-types';
 import type { PlannedNotification } from '../../domain/reminders/planned-notification';
+import { useFormatter } from '../../i18n/formatter-context';
 import { useSnackbar } from '../../ui/overlay/snackbar';
 import { useHasPin, useLock } from '../lock/lock-context';
 import { useDevice } from '../shell/services';
@@ -37,10 +38,11 @@ function useNotificationPlan(): PlannedNotification[] {
   const { timeZone } = useDevice().getRegion();
   const household = useHousehold();
   const now = useCurrentTime();
+  const formatter = useFormatter();
   const isRedacted = useHasPin();
   return useMemo(
-    () => planNotifications(household, { t, now, isRedacted, timeZone }),
-    [household, isRedacted, now, t, timeZone],
+    () => planNotifications(household, { t, formatter, now, isRedacted, timeZone }),
+    [formatter, household, isRedacted, now, t, timeZone],
   );
 }
 

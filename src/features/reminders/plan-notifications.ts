@@ -1,6 +1,10 @@
 import type { TFunction } from 'i18next';
 
 import type { Household } from '../../domain/household';
+import {
+  planDeadlineNotifications,
+  type DeadlineNotification,
+} from '../../domain/offers/notice-deadlines';
 import { listActiveReminders } from '../../domain/reminders/meter-reminders';
 import { planReminders, type PlannedReminder } from '../../domain/reminders/plan-reminders';
 import {
@@ -8,10 +12,13 @@ import {
   type PlannedNotification,
 } from '../../domain/reminders/planned-notification';
 import type { Instant } from '../../domain/time/time-range';
+import type { Formatter } from '../../i18n/formatter';
+import { getBillingRoute } from '../billing/billing-routes';
 import { getReadingRoute } from './reminder-routes';
 
 interface PlanContext {
   t: TFunction;
+  formatter: Formatter;
   now: Instant;
   /** The device's zone, in which the system evaluates repeating triggers. */
   timeZone: string;
@@ -34,15 +41,35 @@ function toReminderNotification(
   };
 }
 
+function toDeadlineNotification(
+  { deadline: { meter, contract, lastDay }, firesAt }: DeadlineNotification,
+  { t, formatter, isRedacted }: PlanContext,
+): PlannedNotification {
+  const date = formatter.formatLocalDate(lastDay);
+  return {
+    title: t('offers.notice.notificationTitle'),
+    body: isRedacted
+      ? t('offers.notice.redactedBody')
+      : t('offers.notice.approachingTitle', { name: meter.name, date }),
+    route: getBillingRoute(contract.id),
+    trigger: { type: 'once', firesAt },
+  };
+}
+
 /** Lists every notification that should be pending on this device. */
 export function planNotifications(
   household: Household,
   context: PlanContext,
 ): PlannedNotification[] {
   const { now, timeZone } = context;
-  return planReminders(listActiveReminders(household), {
+  const deadlines = planDeadlineNotifications(household, now, timeZone);
+  const reminders = planReminders(listActiveReminders(household), {
     now,
     timeZone,
-    capacity: MAX_PENDING_NOTIFICATIONS,
-  }).map((plannedReminder) => toReminderNotification(plannedReminder, context));
+    capacity: MAX_PENDING_NOTIFICATIONS - deadlines.length,
+  });
+  return [
+    ...reminders.map((reminder) => toReminderNotification(reminder, context)),
+    ...deadlines.map((deadline) => toDeadlineNotification(deadline, context)),
+  ];
 }

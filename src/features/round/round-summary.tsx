@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listActiveMeters } from '../../domain/meters/arrangement';
 import {
   findRoundReading,
   getStepKey,
@@ -21,6 +22,7 @@ import { Text } from '../../ui/text';
 import { openReadingForm } from '../meters/meter-routes';
 import { appendTariffName } from '../readings/tariff-inputs';
 import { useHousehold } from '../shell/store-context';
+import { UnusualUseNotice } from '../unusual-use/unusual-use-notice';
 
 interface RoundSummaryProps {
   steps: readonly RoundStep[];
@@ -53,6 +55,9 @@ export function RoundSummary({ steps, startedAt }: RoundSummaryProps): ReactElem
           {t('round.summaryHint')}
         </Text>
       </Column>
+      {listActiveMeters(household).map((meter) => (
+        <UnusualUseNotice key={meter.id} meter={meter} since={startedAt} />
+      ))}
       <Card isList>
         {results.map((result) => (
           <ResultRow key={getStepKey(result.step)} {...result} />

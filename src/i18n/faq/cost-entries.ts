@@ -85,4 +85,48 @@ export const listCostEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       keywords: 'Grafik Statistik Auswertung leer nicht genug steigt sinkt',
     },
   },
+  {
+    links: [{ labelKey: 'help.links.openBills', path: '/bills' }],
+    en: {
+      question: 'Would another tariff be cheaper, and when must I give notice?',
+      answer: [
+        [
+          `Under ${quoteLabel('billing.title')}, open your contract and choose ${quoteLabel('offers.compare')}.`,
+          'Type the offer’s unit price, base price and bonus. You see at once what the next twelve months would cost under it and under your contract, with and without the bonus.',
+        ],
+        `In the same place, ${quoteLabel('offers.notice.add')} works out your last day to cancel. The app reminds you from four weeks before, on a phone also by notification.`,
+      ],
+      keywords: 'compare offer switch supplier deal cancel deadline notice period',
+    },
+    de: {
+      question: 'Wäre ein anderer Tarif günstiger, und bis wann muss ich kündigen?',
+      answer: [
+        [
+          `Öffne unter ${quoteLabel('billing.title')} deinen Vertrag und wähle ${quoteLabel('offers.compare')}.`,
+          'Gib Arbeitspreis, Grundpreis und Bonus des Angebots ein. Du siehst sofort, was die nächsten zwölf Monate damit und mit deinem Vertrag kosten würden, mit und ohne Bonus.',
+        ],
+        `An derselben Stelle berechnet ${quoteLabel('offers.notice.add')} den letzten Tag zum Kündigen. Die App erinnert dich ab vier Wochen vorher, auf dem Handy auch per Mitteilung.`,
+      ],
+      keywords: 'Tarifvergleich Angebot Anbieter Versorger Kündigungsfrist Laufzeit',
+    },
+  },
+  {
+    links: [],
+    en: {
+      question: 'Why does the app say that my use is unusually high?',
+      answer: [
+        'After each reading, the app compares your use with what this meter’s history and the season predict. It speaks up if you used at least half as much again, and more than ordinary ups and downs explain. It needs about two months of earlier readings.',
+        `Check the reading for a typo first. For water, turn off every tap and see whether the meter still moves. If you know the cause, such as guests or a cold spell, choose ${quoteLabel('unusualUse.dismiss')}.`,
+      ],
+      keywords: 'warning alert leak burst pipe spike consumption',
+    },
+    de: {
+      question: 'Warum meldet die App einen ungewöhnlich hohen Verbrauch?',
+      answer: [
+        'Nach jedem Ablesen vergleicht die App deinen Verbrauch mit dem, was der bisherige Verlauf und die Jahreszeit erwarten lassen. Sie meldet sich, wenn er mindestens um die Hälfte höher ist und übliche Schwankungen das nicht erklären. Dafür braucht sie etwa zwei Monate an früheren Ständen.',
+        `Prüfe den Stand zuerst auf Tippfehler. Dreh bei Wasser alle Hähne zu und sieh nach, ob der Zähler weiterläuft. Kennst du den Grund, etwa Besuch oder eine Kältewelle, wähle ${quoteLabel('unusualUse.dismiss')}.`,
+      ],
+      keywords: 'Warnung Hinweis Leck Rohrbruch Mehrverbrauch auffällig',
+    },
+  },
 ];

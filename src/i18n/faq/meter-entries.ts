@@ -130,4 +130,33 @@ export const listMeterEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       keywords: 'sortieren Reihenfolge Icon Hex Design',
     },
   },
+  {
+    links: [{ labelKey: 'solar.setup.title', path: '/solar/new' }],
+    en: {
+      question: 'How do I track my solar panels?',
+      answer: [
+        [
+          `Choose ${quoteLabel('meterEditor.newTitle')}, then ${quoteLabel('solar.setup.title')}.`,
+          'For import, feed-in and generation, pick a meter that you have or let the app add one. Enter your feed-in rate.',
+          'Read all three on the same day, about once a month.',
+        ],
+        'Own use is generation minus feed-in, and house use is own use plus import. Self-sufficiency is the share of house use that came from your panels. Net cost is what you pay for import minus your feed-in income.',
+        `If you only know what your panels generate, add an electricity meter and set ${quoteLabel('solar.flow.label')} under ${quoteLabel('common.more')}.`,
+      ],
+      keywords: 'PV photovoltaic export generation self-consumption inverter battery',
+    },
+    de: {
+      question: 'Wie erfasse ich meine Solaranlage?',
+      answer: [
+        [
+          `Wähle ${quoteLabel('meterEditor.newTitle')} und dann ${quoteLabel('solar.setup.title')}.`,
+          'Wähle für Bezug, Einspeisung und Erzeugung einen vorhandenen Zähler oder lass einen anlegen. Gib deine Einspeisevergütung ein.',
+          'Lies alle drei am selben Tag ab, etwa einmal im Monat.',
+        ],
+        'Eigenverbrauch ist Erzeugung minus Einspeisung, Hausverbrauch ist Eigenverbrauch plus Bezug. Die Autarkie ist der Anteil des Hausverbrauchs, der aus deiner Anlage kam. Unterm Strich bleiben die Bezugskosten minus die Einspeisevergütung.',
+        `Kennst du nur die Erzeugung, etwa beim Balkonkraftwerk, lege einen Stromzähler an und stelle unter ${quoteLabel('common.more')} den Punkt ${quoteLabel('solar.flow.label')} um.`,
+      ],
+      keywords: 'PV Photovoltaik Zweirichtungszähler Wechselrichter Ertrag Speicher',
+    },
+  },
 ];

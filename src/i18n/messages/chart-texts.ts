@@ -31,6 +31,10 @@ export const chartTexts = defineMessages({
     },
     series: {
       consumption: 'Consumption',
+      generation: 'Generation',
+      export: 'Feed-in',
+      ownUse: 'Own use',
+      income: 'Income',
       high: 'High tariff',
       low: 'Low tariff',
       change: 'Change',
@@ -122,6 +126,10 @@ export const chartTexts = defineMessages({
     },
     series: {
       consumption: 'Verbrauch',
+      generation: 'Erzeugung',
+      export: 'Einspeisung',
+      ownUse: 'Eigenverbrauch',
+      income: 'Einnahmen',
       high: 'Hochtarif',
       low: 'Niedertarif',
       change: 'Veränderung',

@@ -33,6 +33,8 @@ export const report = defineMessages({
     },
     columns: {
       meter: 'Meter',
+      flow: 'Counts',
+      quantity: 'Quantity',
       period: 'Period',
       firstDay: 'First day',
       lastDay: 'Last day',
@@ -87,6 +89,8 @@ export const report = defineMessages({
     },
     columns: {
       meter: 'Zähler',
+      flow: 'Misst',
+      quantity: 'Menge',
       period: 'Zeitraum',
       firstDay: 'Erster Tag',
       lastDay: 'Letzter Tag',

@@ -1,6 +1,7 @@
 import { flatGroup } from 'd3-array';
 
 import { QUALITY, type ChartData } from '../../domain/charts/chart-data';
+import { isFavorableChange } from '../../domain/solar/meter-flow';
 import type { ChartPalette } from './chart-palette';
 import {
   createHatchPath,
@@ -125,8 +126,9 @@ export function createBarMarks(
   const isSpaced = bandWidth >= MIN_SPACED_BAND_WIDTH;
   const listLayers = (index: number): Layer[] =>
     data.series.map(({ values, qualities }, seriesIndex) => {
-      const isDecrease = data.mark === 'changeBars' && values[index] < 0;
-      const color = isDecrease ? palette.positive : seriesColors[seriesIndex];
+      const isFavorable =
+        data.mark === 'changeBars' && isFavorableChange(data.flow ?? 'consumption', values[index]);
+      const color = isFavorable ? palette.positive : seriesColors[seriesIndex];
       return { value: values[index], color, quality: qualities[index] };
     });
 

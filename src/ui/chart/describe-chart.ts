@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { ArrangedChart } from '../../domain/charts/chart-arrangement';
 import { isStacked, QUALITY, type ChartData } from '../../domain/charts/chart-data';
 import { classifyChange } from '../../domain/curve/trend';
+import { earnsIncome, type MeterFlow } from '../../domain/solar/meter-flow';
 import {
   describePosition,
   describeRange,
@@ -12,6 +13,7 @@ import {
   getSeriesLabel,
   type ChartLocale,
 } from './chart-labels';
+import { getDefaultChartTitle } from './flow-titles';
 import { TEMPERATURE_UNIT } from './value-axis';
 
 export interface ValueCell {
@@ -30,28 +32,39 @@ export interface ValueRow {
   cells: ValueCell[];
 }
 
-export function getChartTitle(t: TFunction, chart: Pick<ArrangedChart, 'id' | 'title'>): string {
-  return chart.title ?? t(`chartTexts.titles.${chart.id}`);
+export function getChartTitle(
+  t: TFunction,
+  chart: Pick<ArrangedChart, 'id' | 'title'>,
+  flow: MeterFlow = 'consumption',
+): string {
+  return chart.title ?? getDefaultChartTitle(t, chart.id, flow);
 }
 
 /** The line of words that a chart opens with. */
 export function describeFinding(
   locale: ChartLocale,
-  { finding, axis, valueUnit }: ChartData,
+  { finding, axis, valueUnit, flow }: ChartData,
 ): string {
   const { t, formatter } = locale;
   const format = (value: number): string => formatValue(formatter, valueUnit, value);
+  const describeChange = (ratio: number, period: string | number, previous: string): string => {
+    const direction = classifyChange(ratio);
+    const texts = { period, previous, percent: formatter.formatPercent(Math.abs(ratio)) };
+    return flow
+      ? t(`solar.charts.change.${direction}`, { ...texts, noun: t(`solar.charts.nouns.${flow}`) })
+      : t(`chartTexts.change.${direction}`, texts);
+  };
   switch (finding.type) {
     case 'total':
       return t('chartTexts.total', { amount: format(finding.total) });
     case 'average':
       return t(`chartTexts.average.${finding.unit}`, { amount: format(finding.average) });
     case 'change': {
-      const sentence = t(`chartTexts.change.${classifyChange(finding.ratio)}`, {
-        period: getPositionName(locale, axis, finding.index),
-        percent: formatter.formatPercent(Math.abs(finding.ratio)),
-        previous: t(`chartTexts.previous.${finding.unit}`),
-      });
+      const sentence = describeChange(
+        finding.ratio,
+        getPositionName(locale, axis, finding.index),
+        t(`chartTexts.previous.${finding.unit}`),
+      );
       return finding.isEstimated ? t('chartTexts.estimatedFinding', { sentence }) : sentence;
     }
     case 'peak':
@@ -60,13 +73,13 @@ export function describeFinding(
         amount: format(finding.average),
       });
     case 'comparison':
-      return t(`chartTexts.change.${classifyChange(finding.ratio)}`, {
-        period: finding.year,
-        percent: formatter.formatPercent(Math.abs(finding.ratio)),
-        previous: t(finding.monthCount === 12 ? 'chartTexts.wholeYear' : 'chartTexts.sameMonths', {
+      return describeChange(
+        finding.ratio,
+        finding.year,
+        t(finding.monthCount === 12 ? 'chartTexts.wholeYear' : 'chartTexts.sameMonths', {
           year: finding.earlierYear,
         }),
-      });
+      );
     case 'savings':
       return finding.total > 0
         ? t('chartTexts.savings', { amount: format(finding.total) })
@@ -76,11 +89,17 @@ export function describeFinding(
       const decimals = finding.stage === 'forecast' ? 0 : 2;
       const balance = Number(finding.balance.toFixed(decimals));
       if (balance === 0) return t('chartTexts.settled');
-      return t(`chartTexts.${balance > 0 ? 'refund' : 'extraPayment'}.${finding.stage}`, {
-        amount: formatter.formatMoney(Math.abs(balance), decimals),
-      });
+      const amount = formatter.formatMoney(Math.abs(balance), decimals);
+      return flow && earnsIncome(flow)
+        ? t(`solar.charts.${balance > 0 ? 'payout' : 'repayment'}.${finding.stage}`, { amount })
+        : t(`chartTexts.${balance > 0 ? 'refund' : 'extraPayment'}.${finding.stage}`, { amount });
     }
   }
+}
+
+/** Tells whether the finding reports more generation, export or own use. */
+export function reportsGain({ finding, flow }: ChartData): boolean {
+  return flow !== undefined && 'ratio' in finding && classifyChange(finding.ratio) === 'up';
 }
 
 /** The line under the finding: the time that the chart covers, and the total behind an average. */

@@ -9,13 +9,12 @@ import {
   ENERGY_UNIT,
   suggestStartDate,
 } from '../../../domain/billing/new-contract';
-import { MAX_NAME_LENGTH } from '../../../domain/field-schemas';
 import type { Meter } from '../../../domain/meters/meter';
+import { earnsIncome, getMeterFlow } from '../../../domain/solar/meter-flow';
 import { useFormatter } from '../../../i18n/formatter-context';
 import { Card } from '../../../ui/card';
 import { FormField } from '../../../ui/form/form-field';
 import { FormScreen } from '../../../ui/form/form-screen';
-import { TextField } from '../../../ui/form/text-field';
 import { useFormSubmit } from '../../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../../ui/form/use-validated-form';
 import { navigateBack } from '../../../ui/navigate-back';
@@ -29,7 +28,7 @@ import { useDevice } from '../../shell/services';
 import { useHousehold, useStore } from '../../shell/store-context';
 import { useRouteContract } from '../billing-routes';
 import { useToday } from '../use-today';
-import { ContractAmountField, ContractDateField } from './bound-fields';
+import { ContractAmountField, ContractDateField, ContractNameField } from './bound-fields';
 import {
   getPriceUnit,
   toContract,
@@ -49,7 +48,13 @@ export function NewContractScreen(): ReactElement {
   const [id] = useState(useDevice().createId);
   if (!meter) return <NotFoundScreen />;
   const startsOn = suggestStartDate(household, meter.id, today);
-  const contract = createContract({ id, meterId: meter.id, startsOn, prices: createPrices('0') });
+  const contract = createContract({
+    id,
+    meterId: meter.id,
+    startsOn,
+    prices: createPrices('0'),
+    isFeedIn: earnsIncome(getMeterFlow(household, meter)),
+  });
   return <ContractEditor meter={meter} contract={contract} isNew />;
 }
 
@@ -124,18 +129,7 @@ function ContractEditor({ meter, contract, isNew }: ContractEditorProps): ReactE
         label={t('form.lastDay')}
         hint={t('contracts.lastDayHint')}
       />
-      <FormField
-        control={form.control}
-        name="name"
-        render={(field) => (
-          <TextField
-            {...field}
-            label={t('form.name')}
-            placeholder={t('contracts.nameExample')}
-            maxLength={MAX_NAME_LENGTH}
-          />
-        )}
-      />
+      <ContractNameField form={form} />
       <MoreContractFields {...fieldProps} />
     </FormScreen>
   );

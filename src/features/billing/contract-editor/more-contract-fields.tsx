@@ -6,10 +6,9 @@ import { BILLING_MONTH_COUNTS } from '../../../domain/billing/contract';
 import { Section } from '../../../ui/card';
 import { FormField } from '../../../ui/form/form-field';
 import { MoreSection } from '../../../ui/form/more-section';
-import { NumberField } from '../../../ui/form/number-field';
 import { SelectField } from '../../../ui/form/select-field';
 import { SwitchField } from '../../../ui/form/switch-field';
-import { ContractAmountField } from './bound-fields';
+import { BonusField, TaxField } from './bound-fields';
 import { AdvanceChangeFields, PriceChangeFields } from './change-fields';
 import type { ContractFieldsProps, ContractForm } from './contract-form';
 import { FurtherPriceFields } from './prices-fields';
@@ -96,25 +95,8 @@ function BillFields({ form }: { form: ContractForm }): ReactElement {
           <SelectField {...field} label={t('contracts.billingPeriod')} options={intervalOptions} />
         )}
       />
-      <FormField
-        control={control}
-        name="taxPercent"
-        render={(field) => (
-          <NumberField
-            {...field}
-            label={t('contracts.tax')}
-            hint={t('contracts.taxHint')}
-            suffix="%"
-            expectedDecimals={3}
-          />
-        )}
-      />
-      <ContractAmountField
-        form={form}
-        name="bonus"
-        label={t('contracts.bonus')}
-        hint={t('contracts.bonusHint')}
-      />
+      <TaxField form={form} />
+      <BonusField form={form} />
       <FormField
         control={control}
         name="isFeedIn"

@@ -4,6 +4,7 @@ import { NOMINAL_PERIOD_MS, type ChartContext } from '../../../domain/charts/cha
 import { createExportChartContext, generatePeriodFigures } from '../../../domain/export/analysis';
 import { getUseRange } from '../../../domain/export/export-scope';
 import type { Meter } from '../../../domain/meters/meter';
+import { getMeterFlow } from '../../../domain/solar/meter-flow';
 import { createChartGeometry } from '../../../ui/chart/chart-geometry';
 import { describeRange } from '../../../ui/chart/chart-labels';
 import { listLegendEntries } from '../../../ui/chart/chart-legend';
@@ -28,7 +29,7 @@ function findFirstChart(
     if (!isChartData(data)) continue;
     const chart = getArrangedChart(chartContext.household.chartConfigs, chartId);
     return {
-      title: getChartTitle(context.t, chart),
+      title: getChartTitle(context.t, chart, chartContext.flow),
       captions: [describeFinding(context, data), describeScope(context, data)],
       geometry: createChartGeometry(context, data, CHART_OPTIONS),
       legend: listLegendEntries(context, data, CHART_OPTIONS.palette),
@@ -61,11 +62,12 @@ export function listPeriodTableBlocks(context: ReportContext, meter: Meter): Pdf
   const useRange = getUseRange(scope, meter);
   if (!useRange) return [];
   const unit = useRange.end - useRange.start > MAX_MONTHLY_TABLE_MS ? 'year' : 'month';
+  const flow = getMeterFlow(scope.household, meter);
   const rows = [...generatePeriodFigures(scope, meter, unit)].map((figures) => ({
     cells: [
       describeRange(context, figures.period),
       describeReportRemarks(context, figures),
-      ...listFigureCells(context, meter, figures),
+      ...listFigureCells(context, meter, figures, flow),
     ],
   }));
   // A single period would repeat the summary.
@@ -76,7 +78,7 @@ export function listPeriodTableBlocks(context: ReportContext, meter: Meter): Pdf
     columns: [
       { title: t('report.columns.period'), flex: 5 },
       { title: t('report.columns.remarks'), flex: 5.6 },
-      ...listFigureColumns(context),
+      ...listFigureColumns(context, flow),
     ],
     rows,
   });

@@ -5,6 +5,7 @@ import { getReadingRange } from '../../../domain/export/export-scope';
 import { getSerial } from '../../../domain/household';
 import type { Meter } from '../../../domain/meters/meter';
 import { toMicros } from '../../../domain/numbers/micros';
+import { earnsIncome, type MeterFlow } from '../../../domain/solar/meter-flow';
 import { DAY_MS, SHORTEST_DAY_MS } from '../../../domain/time/time-range';
 import type { TableColumn } from '../../../ui/pdf/pdf-content';
 import type { ReportContext } from './report-context';
@@ -33,10 +34,19 @@ export function describeCounter({ t, scope }: ReportContext, meter: Meter): stri
   return serial && t('meters.serial', { serial });
 }
 
-/** The columns that `listFigureCells` fills. */
-export function listFigureColumns({ t, options }: ReportContext): TableColumn[] {
-  const titles = [t('report.columns.use'), t('report.columns.dailyUse')];
-  if (options.includesCosts) titles.push(t('report.columns.cost'));
+/** Returns the word that replaces "use" for `flow`, or null for consumption. */
+export function describeFlow(t: TFunction, flow: MeterFlow): string | null {
+  return flow === 'consumption' ? null : t(`chartTexts.series.${flow}`);
+}
+
+/** The columns that `listFigureCells` fills. A table of several meters takes the default `flow`. */
+export function listFigureColumns(
+  { t, options }: ReportContext,
+  flow: MeterFlow = 'consumption',
+): TableColumn[] {
+  const titles = [describeFlow(t, flow) ?? t('report.columns.use'), t('report.columns.dailyUse')];
+  if (options.includesCosts)
+    titles.push(t(earnsIncome(flow) ? 'chartTexts.series.income' : 'report.columns.cost'));
   return titles.map((title) => ({ title, flex: 3, anchor: 'end' }));
 }
 
@@ -44,6 +54,7 @@ export function listFigureCells(
   { t, formatter, options }: ReportContext,
   meter: Meter,
   { use, coveredMs, cost }: PeriodFigures,
+  flow: MeterFlow = 'consumption',
 ): string[] {
   if (use === null) return Array<string>(options.includesCosts ? 3 : 2).fill(NO_VALUE);
   const cells = [
@@ -53,6 +64,10 @@ export function listFigureCells(
       : formatter.formatAmount((use * DAY_MS) / coveredMs, meter.unit),
   ];
   if (options.includesCosts)
-    cells.push(cost === null ? t('savings.noPrice') : formatter.formatMoney(cost));
+    cells.push(
+      cost === null
+        ? t('savings.noPrice')
+        : formatter.formatMoney(earnsIncome(flow) ? -cost : cost),
+    );
   return cells;
 }

@@ -11,9 +11,11 @@ import {
   type ReadingsEntry,
 } from '../../../domain/readings/history';
 import type { Reading, Tariff } from '../../../domain/readings/reading';
+import { getMeterFlow } from '../../../domain/solar/meter-flow';
 import type { Figure, PdfBlock, TableColumn, TableRow } from '../../../ui/pdf/pdf-content';
 import { appendTariffName } from '../../readings/tariff-inputs';
 import { createTitledTable, joinDetails } from '../titled-table';
+import { describeFlow } from './describe-figures';
 import type { ReportContext } from './report-context';
 
 const ENTRIES_PER_SLICE = 200;
@@ -37,6 +39,12 @@ function listColumnNames(meter: Meter): ColumnName[] {
       ? ['period', 'tariff', 'use', 'note']
       : ['date', 'tariff', 'reading', 'delta', 'note'];
   return names.filter((name) => name !== 'tariff' || meter.hasTariffs);
+}
+
+function getColumnTitle({ t, scope }: ReportContext, meter: Meter, name: ColumnName): string {
+  const isAmount = name === 'use' || name === 'delta';
+  const flowTitle = isAmount ? describeFlow(t, getMeterFlow(scope.household, meter)) : null;
+  return flowTitle ?? t(`report.columns.${name}`);
 }
 
 function describeTariff({ t }: ReportContext, tariff: Tariff): string {
@@ -111,7 +119,7 @@ export async function listReadingTableBlocks(
     sectionTitle: meter.name,
     columns: columnNames.map((name) => ({
       ...COLUMN_LAYOUTS[name],
-      title: t(`report.columns.${name}`),
+      title: getColumnTitle(context, meter, name),
     })),
     rows,
   });
@@ -137,7 +145,7 @@ function listCounterFigures(context: ReportContext, meter: Meter, tariff: Tariff
     describeReading(t('report.firstReading'), 0),
     describeReading(t('report.lastReading'), lastIndex),
     {
-      label: t('report.useBetween'),
+      label: describeFlow(t, getMeterFlow(scope.household, meter)) ?? t('report.useBetween'),
       value:
         coverage === 'none'
           ? t('report.remarks.noData')

@@ -14,6 +14,7 @@ import { listBillBlocks, listReportedBills } from './bill-blocks';
 import { describeCounter } from './describe-figures';
 import { listCounterFigureBlocks, listReadingTableBlocks } from './reading-blocks';
 import type { ReportContext } from './report-context';
+import { listSolarBlocks } from './solar-blocks';
 import { listSummaryBlocks } from './summary-blocks';
 
 function createTitle({ t, formatter, scope }: ReportContext): PdfBlock {
@@ -78,5 +79,10 @@ export async function listReportBlocks(
     meterBlocks.push(...(await listMeterBlocks(meterJob, context, meter)));
   }
   // The summary is calculated last, when every meter's curves are cached.
-  return [createTitle(context), ...listSummaryBlocks(context), ...meterBlocks];
+  return [
+    createTitle(context),
+    ...listSummaryBlocks(context),
+    ...listSolarBlocks(context),
+    ...meterBlocks,
+  ];
 }

@@ -3,10 +3,12 @@ import { sumMoney } from '../../../domain/billing/money';
 import { measureFigures, type PeriodFigures } from '../../../domain/export/analysis';
 import { getUseRange } from '../../../domain/export/export-scope';
 import type { Meter } from '../../../domain/meters/meter';
+import { getMeterFlow } from '../../../domain/solar/meter-flow';
 import type { PdfBlock, TableRow } from '../../../ui/pdf/pdf-content';
-import { createTitledTable } from '../titled-table';
+import { createTitledTable, joinDetails } from '../titled-table';
 import {
   describeCounter,
+  describeFlow,
   describeReportRemarks,
   listFigureCells,
   listFigureColumns,
@@ -19,7 +21,8 @@ interface MeterSummary {
 }
 
 function createMeterRow(context: ReportContext, { meter, figures }: MeterSummary): TableRow {
-  const counter = describeCounter(context, meter);
+  const flow = describeFlow(context.t, getMeterFlow(context.scope.household, meter));
+  const counter = joinDetails([flow !== meter.name && flow, describeCounter(context, meter)]);
   const remarks = describeReportRemarks(context, figures);
   return {
     cells: [
@@ -61,10 +64,15 @@ export function listSummaryBlocks(context: ReportContext): PdfBlock[] {
     if (names.length > 0) notes.push(t('report.totalNote', { names: names.join(', ') }));
   }
 
+  const [useColumn, ...otherColumns] = listFigureColumns(context);
+  const isAllConsumption = meters.every(
+    (meter) => getMeterFlow(household, meter) === 'consumption',
+  );
   const columns = [
     { title: t('report.columns.meter'), flex: 5 },
     { title: t('report.columns.period'), flex: 5.6 },
-    ...listFigureColumns(context),
+    isAllConsumption ? useColumn : { ...useColumn, title: t('report.columns.quantity') },
+    ...otherColumns,
   ];
   return [
     ...createTitledTable(t, { title: t('report.summary'), columns, rows }),

@@ -1,0 +1,1 @@
+export { NoticePeriodScreen as default } from '../../../features/offers/notice-period-screen';

@@ -1,0 +1,1 @@
+export { SolarScreen as default } from '../../features/solar/solar-screen';

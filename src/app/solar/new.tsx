@@ -1,0 +1,1 @@
+export { SolarSetupScreen as default } from '../../features/solar/setup-screen';

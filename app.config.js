@@ -35,12 +35,15 @@ module.exports = ({ projectRoot }) => {
         foregroundImage: resolveAsset('icon-foreground.png'),
         backgroundColor: ICON_BACKGROUND,
       },
+      // Libraries request these for features that the app does not use.
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.READ_MEDIA_IMAGES',
         'android.permission.RECORD_AUDIO',
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.WRITE_EXTERNAL_STORAGE',
+        'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       ],
     },
     web: { output: 'single', favicon: resolveAsset('icon.png') },

@@ -1,24 +1,12 @@
 const { AndroidConfig, withEntitlementsPlist } = require('expo/config-plugins');
 
+const MAVEN_PERMISSIONS = require('./permissions/maven-permissions.json');
+
 // expo-notifications bundles Firebase Cloud Messaging and ShortcutBadger. The app uses neither.
 const UNUSED_PERMISSIONS = [
+  'android.permission.WAKE_LOCK',
   'com.google.android.c2dm.permission.RECEIVE',
-  'android.permission.READ_APP_BADGE',
-  'com.anddoes.launcher.permission.UPDATE_COUNT',
-  'com.htc.launcher.permission.READ_SETTINGS',
-  'com.htc.launcher.permission.UPDATE_SHORTCUT',
-  'com.huawei.android.launcher.permission.CHANGE_BADGE',
-  'com.huawei.android.launcher.permission.READ_SETTINGS',
-  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
-  'com.majeur.launcher.permission.UPDATE_BADGE',
-  'com.oppo.launcher.permission.READ_SETTINGS',
-  'com.oppo.launcher.permission.WRITE_SETTINGS',
-  'com.sec.android.provider.badge.permission.READ',
-  'com.sec.android.provider.badge.permission.WRITE',
-  'com.sonyericsson.home.permission.BROADCAST_BADGE',
-  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
-  'me.everything.badger.permission.BADGE_COUNT_READ',
-  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+  ...MAVEN_PERMISSIONS['me.leolin:ShortcutBadger'],
 ];
 
 /** A config plugin. List it before expo-notifications, because mods run in reverse order. */

@@ -9,6 +9,7 @@ import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { radius, spacing, useAppTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const APPEARANCE_BY_SEVERITY = {
   info: { icon: Info, tone: 'normal', background: 'surfaceVariant' },
@@ -28,6 +29,7 @@ interface NoticeProps {
 export function Notice({ severity = 'info', title, message, children }: NoticeProps): ReactElement {
   const { icon, tone, background } = APPEARANCE_BY_SEVERITY[severity];
   const backgroundColor = useAppTheme().colors[background];
+  useAnnouncement(severity === 'error' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <Column gap="xs" style={[styles.notice, { backgroundColor }]}>
       <Row accessible role={severity === 'error' ? 'alert' : 'status'} gap="md" align="flex-start">

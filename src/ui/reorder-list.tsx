@@ -6,12 +6,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './icon';
 import { Row } from './layout';
 import { MenuButton, type MenuItem } from './overlay/menu-button';
 import { FLOATING_BUTTON_CLEARANCE } from './screen';
 import { radius, spacing, TOUCH_TARGET, useAppTheme } from './theme';
+
+/** The column of handles. Wherever the drag gesture can start, it prevents scrolling on a phone. */
+const DRAG_AREA = { left: 0, width: spacing.lg + TOUCH_TARGET };
+/** The list reports a move when its spring ends. Reanimated 4 ignores the list's own thresholds. */
+const DROP_SPRING = { energyThreshold: 0.001 };
 
 interface ReorderListProps<Item> {
   items: Item[];
@@ -39,6 +45,7 @@ export function ReorderList<Item>({
 }: ReorderListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const paddingBottom = useSafeAreaInsets().bottom + FLOATING_BUTTON_CLEARANCE;
 
   const listMoveCommands = (index: number): MenuItem[] =>
     [
@@ -80,17 +87,19 @@ export function ReorderList<Item>({
       renderItem={renderItem}
       onDragEnd={({ from, to }) => onMove(from, to)}
       activationDistance={5}
+      dragHitSlop={DRAG_AREA}
+      animationConfig={DROP_SPRING}
       initialNumToRender={30}
       ListHeaderComponent={header}
       containerStyle={styles.list}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingHorizontal: spacing.lg },
   row: { minHeight: 56, marginBottom: spacing.xs, borderRadius: radius.control },
   handle: {
     width: TOUCH_TARGET,

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Column, Row } from './layout';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { spacing } from './theme';
+import { useBackButton } from './use-back-button';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -16,7 +18,7 @@ export interface ScreenHeaderProps {
   isTab?: boolean;
   /** Icon buttons. */
   actions?: ReactNode;
-  /** Defaults to leaving the current route. */
+  /** Also handles Android's back button. Defaults to leaving the current route. */
   onBack?: () => void;
 }
 
@@ -25,12 +27,15 @@ export function ScreenHeader({
   subtitle,
   isTab,
   actions,
-  onBack = navigateBack,
+  onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  useBackButton(useIsFocused() ? onBack : undefined);
   return (
     <Row gap="none" style={styles.header}>
-      {!isTab && <IconButton label={t('common.back')} icon={ArrowLeft} onPress={onBack} />}
+      {!isTab && (
+        <IconButton label={t('common.back')} icon={ArrowLeft} onPress={onBack ?? navigateBack} />
+      )}
       <Column gap="none" fill style={{ paddingLeft: isTab ? spacing.lg : spacing.xs }}>
         <Text role="heading" variant={isTab ? 'headlineMedium' : 'titleLarge'} numberOfLines={2}>
           {title}

@@ -1,8 +1,8 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Delete from 'lucide-react-native/icons/delete';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isValidPin, MAX_PIN_LENGTH, MIN_PIN_LENGTH } from '../../domain/lock/pin';
 import { IconButton } from '../../ui/button';
@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useHardwareKeys } from './use-hardware-keys';
 
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -47,10 +48,7 @@ export function PinPad({
     onSubmit(pin);
   };
   useHardwareKeys(padRef, { appendDigit, deleteDigit, submitPin });
-  // Phones do not announce `role="alert"` by themselves.
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   const renderDigitKey = (digit: string): ReactElement => (
     <Touchable

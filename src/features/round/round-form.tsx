@@ -3,7 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import { getSerial } from '../../domain/household';
 import type { Meter } from '../../domain/meters/meter';
@@ -18,6 +18,7 @@ import { MeterAvatar } from '../../ui/meter-avatar';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { useLock } from '../lock/lock-context';
 import { CounterValueField } from '../readings/counter-value-field';
 import { appendTariffName } from '../readings/tariff-inputs';
@@ -55,7 +56,7 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
   }, [acceptsInput, stepKey]);
 
   const stepName = appendTariffName(t, meter.name, tariff);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(stepName), [stepName]);
+  useAnnouncement(stepName);
 
   // In a browser the pressed button takes the focus. Safari returns it only during the gesture.
   const withInputFocus = (action: () => void) => (): void => {

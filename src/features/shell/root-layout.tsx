@@ -2,9 +2,9 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 
 import { Column, Row } from '../../ui/layout';
+import { ModalHost } from '../../ui/overlay/modal-host';
 import { PromptProvider } from '../../ui/overlay/prompt';
 import { SnackbarProvider } from '../../ui/overlay/snackbar';
 import { useIsWide } from '../../ui/use-is-wide';
@@ -19,6 +19,12 @@ import { NavigationRail } from './navigation-bars';
 import { renderScreenScope } from './screen-scope';
 import { StoreGate } from './store-gate';
 
+const STACK_OPTIONS = {
+  headerShown: false,
+  // On iOS 26, sliding a finger along a chart would otherwise go back. The edge swipe remains.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
@@ -29,7 +35,7 @@ export function RootLayout(): ReactElement {
               <SyncProvider>
                 <LocalizationProvider>
                   <LockGate>
-                    <Portal.Host>
+                    <ModalHost>
                       <PromptProvider>
                         <SnackbarProvider>
                           <Navigation />
@@ -37,7 +43,7 @@ export function RootLayout(): ReactElement {
                           <NotificationScheduler />
                         </SnackbarProvider>
                       </PromptProvider>
-                    </Portal.Host>
+                    </ModalHost>
                   </LockGate>
                 </LocalizationProvider>
               </SyncProvider>
@@ -55,7 +61,7 @@ function Navigation(): ReactElement {
     <Row gap="none" align="stretch" fill>
       {isWide && <NavigationRail />}
       <Column role="main" fill>
-        <Stack screenLayout={renderScreenScope} screenOptions={{ headerShown: false }} />
+        <Stack screenLayout={renderScreenScope} screenOptions={STACK_OPTIONS} />
       </Column>
     </Row>
   );

@@ -3,6 +3,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createI18n } from '../../i18n/create-i18n';
 import { getRootCauseMessage } from '../../i18n/describe-failure';
@@ -22,6 +23,7 @@ export interface StartupProblem {
 /** Uses the device's language, because the user's choice is in the database. */
 export function StartupProblemScreen({ reason, detail }: StartupProblem): ReactElement {
   const device = useDevice();
+  const insets = useSafeAreaInsets();
   const { t } = useMemo(
     () => createI18n(detectLanguage(device.getRegion().languageTags)),
     [device],
@@ -34,7 +36,10 @@ export function StartupProblemScreen({ reason, detail }: StartupProblem): ReactE
   };
   const isWaiting = reason === 'openElsewhere';
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+      contentContainerStyle={styles.content}
+    >
       <EmptyState
         icon={isWaiting ? AppWindow : TriangleAlert}
         title={t(`shell.${reason}.title`)}

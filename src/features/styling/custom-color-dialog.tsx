@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { parseColor } from '../../domain/styling/parse-color';
 import type { MeterStyle } from '../../domain/styling/plan-style-import';
 import { Button } from '../../ui/button';
-import { TextField } from '../../ui/form/text-field';
+import { OverlayTextField } from '../../ui/form/overlay-text-field';
 import { Dialog } from '../../ui/overlay/dialog';
 import { StylePreview } from './style-preview';
 
@@ -36,9 +36,9 @@ export function CustomColorDialog({
   );
   return (
     <Dialog title={t('styling.custom.title')} buttons={buttons} onDismiss={onDismiss}>
-      <TextField
+      <OverlayTextField
         label={t('styling.custom.code')}
-        value={text}
+        initialValue={text}
         onChange={setText}
         hint={t('styling.custom.hint')}
         error={isSubmitted && !color ? t('styling.custom.invalid') : undefined}

@@ -54,6 +54,8 @@ export function DateTimeField({
     if (Platform.OS !== 'android') return setIsSheetOpen(true);
     DateTimePickerAndroid.open({
       ...pickerProps,
+      // The default is the phone's setting, which can differ from the notation in the field.
+      is24Hour: formatter.formatLocalTime('13:00').startsWith('13'),
       neutralButton: isOptional ? { label: t('common.remove') } : undefined,
       onNeutralButtonPress: () => onChange(''),
     });

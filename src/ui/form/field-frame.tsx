@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Column } from '../layout';
 import { Text } from '../text';
 import { radius, spacing, TOUCH_TARGET, useAppTheme } from '../theme';
+import { useAnnouncement } from '../use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -22,6 +23,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
       <Text variant="labelLarge">{label}</Text>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH } from '../../domain/field-schemas';
 import { Button } from '../button';
 import { Dialog } from '../overlay/dialog';
-import { TextField } from './text-field';
+import { OverlayTextField } from './overlay-text-field';
 
 interface NameDialogProps {
   title: string;
@@ -36,9 +36,9 @@ export function NameDialog({
   );
   return (
     <Dialog title={title} buttons={buttons} onDismiss={onDismiss}>
-      <TextField
+      <OverlayTextField
         label={t('form.name')}
-        value={name}
+        initialValue={initialName}
         onChange={setName}
         error={isSubmitted && isEmpty ? t('form.nameRequired') : undefined}
         maxLength={MAX_NAME_LENGTH}

@@ -29,6 +29,7 @@ export function PickerButton({
     <FieldFrame {...field}>
       <Touchable
         aria-label={`${field.label}: ${text}`}
+        accessibilityHint={field.error ?? field.hint}
         disabled={disabled}
         onPress={onPress}
         style={[boxStyle, styles.button]}

@@ -7,7 +7,7 @@ import { Icon } from '../icon';
 import { ListRow } from '../list-row';
 import { Sheet } from '../overlay/sheet';
 import { spacing } from '../theme';
-import { TextField } from './text-field';
+import { OverlayTextField } from './overlay-text-field';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 12;
 
@@ -42,9 +42,9 @@ export function SelectSheet<Value>({
     <Sheet title={title} onDismiss={onDismiss}>
       {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
         <View style={styles.search}>
-          <TextField
+          <OverlayTextField
             label={t('common.search')}
-            value={query}
+            initialValue=""
             onChange={setQuery}
             autoCorrect={false}
           />

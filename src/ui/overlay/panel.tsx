@@ -39,7 +39,7 @@ export function Panel({ label, position, onDismiss, children }: PanelProps): Rea
           style={[
             styles.frame,
             isBottom ? styles.bottomFrame : styles.centerFrame,
-            { marginTop: insets.top },
+            { marginTop: insets.top, marginBottom: isBottom ? 0 : insets.bottom },
           ]}
         >
           <View

@@ -1,10 +1,11 @@
-import { createContext, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonVariant } from '../button';
 import { Text } from '../text';
 import { useRequiredContext } from '../use-required-context';
 import { Dialog } from './dialog';
+import { PromptContext } from './overlay-contexts';
 
 export interface PromptChoice<Value extends string> {
   value: Value;
@@ -28,8 +29,6 @@ export type ShowPrompt = <const Value extends string>(
 interface OpenPrompt extends PromptOptions<string> {
   resolve: (value: string | null) => void;
 }
-
-const PromptContext = createContext<ShowPrompt | null>(null);
 
 export function usePrompt(): ShowPrompt {
   return useRequiredContext(PromptContext, 'PromptProvider');

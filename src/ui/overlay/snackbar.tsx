@@ -1,9 +1,11 @@
-import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { NARROW_CONTENT_WIDTH, radius } from '../theme';
+import { useAnnouncement } from '../use-announcement';
 import { useRequiredContext } from '../use-required-context';
+import { SnackbarContext } from './overlay-contexts';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10_000;
@@ -16,15 +18,13 @@ interface SnackbarAction {
   onPress: () => void;
 }
 
-type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
+export type ShowSnackbar = (message: string, action?: SnackbarAction) => void;
 
 interface SnackbarContent {
   sequenceNumber: number;
   message: string;
   action?: SnackbarAction;
 }
-
-const SnackbarContext = createContext<ShowSnackbar | null>(null);
 
 export function useSnackbar(): ShowSnackbar {
   return useRequiredContext(SnackbarContext, 'SnackbarProvider');
@@ -39,6 +39,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }): ReactEl
       action,
     }));
   }, []);
+  // Paper's Snackbar is a live region, which iOS does not support.
+  useAnnouncement(Platform.OS === 'ios' ? content?.message : undefined);
 
   return (
     <SnackbarContext value={showSnackbar}>

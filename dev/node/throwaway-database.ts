@@ -9,6 +9,8 @@ export interface ThrowawayDatabase {
   url: string;
   /** Runs a statement on a connection of its own, and returns the rows. */
   query: (statement: string, parameters?: unknown[]) => Promise<Record<string, unknown>[]>;
+  /** Returns every row of every table as text, with bytes in hexadecimal. */
+  dumpRows: () => Promise<string>;
   drop: () => Promise<void>;
 }
 
@@ -24,6 +26,17 @@ async function queryOnce(
   } finally {
     await client.end();
   }
+}
+
+async function dumpRows(url: string): Promise<string> {
+  const tables = await queryOnce(
+    url,
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
+  );
+  const selects = tables
+    .map(({ tablename }) => String(tablename))
+    .map((tableName) => `SELECT ${tableName}::text AS line FROM ${tableName}`);
+  return JSON.stringify(await queryOnce(url, selects.join(' UNION ALL ')));
 }
 
 /** The default roles of Docker's image, of Homebrew and Postgres.app, and of Debian's socket. */
@@ -66,6 +79,7 @@ export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
     name,
     url: url.href,
     query: (statement, parameters) => queryOnce(url.href, statement, parameters),
+    dumpRows: () => dumpRows(url.href),
     drop: async () => {
       await queryOnce(maintenanceUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
     },

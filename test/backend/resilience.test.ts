@@ -25,16 +25,6 @@ async function startBackendBehindProxy() {
   return { proxy, ...(await startBackend({ DATABASE_URL: proxy.url, DATABASE_POOL_SIZE: 1 })) };
 }
 
-async function dumpRows() {
-  const tables = await database.query(
-    `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
-  );
-  const selects = tables.map(
-    ({ tablename }) => `SELECT ${tablename}::text AS line FROM ${tablename}`,
-  );
-  return JSON.stringify(await database.query(selects.join(' UNION ALL ')));
-}
-
 describe('several servers', () => {
   test('starting together, they apply each migration once', async () => {
     await Promise.all([startBackend(), startBackend(), startBackend()]);
@@ -129,7 +119,7 @@ describe('failures', () => {
 describe('privacy', () => {
   test("the database holds a token's hash, and neither the token nor the address", async () => {
     await (await startBackend()).cloud.backups.writeFile(token, createUpload());
-    const dump = await dumpRows();
+    const dump = await database.dumpRows();
     expect(dump).toContain(createHash('sha256').update(token).digest('hex'));
     expect(dump).not.toMatch(new RegExp(`${token}|127\\.0\\.0\\.1`));
   });
@@ -148,10 +138,10 @@ describe('privacy', () => {
     });
     await cloud.syncLog.push(token, { head: null, batchId: 'b', content });
     const hex = Buffer.from(content).toString('hex');
-    expect(await dumpRows()).toContain(hex);
+    expect(await database.dumpRows()).toContain(hex);
 
     await cloud.households.erase(token);
-    expect(await dumpRows()).not.toContain(hex);
+    expect(await database.dumpRows()).not.toContain(hex);
   });
 
   test('a request is logged by its route, without its token, name or address', async () => {

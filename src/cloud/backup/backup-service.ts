@@ -21,6 +21,8 @@ const SAFETY_COPY_FRACTION = 0.3;
 
 export type BackupTrigger = 'daily' | 'leavingApp';
 
+export type WriteJob = (writer: Writer, control: JobControl) => Promise<void>;
+
 /** Makes and restores backups. A new backup is only queued: `uploads.uploadPending` sends it. */
 export class BackupService {
   readonly localBackups: LocalBackups;
@@ -80,28 +82,26 @@ export class BackupService {
   /** Replaces all household data in one transaction. Returns the safety copy, if there was data. */
   restoreData(data: HouseholdData, control: JobControl = {}): Promise<BackupEntry | null> {
     const { store } = this.environment;
-    const writeControl = createStageControl(control, SAFETY_COPY_FRACTION, 1);
     return this.writeAfterSafetyCopy(
-      (writer) => replaceHousehold(writer, store.getHousehold(), data, writeControl),
-      createStageControl(control, 0, SAFETY_COPY_FRACTION),
+      (writer, writeControl) => replaceHousehold(writer, store.getHousehold(), data, writeControl),
+      control,
     );
   }
 
   /** Runs `operation` on exactly the data that the returned safety copy holds. */
-  writeAfterSafetyCopy(
-    operation: (writer: Writer) => Promise<void>,
-    control?: JobControl,
-  ): Promise<BackupEntry | null> {
+  writeAfterSafetyCopy(operation: WriteJob, control: JobControl): Promise<BackupEntry | null> {
     const { store } = this.environment;
+    const copyControl = createStageControl(control, 0, SAFETY_COPY_FRACTION);
+    const writeControl = createStageControl(control, SAFETY_COPY_FRACTION, 1);
     return this.enqueue(async () => {
       for (;;) {
         const revision = store.getDeviceSetting(HOUSEHOLD_REVISION);
         const safetyCopy = isHouseholdEmpty(store.getHousehold())
           ? null
-          : await this.localBackups.addBackup(await this.createFile('safety', control));
+          : await this.localBackups.addBackup(await this.createFile('safety', copyControl));
         const isWritten = await store.write(async (writer) => {
           if (store.getDeviceSetting(HOUSEHOLD_REVISION) !== revision) return false;
-          await operation(writer);
+          await operation(writer, writeControl);
           return true;
         });
         if (isWritten) return safetyCopy;

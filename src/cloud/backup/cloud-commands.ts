@@ -1,10 +1,11 @@
+import type { JobControl } from '../../domain/job-control';
 import type { Instant } from '../../domain/time/time-range';
 import { isCloudError } from '../cloud-error';
 import { CLOUD_MODE } from '../cloud-mode';
 import type { CloudServices } from '../cloud-services';
 import type { HouseholdKeys } from '../keys/household-keys';
 import { LAST_SYNC } from '../sync/sync-settings';
-import type { BackupService } from './backup-service';
+import type { BackupService, WriteJob } from './backup-service';
 import { SAVED_CODE_ID, UPLOAD_STATE } from './backup-settings';
 import { recordErasure } from './upload-queue';
 
@@ -65,31 +66,30 @@ export class CloudCommands {
 
   /**
    * Moves this device and its subscription to the household of `keys`. The keys are adopted only
-   * after `loadData` has succeeded, so a device without the household's data never uploads to it.
+   * after `writeData` is committed, so a device without the household's data never uploads to it.
    */
-  joinHousehold<Result>(
+  joinHousehold(
     keys: HouseholdKeys,
     lastBackupAt: Instant | null,
-    loadData: () => Promise<Result>,
-  ): Promise<Result> {
+    writeData: WriteJob,
+    control: JobControl = {},
+  ): Promise<void> {
     const { store } = this.backups.environment;
     return this.backups.uploads.runExclusively(async () => {
       const token = await this.getToken();
-      if (token !== keys.token)
-        await this.cloud.supporters
-          .transferSubscription(token, keys.token)
-          .catch(ignoreRevokedToken);
-      // If the app stops before the keys are switched, the loaded data must not reach the old log.
-      const previousMode = store.getDeviceSetting(CLOUD_MODE);
-      await this.turnCloudOff();
-      const result = await loadData().catch(async (error: unknown) => {
-        await store.write((writer) => writer.setDeviceSetting(CLOUD_MODE, previousMode));
-        throw error;
-      });
+      await this.backups.writeAfterSafetyCopy(async (writer, writeControl) => {
+        await writeData(writer, writeControl);
+        // If the app stops before the keys are switched, the new data must not reach the old log.
+        await writer.setDeviceSetting(CLOUD_MODE, 'off');
+        // Last in the transaction, so that a cancelled or failed join moves no subscription.
+        if (token !== keys.token)
+          await this.cloud.supporters
+            .transferSubscription(token, keys.token)
+            .catch(ignoreRevokedToken);
+      }, control);
       await this.switchKeys(keys, lastBackupAt);
       // The user has just entered this code.
       await store.write((writer) => writer.setDeviceSetting(SAVED_CODE_ID, keys.id));
-      return result;
     });
   }
 

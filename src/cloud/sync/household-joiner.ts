@@ -1,13 +1,14 @@
+import { replaceHousehold } from '../../db/replace-household';
 import { saveConflicts } from '../../db/sync/conflict-writes';
 import { prepareMerge, removeAllRows, resetRowVersions } from '../../db/sync/join-writes';
 import { mergeRemoteRows } from '../../db/sync/merge-rows';
 import type { Writer } from '../../db/writer';
-import { isHouseholdEmpty } from '../../domain/backup/household-data';
+import { isHouseholdEmpty, type HouseholdData } from '../../domain/backup/household-data';
 import { reportProgress, type JobControl } from '../../domain/job-control';
-import { createStageControl, waitUnlessCancelled } from '../../domain/job-stage';
+import { waitUnlessCancelled } from '../../domain/job-stage';
 import type { MeterMatch } from '../../domain/sync/match-meters';
 import { countRows, type SyncedReading } from '../../domain/sync/synced-rows';
-import type { BackupService } from '../backup/backup-service';
+import type { BackupService, WriteJob } from '../backup/backup-service';
 import { CloudBackups } from '../backup/cloud-backups';
 import { CloudCommands } from '../backup/cloud-commands';
 import type { BackupEntry } from '../backup/local-backups';
@@ -18,8 +19,6 @@ import { decodeRows } from './batch-format';
 import { downloadLog, type DownloadedLog } from './download-log';
 import { SENT_BATCH_ID, SYNC_CURSOR } from './sync-settings';
 
-/** The safety copy's share of a join's progress. */
-const SAFETY_COPY_FRACTION = 0.1;
 const ROWS_PER_PROGRESS_REPORT = 200;
 
 /** What a recovery code opens. */
@@ -89,37 +88,34 @@ export class HouseholdJoiner {
   }
 
   /** Makes a safety copy, then takes on the household's data in one transaction. */
-  async joinLog(
+  joinLog(
     { keys, log, backupEntries }: FoundHousehold & { log: DownloadedLog },
     strategy: JoinStrategy,
-    control: JobControl = {},
+    control?: JobControl,
   ): Promise<void> {
-    const { store } = this.backups.environment;
-    const writeData = async (writer: Writer): Promise<void> => {
-      const household = store.getHousehold();
+    const writeData: WriteJob = async (writer, writeControl) => {
+      const household = this.backups.environment.store.getHousehold();
       if (strategy.type === 'replace') await removeAllRows(writer, household);
       else await prepareMerge(writer, household, log.collections, strategy.matches);
-      await mergeLog(writer, log, createStageControl(control, SAFETY_COPY_FRACTION, 1));
+      await mergeLog(writer, log, writeControl);
       await startAtCursor(writer, log.head);
     };
-    const copyControl = createStageControl(control, 0, SAFETY_COPY_FRACTION);
-    await this.commands.joinHousehold(keys, backupEntries.at(0)?.createdAt ?? null, () =>
-      this.backups.writeAfterSafetyCopy(writeData, copyControl),
-    );
+    const lastBackupAt = backupEntries.at(0)?.createdAt ?? null;
+    return this.commands.joinHousehold(keys, lastBackupAt, writeData, control);
   }
 
   /** For a household without a log. The restored rows lose to any that other devices upload later. */
   joinFromBackup(
     { keys, backupEntries }: FoundHousehold,
-    restoreData: () => Promise<unknown>,
+    backup: HouseholdData,
+    control?: JobControl,
   ): Promise<void> {
-    const { store } = this.backups.environment;
-    return this.commands.joinHousehold(keys, backupEntries[0].createdAt, async () => {
-      await restoreData();
-      await store.write(async (writer) => {
-        await resetRowVersions(writer);
-        await startAtCursor(writer, null);
-      });
-    });
+    const writeData: WriteJob = async (writer, writeControl) => {
+      const household = this.backups.environment.store.getHousehold();
+      await replaceHousehold(writer, household, backup, writeControl);
+      await resetRowVersions(writer);
+      await startAtCursor(writer, null);
+    };
+    return this.commands.joinHousehold(keys, backupEntries[0].createdAt, writeData, control);
   }
 }

@@ -3,6 +3,7 @@ import { group } from 'd3-array';
 import {
   areConcurrent,
   groupByCounter,
+  renewMeterDeletion,
   selectWinner,
   type SyncedReading,
   type SyncedRecord,
@@ -10,7 +11,7 @@ import {
 } from '../../domain/sync/synced-rows';
 import type { Writer } from '../writer';
 import { queryLocalReadings, queryRecordsByIds } from './sync-queries';
-import { markRowsSynced, saveRemoteReadings, saveRemoteRecord } from './sync-writes';
+import { markRowsSynced, saveRecordVersion, saveRemoteReadings } from './sync-writes';
 
 interface MergeOptions {
   /** While a device joins, the household's version of a row always wins. */
@@ -30,8 +31,11 @@ async function mergeRecords(
     for (const remote of records) {
       const local = localRecords.find(({ data }) => data.id === remote.data.id);
       const winner = selectWinner(local, remote, prefersRemote);
-      if (winner === 'remote') await saveRemoteRecord(writer, remote);
-      if (winner === 'identical') await markRowsSynced(writer, { records: [remote], readings: [] });
+      const deletion = local && renewMeterDeletion(local, remote);
+      if (deletion) await saveRecordVersion(writer, deletion, local.syncedStamp);
+      else if (winner === 'remote') await saveRecordVersion(writer, remote, remote.stamp);
+      else if (winner === 'identical')
+        await markRowsSynced(writer, { records: [remote], readings: [] });
     }
   }
 }

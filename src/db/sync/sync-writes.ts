@@ -6,9 +6,12 @@ import type { Writer } from '../writer';
 
 // Unlike the methods of `Writer`, these writes keep each row's stamp and tie-break.
 
-export async function saveRemoteRecord(writer: Writer, record: SyncedRecord): Promise<void> {
-  const { collection, data, stamp, tieBreak, deleted } = record;
-  const columns = { data, stamp, tieBreak, deleted, dirty: false, syncedStamp: stamp };
+export async function saveRecordVersion(
+  writer: Writer,
+  { collection, data, stamp, tieBreak, deleted }: SyncedRecord,
+  syncedStamp: number | null,
+): Promise<void> {
+  const columns = { data, stamp, tieBreak, deleted, dirty: stamp !== syncedStamp, syncedStamp };
   await writer.database
     .insert(records)
     .values({ collection, id: data.id, ...columns })

@@ -54,6 +54,19 @@ export function areConcurrent(local: LocalVersion, remote: RowVersion): boolean 
   return local.syncedStamp === null || Math.min(local.stamp, remote.stamp) > local.syncedStamp;
 }
 
+/**
+ * Returns a version of a meter's deletion that outranks a concurrent edit of the meter, or null if
+ * none is needed. The edit would otherwise restore the meter without its readings.
+ */
+export function renewMeterDeletion(
+  local: SyncedRecord & LocalVersion,
+  remote: SyncedRecord,
+): SyncedRecord | null {
+  if (local.collection !== 'meters' || !areConcurrent(local, remote)) return null;
+  const [loser, winner] = [local, remote].sort(compareVersions);
+  return loser.deleted && !winner.deleted ? { ...loser, stamp: winner.stamp + 1 } : null;
+}
+
 export function countRows({ records, readings }: SyncedRows): number {
   return records.length + readings.length;
 }

@@ -74,7 +74,7 @@ function HouseholdBackups({ joiner, household }: HouseholdBackupsProps): ReactEl
         onSelect={(entry) =>
           startRestore({
             readBytes: () => household.cloudBackups.readBackup(entry),
-            joinHousehold: (restoreData) => joiner.joinFromBackup(household, restoreData),
+            joinHousehold: (backup, control) => joiner.joinFromBackup(household, backup, control),
           })
         }
       />

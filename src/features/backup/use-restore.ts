@@ -5,7 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { BackupHeader } from '../../cloud/backup/backup-header';
 import { parseBackupFile } from '../../cloud/backup/parse-backup-file';
 import { SYNC_CURSOR } from '../../cloud/sync/sync-settings';
-import { countAllReadings, isHouseholdEmpty } from '../../domain/backup/household-data';
+import {
+  countAllReadings,
+  isHouseholdEmpty,
+  type HouseholdData,
+} from '../../domain/backup/household-data';
+import type { JobControl } from '../../domain/job-control';
 import { waitUnlessCancelled } from '../../domain/job-stage';
 import { useFormatter } from '../../i18n/formatter-context';
 import { usePrompt } from '../../ui/overlay/prompt';
@@ -19,8 +24,8 @@ import { useFailurePrompt } from './use-failure-prompt';
 
 export interface RestoreSource {
   readBytes: () => Promise<Uint8Array>;
-  /** For a backup of another recovery code: runs `restoreData` as part of adopting that code. */
-  joinHousehold?: (restoreData: () => Promise<unknown>) => Promise<unknown>;
+  /** For a backup of another recovery code: restores it and adopts that code. */
+  joinHousehold?: (backup: HouseholdData, control: JobControl) => Promise<void>;
 }
 
 interface Restore {
@@ -80,8 +85,7 @@ export function useRestore(): Restore {
     if (!backup || !(await confirmRestore(backup.header, joinHousehold !== undefined))) return;
 
     const isRestored = await runJob(t('restore.restoring'), async (control) => {
-      const restoreData = (): Promise<unknown> => backups.restoreData(backup, control);
-      await (joinHousehold ? joinHousehold(restoreData) : restoreData());
+      await (joinHousehold ? joinHousehold(backup, control) : backups.restoreData(backup, control));
       return true;
     });
     if (!isRestored) return;

@@ -14,6 +14,7 @@ import { lock } from './messages/lock';
 import { meterEditor } from './messages/meter-editor';
 import { meters } from './messages/meters';
 import { offers } from './messages/offers';
+import { handover, moving } from './messages/moving';
 import { privacy } from './messages/privacy';
 import { readings } from './messages/readings';
 import { recoveryCode } from './messages/recovery-code';
@@ -45,12 +46,14 @@ export const CATALOG = {
   contracts,
   export: exportMessages,
   form,
+  handover,
   help,
   import: importMessages,
   importProblems,
   lock,
   meterEditor,
   meters,
+  moving,
   offers,
   privacy,
   readings,

@@ -5,8 +5,6 @@ import type { PdfBlock, TableBlock } from '../../ui/pdf/pdf-content';
 interface TitledTable extends Pick<TableBlock, 'columns' | 'rows'> {
   title: string;
   subtitle?: string;
-  /** Repeated on further pages, where the section's heading is out of sight. */
-  sectionTitle?: string;
 }
 
 export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
@@ -14,8 +12,8 @@ export function joinDetails(details: readonly (string | false | null | undefined
 }
 
 export function createTitledTable(t: TFunction, table: TitledTable): PdfBlock[] {
-  const { title, subtitle, sectionTitle, columns, rows } = table;
-  const continuationTitle = t('report.continued', { title: joinDetails([sectionTitle, title]) });
+  const { title, subtitle, columns, rows } = table;
+  const continuationTitle = t('report.continued', { title });
   return [
     { type: 'heading', level: 'subsection', text: title, subtitle },
     { type: 'table', columns, rows, continuationTitle },

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileOutput from 'lucide-react-native/icons/file-output';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,6 +26,12 @@ export function DataSettings(): ReactElement {
           title={t('export.title')}
           description={t('export.settingsHint')}
           onPress={() => openExport()}
+        />
+        <ListRow
+          icon={Truck}
+          title={t('moving.title')}
+          description={t('moving.settingsHint')}
+          onPress={() => router.navigate('/moving')}
         />
       </Card>
     </Section>

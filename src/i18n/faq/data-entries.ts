@@ -1,3 +1,4 @@
+import { listExportEntries } from './export-entries';
 import type { FaqEntry, QuoteLabel } from './faq-entry';
 import { listSyncEntries } from './sync-entries';
 
@@ -87,6 +88,7 @@ export const listDataEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
         'Datensicherung automatisch wiederherstellen verloren gelöscht Datenschutz Konto Backup',
     },
   },
+  ...listExportEntries(quoteLabel),
   {
     links: [{ labelKey: 'settings.title', path: '/settings' }],
     en: {

@@ -19,6 +19,8 @@ export interface FlowBox extends Box {
   keepWithNext?: boolean;
   /** Drawn above the box if it starts a page. */
   continuationHeader?: Box;
+  /** Drawn in the top margin of the following pages, until another box replaces it. */
+  runningHeader?: Box;
 }
 
 export function createSpacer(height: number): Box {

@@ -1,12 +1,15 @@
-import type { FlowBox } from './boxes';
+import type { Box, FlowBox } from './boxes';
 import type { PdfCanvas } from './pdf-canvas';
 import { CONTENT } from './pdf-style';
+
+const RUNNING_HEADER_GAP = 8;
 
 /** Draws boxes from top to bottom, and starts a page when the current one is full. */
 export class PageFlow {
   readonly pages: PdfCanvas[] = [];
   private top = Infinity;
   private pendingBoxes: FlowBox[] = [];
+  private runningHeader: Box | undefined;
 
   constructor(private readonly createPage: () => PdfCanvas) {}
 
@@ -33,11 +36,15 @@ export class PageFlow {
     else this.startPage(box);
     box.draw(this.pages[this.pages.length - 1], CONTENT.left, this.top);
     this.top += box.height;
+    this.runningHeader = box.runningHeader ?? this.runningHeader;
   }
 
-  private startPage({ continuationHeader }: FlowBox): void {
+  private startPage({ continuationHeader, runningHeader }: FlowBox): void {
     const page = this.createPage();
     this.pages.push(page);
+    // A page that starts with a new section needs no header.
+    const header = runningHeader ? undefined : this.runningHeader;
+    header?.draw(page, CONTENT.left, CONTENT.top - RUNNING_HEADER_GAP - header.height);
     continuationHeader?.draw(page, CONTENT.left, CONTENT.top);
     this.top = CONTENT.top + (continuationHeader?.height ?? 0);
   }

@@ -4,7 +4,7 @@ import type { GeometryOptions } from '../chart/chart-geometry';
 // Lengths are in points. Positions are measured from the top left corner of an A4 page.
 
 export const PAGE = { width: 595.28, height: 841.89 };
-export const CONTENT = { left: 56, width: PAGE.width - 104, top: 52, bottom: PAGE.height - 66 };
+export const CONTENT = { left: 56, width: PAGE.width - 104, top: 58, bottom: PAGE.height - 66 };
 export const COLUMN_GAP = 20;
 
 /** Paper is always light, and a printer needs darker greys than a screen. */

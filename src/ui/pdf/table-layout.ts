@@ -20,6 +20,9 @@ const BLANK_CELL_HEIGHT = 22;
 /** A taller row, such as one with a long note, may continue on the next page. */
 const MAX_LINES_PER_BOX = 12;
 
+/** A table with up to this many rows, such as a bill or the months of a year, stays on one page. */
+const MAX_UNBROKEN_ROWS = 14;
+
 const ROW_PADDING = createSpacer(2.5);
 const LIGHT_RULE = createRule(CONTENT.width, RULE_STYLES.light);
 const STRONG_RULE = createRule(CONTENT.width, RULE_STYLES.strong);
@@ -88,6 +91,13 @@ function createRowBoxes({ fonts, columns, offsets }: TableLayout, row: TableRow)
   return boxes;
 }
 
+function isKeptWithNextRow(rows: readonly TableRow[], index: number): boolean {
+  if (index === rows.length - 1) return false;
+  if (rows.length <= MAX_UNBROKEN_ROWS) return true;
+  // The first row, the last row and a total never stand alone on a page.
+  return index === 0 || index === rows.length - 2 || rows[index + 1].isTotal === true;
+}
+
 /** Lays each row out only when it is requested, so that a long table can be interrupted. */
 export function* layOutTable(fonts: EmbeddedFonts, table: TableBlock): Generator<FlowBox> {
   const { rows, continuationTitle } = table;
@@ -100,12 +110,8 @@ export function* layOutTable(fonts: EmbeddedFonts, table: TableBlock): Generator
 
   yield { ...header, keepWithNext: true };
   for (let index = 0; index < rows.length; index++) {
-    // The first row, the last row and a total never stand alone on a page.
-    const keepWithNext =
-      index + 1 < rows.length &&
-      (index === 0 || index === rows.length - 2 || rows[index + 1].isTotal);
     const boxes = createRowBoxes(layout, rows[index]);
-    for (const box of boxes)
-      yield { ...box, continuationHeader, keepWithNext: keepWithNext && boxes.length === 1 };
+    const keepWithNext = boxes.length === 1 && isKeptWithNextRow(rows, index);
+    for (const box of boxes) yield { ...box, continuationHeader, keepWithNext };
   }
 }

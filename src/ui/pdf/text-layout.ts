@@ -36,7 +36,11 @@ export function layOutHeading(fonts: EmbeddedFonts, block: HeadingBlock): FlowBo
     ...createTextLines(fonts, text, TEXT_STYLES[level], CONTENT.width),
     ...(subtitle ? createTextLines(fonts, subtitle, subtitleStyle, CONTENT.width) : []),
   ]);
-  return { ...box, marginTop, keepWithNext: true };
+  const runningHeader =
+    level === 'section'
+      ? stackBoxes(createTextLines(fonts, text, TEXT_STYLES.label, CONTENT.width))
+      : undefined;
+  return { ...box, marginTop, keepWithNext: true, runningHeader };
 }
 
 export function layOutParagraph(fonts: EmbeddedFonts, { text, style }: ParagraphBlock): FlowBox {
@@ -59,6 +63,7 @@ export function layOutFigures(fonts: EmbeddedFonts, { figures }: FiguresBlock): 
   return {
     height,
     marginTop: 8,
+    keepWithNext: true,
     draw: (canvas, x, y) => {
       canvas.fillRectangle({ x, y, width: CONTENT.width, height }, PRINT_PALETTE.surfaceVariant);
       columns.draw(canvas, x + horizontal, y + vertical);

@@ -72,12 +72,12 @@ export function listPeriodTableBlocks(context: ReportContext, meter: Meter): Pdf
   }));
   // A single period would repeat the summary.
   if (rows.length < 2) return [];
+  const hasRemarks = rows.some(({ cells: [, remarks] }) => remarks !== '');
   return createTitledTable(t, {
     title: t(`report.periodTitles.${unit}`),
-    sectionTitle: meter.name,
     columns: [
       { title: t('report.columns.period'), flex: 5 },
-      { title: t('report.columns.remarks'), flex: 5.6 },
+      { title: hasRemarks ? t('report.columns.remarks') : '', flex: 5.6 },
       ...listFigureColumns(context, flow),
     ],
     rows,

@@ -59,7 +59,6 @@ export function listBillBlocks(
       contract.name,
       isRunning && t('report.billToDate', { date: formatter.formatDate(settlement.until) }),
     ]),
-    sectionTitle: meter.name,
     columns: [
       { title: t('report.columns.item'), flex: 5 },
       { title: t('report.columns.calculation'), flex: 12.6 },

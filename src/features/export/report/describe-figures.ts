@@ -11,6 +11,7 @@ import type { TableColumn } from '../../../ui/pdf/pdf-content';
 import type { ReportContext } from './report-context';
 
 const NO_VALUE = '–';
+const MIN_DAILY_USE_DECIMALS = 2;
 
 export function describeRemarks(t: TFunction, remarks: readonly Remark[]): string {
   return remarks.map((remark) => t(`report.remarks.${remark}`)).join(', ');
@@ -57,11 +58,13 @@ export function listFigureCells(
   flow: MeterFlow = 'consumption',
 ): string[] {
   if (use === null) return Array<string>(options.includesCosts ? 3 : 2).fill(NO_VALUE);
+  const formatUse = (amount: number, decimals: number): string =>
+    formatter.formatReading(toMicros(amount.toFixed(decimals)), { unit: meter.unit, decimals });
   const cells = [
-    formatter.formatReading(toMicros(use.toFixed(meter.decimals)), meter),
+    formatUse(use, meter.decimals),
     coveredMs < SHORTEST_DAY_MS
       ? NO_VALUE
-      : formatter.formatAmount((use * DAY_MS) / coveredMs, meter.unit),
+      : formatUse((use * DAY_MS) / coveredMs, Math.max(meter.decimals, MIN_DAILY_USE_DECIMALS)),
   ];
   if (options.includesCosts)
     cells.push(

@@ -52,7 +52,7 @@ function describeTariff({ t }: ReportContext, tariff: Tariff): string {
 }
 
 function describeReadings(context: ReportContext, meter: Meter, entry: ReadingsEntry): RowTexts[] {
-  const { t, formatter } = context;
+  const { t, formatter, scope } = context;
   return entry.readings.map((reading) => {
     const { takenAt, endsAt, delta, temperature } = reading;
     const tariff = describeTariff(context, reading.tariff);
@@ -66,11 +66,12 @@ function describeReadings(context: ReportContext, meter: Meter, entry: ReadingsE
       const period = formatter.formatTimeRange({ start: takenAt, end: endsAt });
       return { period, tariff, use: value, note };
     }
+    const hasPreviousInRange = delta !== null && takenAt - delta.elapsedMs >= scope.range.start;
     return {
       date: formatter.formatDateTime(takenAt),
       tariff,
       reading: value,
-      delta: delta ? formatter.formatReading(delta.useMicros, meter) : '',
+      delta: hasPreviousInRange ? formatter.formatReading(delta.useMicros, meter) : '',
       note,
     };
   });
@@ -116,7 +117,6 @@ export async function listReadingTableBlocks(
   }
   return createTitledTable(t, {
     title: t('readings.listTitle'),
-    sectionTitle: meter.name,
     columns: columnNames.map((name) => ({
       ...COLUMN_LAYOUTS[name],
       title: getColumnTitle(context, meter, name),

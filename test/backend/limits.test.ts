@@ -67,6 +67,12 @@ describe('rates', () => {
     await expectCloudError(cloud.supporters.getStatus(createToken()), 'rateLimited');
   });
 
+  test('the price list counts towards the rate of requests that may call Stripe', async () => {
+    const { cloud } = await startBackend({ ADDRESS_PAYMENT_REQUESTS_PER_MINUTE: 1 });
+    await cloud.supporters.listPrices();
+    await expectCloudError(cloud.supporters.listPrices(), 'rateLimited');
+  });
+
   test("new tokens do not raise an address's daily upload volume", async () => {
     const { cloud } = await startBackend({ ADDRESS_UPLOAD_MEGABYTES_PER_DAY: 1 });
     await cloud.backups.writeFile(createToken(), createUpload('a.json', MEGABYTE));

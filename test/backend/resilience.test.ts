@@ -66,35 +66,35 @@ describe('failures', () => {
     expect((await fetch(`${url}/health`)).status).toBe(200);
   });
 
-  test.each(['BEGIN', 'INSERT INTO backups', 'COMMIT'])(
-    'the server outlives a database restart at %s, with nothing half written',
-    async (statement) => {
-      const { proxy, cloud } = await startBackendBehindProxy();
-      await cloud.backups.writeFile(token, createUpload('before.json'));
-
-      proxy.beginOutageAt(statement);
-      await expectCloudError(
-        cloud.backups.writeFile(token, createUpload('during.json')),
-        'serverError',
-      );
-      proxy.endOutage();
-
-      expect(await cloud.backups.listFiles(token)).toMatchObject([{ name: 'before.json' }]);
-    },
-  );
-
-  test('a database restart while a snapshot replaces the log keeps the log', async () => {
+  test('the server outlives a database restart during an upload, with nothing half written', async () => {
     const { proxy, cloud } = await startBackendBehindProxy();
-    await cloud.syncLog.push(token, { head: null, batchId: 'first', content: createBytes() });
-    const head = { sequence: 1, batchId: 'first' };
+    await cloud.backups.writeFile(token, createUpload('before.json'));
 
-    proxy.beginOutageAt('INSERT INTO sync_batches');
-    const part = { head, batchId: 'snapshot', content: createBytes(), index: 0, isLast: true };
-    await expectCloudError(cloud.syncLog.pushSnapshotPart(token, part), 'serverError');
+    proxy.beginOutageAt('store_backup');
+    await expectCloudError(
+      cloud.backups.writeFile(token, createUpload('during.json')),
+      'serverError',
+    );
     proxy.endOutage();
 
-    expect((await cloud.syncLog.pull(token, null)).batches).toMatchObject([head]);
+    expect(await cloud.backups.listFiles(token)).toMatchObject([{ name: 'before.json' }]);
   });
+
+  test.each(['BEGIN', 'INSERT INTO sync_batches', 'COMMIT'])(
+    'a database restart at %s of a snapshot keeps the log',
+    async (statement) => {
+      const { proxy, cloud } = await startBackendBehindProxy();
+      await cloud.syncLog.push(token, { head: null, batchId: 'first', content: createBytes() });
+      const head = { sequence: 1, batchId: 'first' };
+
+      proxy.beginOutageAt(statement);
+      const part = { head, batchId: 'snapshot', content: createBytes(), index: 0, isLast: true };
+      await expectCloudError(cloud.syncLog.pushSnapshotPart(token, part), 'serverError');
+      proxy.endOutage();
+
+      expect((await cloud.syncLog.pull(token, null)).batches).toMatchObject([head]);
+    },
+  );
 
   test('an upload whose connection drops leaves its name free', async () => {
     const { url, cloud } = await startBackend();

@@ -188,6 +188,14 @@ describe('households', () => {
     expect(backend.stripe.getCheckout(url).session.status).toBe('expired');
   });
 
+  test("a former subscriber's customer does not reach the household that a device joins", async () => {
+    const targetToken = createToken();
+    const formerSubscription = await buySubscription();
+    backend.stripe.updateSubscription(formerSubscription, { status: 'canceled' });
+    await backend.cloud.supporters.transferSubscription(token, targetToken);
+    expect((await buySubscription(targetToken)).customer).not.toBe(formerSubscription.customer);
+  });
+
   test('erasing cancels a subscription of which no webhook has arrived', async () => {
     const subscription = await buySubscription();
     await backend.cloud.households.erase(token);

@@ -4,8 +4,8 @@ import { BINARY_CONTENT_TYPE, SUMMARY_HEADER } from '../../protocol/http';
 import { MAX_BACKUP_BYTES, MAX_SUMMARY_BYTES } from '../../protocol/limits';
 import { backupParametersSchema, uploadParametersSchema } from '../../protocol/storage';
 import { decodeBase64, parseInput, type ApiEnvironment } from '../http/request';
-import { deleteBackup, insertBackup, listBackups, openBackup } from '../storage/backups';
-import { findReadableHouseholdId, writeToHousehold } from '../storage/households';
+import { deleteBackup, listBackups, openBackup, storeBackup } from '../storage/backups';
+import { findReadableHouseholdId } from '../storage/households';
 import type { RouteServices } from './route-services';
 
 export function createBackupRoutes({
@@ -29,9 +29,7 @@ export function createBackupRoutes({
         summary: decodeBase64('summary', summary, MAX_SUMMARY_BYTES),
         content: context.var.body,
       };
-      await writeToHousehold(pool, context.var.tokenHash, (transaction, householdId) =>
-        insertBackup(transaction, householdId, upload, storageLimits),
-      );
+      await storeBackup(pool, context.var.tokenHash, upload, storageLimits);
       return context.body(null, 204);
     })
     .get('/:name', async (context) => {

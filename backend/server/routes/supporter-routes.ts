@@ -58,9 +58,9 @@ export function createSupporterRoutes({
 }
 
 /** The routes that need no token. */
-export function createStoreRoutes({ billing }: RouteServices): Hono<ApiEnvironment> {
+export function createStoreRoutes({ billing, guards }: RouteServices): Hono<ApiEnvironment> {
   return new Hono<ApiEnvironment>()
-    .get('/prices', async (context) =>
+    .get('/prices', guards.limitPayments, async (context) =>
       context.json({ prices: (await billing.gateway?.listPrices()) ?? [] }),
     )
     .post('/stripe-webhook', readBody(MAX_WEBHOOK_BYTES), async (context) => {

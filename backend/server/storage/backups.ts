@@ -3,7 +3,8 @@ import type { Pool } from 'pg';
 import type { StorageLimits } from '../../protocol/limits';
 import type { BackupListResponse } from '../../protocol/storage';
 import { ApiError } from '../api-error';
-import { queryRows, type Transaction } from '../database/pool';
+import { queryRows } from '../database/pool';
+import { ACCESS_ERROR_MESSAGES, type TokenHash } from './households';
 
 const DOWNLOAD_SLICE_BYTES = 512 * 1024;
 
@@ -13,37 +14,24 @@ interface BackupUpload {
   content: Buffer;
 }
 
-export async function insertBackup(
-  transaction: Transaction,
-  householdId: string,
+/** Succeeds without a change if a backup with this name and content exists. */
+export async function storeBackup(
+  pool: Pool,
+  tokenHash: TokenHash,
   { name, summary, content }: BackupUpload,
   limits: StorageLimits,
 ): Promise<void> {
-  const [usage] = await queryRows<{ count: number; byteCount: number; hasName: boolean | null }>(
-    transaction,
-    `SELECT count(*)::integer, coalesce(sum(octet_length(content)), 0)::integer AS "byteCount",
-            bool_or(name = $2) AS "hasName"
-     FROM backups WHERE household_id = $1`,
-    [householdId, name],
+  const errorMessages = {
+    ...ACCESS_ERROR_MESSAGES,
+    alreadyExists: `A different backup named ${name} exists`,
+    storageFull: `A household may store ${limits.backupCount} backups, of ${limits.backupBytes} bytes in total`,
+  };
+  const [{ result }] = await queryRows<{ result: 'stored' | keyof typeof errorMessages }>(
+    pool,
+    'SELECT store_backup($1, $2, $3, $4, $5, $6) AS result',
+    [tokenHash, name, summary, content, limits.backupCount, limits.backupBytes],
   );
-  if (usage.hasName) {
-    const { rowCount: identicalCount } = await transaction.query(
-      'SELECT FROM backups WHERE household_id = $1 AND name = $2 AND content = $3',
-      [householdId, name, content],
-    );
-    if (identicalCount === 1) return;
-    throw new ApiError('alreadyExists', `A different backup named ${name} exists`);
-  }
-  if (usage.count >= limits.backupCount || usage.byteCount + content.length > limits.backupBytes) {
-    throw new ApiError(
-      'storageFull',
-      `A household may store ${limits.backupCount} backups, of ${limits.backupBytes} bytes in total`,
-    );
-  }
-  await transaction.query(
-    'INSERT INTO backups (household_id, name, summary, content) VALUES ($1, $2, $3, $4)',
-    [householdId, name, summary, content],
-  );
+  if (result !== 'stored') throw new ApiError(result, errorMessages[result]);
 }
 
 export async function listBackups(

@@ -13,10 +13,13 @@ export interface Household {
   isTokenRevoked: boolean;
 }
 
-const SELECT_HOUSEHOLD = `
-  SELECT id, key_ring AS "keyRing", is_erased AS "isErased", is_revoked AS "isTokenRevoked"
-  FROM tokens JOIN households ON id = household_id
-  WHERE hash = $1`;
+const HOUSEHOLD_COLUMNS =
+  'id, key_ring AS "keyRing", is_erased AS "isErased", is_revoked AS "isTokenRevoked"';
+
+export const ACCESS_ERROR_MESSAGES = {
+  tokenRevoked: 'The household has moved to another token',
+  erased: 'The household has been erased',
+};
 
 /** Tokens have 256 bits and are not chosen by people, so they need no salt or slow hash. */
 export function hashToken(token: string): TokenHash {
@@ -25,18 +28,23 @@ export function hashToken(token: string): TokenHash {
 
 function assertNotRevoked(household: Household | undefined): void {
   if (household?.isTokenRevoked)
-    throw new ApiError('tokenRevoked', 'The household has moved to another token');
+    throw new ApiError('tokenRevoked', ACCESS_ERROR_MESSAGES.tokenRevoked);
 }
 
 function assertNotErased(household: Household | undefined): void {
-  if (household?.isErased) throw new ApiError('erased', 'The household has been erased');
+  if (household?.isErased) throw new ApiError('erased', ACCESS_ERROR_MESSAGES.erased);
 }
 
 export async function findHousehold(
   database: Queryable,
   tokenHash: TokenHash,
 ): Promise<Household | undefined> {
-  const household = (await queryRows<Household>(database, SELECT_HOUSEHOLD, [tokenHash])).at(0);
+  const rows = await queryRows<Household>(
+    database,
+    `SELECT ${HOUSEHOLD_COLUMNS} FROM tokens JOIN households ON id = household_id WHERE hash = $1`,
+    [tokenHash],
+  );
+  const household = rows.at(0);
   assertNotRevoked(household);
   return household;
 }
@@ -51,29 +59,18 @@ export async function findReadableHouseholdId(
   return household?.id ?? null;
 }
 
-async function selectOrCreateHousehold(
-  database: Queryable,
-  tokenHash: TokenHash,
-  lockingClause: '' | 'FOR NO KEY UPDATE',
-): Promise<Household> {
-  const statement = `${SELECT_HOUSEHOLD} ${lockingClause}`;
-  const existing = (await queryRows<Household>(database, statement, [tokenHash])).at(0);
-  if (existing) return existing;
-
-  await database.query(
-    `WITH new_token AS (
-       INSERT INTO tokens (hash, household_id) VALUES ($1, gen_random_uuid())
-       ON CONFLICT DO NOTHING RETURNING household_id
-     )
-     INSERT INTO households (id) SELECT household_id FROM new_token`,
+/** Creates the household of an unknown token. In a transaction, the row lock lasts until its end. */
+async function lockHousehold(database: Queryable, tokenHash: TokenHash): Promise<Household> {
+  const [household] = await queryRows<Household>(
+    database,
+    `SELECT ${HOUSEHOLD_COLUMNS} FROM lock_household($1)`,
     [tokenHash],
   );
-  const [created] = await queryRows<Household>(database, statement, [tokenHash]);
-  return created;
+  return household;
 }
 
 export async function findOrCreateHouseholdId(pool: Pool, tokenHash: TokenHash): Promise<string> {
-  const household = await selectOrCreateHousehold(pool, tokenHash, '');
+  const household = await lockHousehold(pool, tokenHash);
   assertNotRevoked(household);
   return household.id;
 }
@@ -85,7 +82,7 @@ export function writeToHousehold<Result>(
   operation: (transaction: Transaction, householdId: string) => Promise<Result>,
 ): Promise<Result> {
   return runTransaction(pool, async (transaction) => {
-    const household = await selectOrCreateHousehold(transaction, tokenHash, 'FOR NO KEY UPDATE');
+    const household = await lockHousehold(transaction, tokenHash);
     assertNotRevoked(household);
     assertNotErased(household);
     return operation(transaction, household.id);
@@ -99,7 +96,7 @@ export function replaceToken(
   keyRing: Buffer,
 ): Promise<void> {
   return runTransaction(pool, async (transaction) => {
-    const household = await selectOrCreateHousehold(transaction, tokenHash, 'FOR NO KEY UPDATE');
+    const household = await lockHousehold(transaction, tokenHash);
     const isRepeat =
       household.isTokenRevoked &&
       (await findHousehold(transaction, newTokenHash))?.id === household.id;

@@ -91,13 +91,17 @@ export async function transferSubscription(
 ): Promise<void> {
   if (sourceId === targetId) return;
   await runWithBillingLock(pool, [sourceId, targetId], async (transaction) => {
-    const { rowCount: movedCustomerCount } = await transaction.query(
-      'UPDATE stripe_customers SET household_id = $2, linked_at = now() WHERE household_id = $1',
-      [sourceId, targetId],
-    );
-    await recordSubscription(transaction, sourceId, null);
-    if (gateway && movedCustomerCount)
-      await expireCheckoutsAndReconcile(transaction, gateway, targetId);
+    if (gateway) await expireCheckoutsAndReconcile(transaction, gateway, sourceId);
+    const paid = await findPaidSubscription(transaction, sourceId);
+    // Only a paying customer moves, because Stripe's pages show its mail address and invoices.
+    if (paid) {
+      await transaction.query(
+        'UPDATE stripe_customers SET household_id = $2, linked_at = now() WHERE id = $1',
+        [paid.customerId, targetId],
+      );
+      await recordSubscription(transaction, sourceId, null);
+      await expireCheckoutsAndReconcile(transaction, requireGateway(gateway), targetId);
+    }
     await transaction.query(
       `UPDATE households
        SET free_offer_ends_at = (SELECT free_offer_ends_at FROM households WHERE id = $1)

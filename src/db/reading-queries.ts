@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, not, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, not, type SQL } from 'drizzle-orm';
 
 import type { Reading, ReadingKey } from '../domain/readings/reading';
 import type { Instant } from '../domain/time/time-range';
@@ -48,10 +48,12 @@ export function listReadingsAt(
     .where(and(isReadingOfMeter(meterId), eq(readings.takenAt, takenAt)));
 }
 
-export async function findNextReading(
+export async function findAdjacentReading(
   database: Database,
   key: ReadingKey,
+  side: 'previous' | 'next',
 ): Promise<Reading | undefined> {
+  const [compare, order] = side === 'next' ? [gt, asc] : [lt, desc];
   const rows = await database
     .select(READING_COLUMNS)
     .from(readings)
@@ -59,10 +61,10 @@ export async function findNextReading(
       and(
         isReadingOfMeter(key.meterId),
         eq(readings.tariff, key.tariff),
-        gt(readings.takenAt, key.takenAt),
+        compare(readings.takenAt, key.takenAt),
       ),
     )
-    .orderBy(asc(readings.takenAt))
+    .orderBy(order(readings.takenAt))
     .limit(1);
   return rows.at(0);
 }

@@ -1,8 +1,25 @@
 import type { ExchangeChange } from '../domain/readings/check-exchange';
-import { TARIFFS, type Reading } from '../domain/readings/reading';
+import type { Reading } from '../domain/readings/reading';
 import type { Instant } from '../domain/time/time-range';
-import { findNextReading } from './reading-queries';
+import { findAdjacentReading, listReadingsAt } from './reading-queries';
 import type { Writer } from './writer';
+
+/** A counter rolled over whether or not the reading is kept, so the next lower one takes its mark. */
+async function transferRolloverMarks(
+  writer: Writer,
+  removedReadings: readonly Reading[],
+): Promise<void> {
+  for (const reading of removedReadings) {
+    const { rolloverDigits } = reading;
+    if (rolloverDigits === null) continue;
+    const next = await findAdjacentReading(writer.database, reading, 'next');
+    if (!next) continue;
+    const previous = await findAdjacentReading(writer.database, next, 'previous');
+    if (previous && next.valueMicros < previous.valueMicros) {
+      await writer.saveReadings([{ ...next, rolloverDigits }]);
+    }
+  }
+}
 
 /** A reading's time is part of its identity, so an edit is a delete and an insert. */
 export async function replaceReadings(
@@ -11,26 +28,19 @@ export async function replaceReadings(
   replacedTakenAt: Instant | null,
   newReadings: readonly Reading[],
 ): Promise<void> {
-  if (replacedTakenAt !== null) {
-    await writer.deleteReadings(
-      TARIFFS.map((tariff) => ({ meterId, tariff, takenAt: replacedTakenAt })),
-    );
-  }
+  const replacedReadings =
+    replacedTakenAt === null ? [] : await listReadingsAt(writer.database, meterId, replacedTakenAt);
+  await writer.deleteReadings(replacedReadings);
   await writer.saveReadings(newReadings);
+  await transferRolloverMarks(writer, replacedReadings);
 }
 
-/** The counter rolled over whether or not the reading is kept, so the next one takes its mark. */
 export async function deleteReadingsKeepingRollovers(
   writer: Writer,
   deletedReadings: readonly Reading[],
 ): Promise<void> {
   await writer.deleteReadings(deletedReadings);
-  for (const reading of deletedReadings) {
-    const { rolloverDigits } = reading;
-    const next =
-      rolloverDigits === null ? undefined : await findNextReading(writer.database, reading);
-    if (next) await writer.saveReadings([{ ...next, rolloverDigits }]);
-  }
+  await transferRolloverMarks(writer, deletedReadings);
 }
 
 export async function saveExchange(writer: Writer, change: ExchangeChange): Promise<void> {

@@ -2,7 +2,12 @@ import { getCounterLog } from '../curve/meter-curve';
 import { listExchanges, type Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
 import { toUnits } from '../numbers/micros';
-import { findReadingIndex, getStepMicros, isOldCounterValue } from '../readings/counter-log';
+import {
+  findReadingIndex,
+  getStepMicros,
+  precedesExchange,
+  type CounterLog,
+} from '../readings/counter-log';
 import type { Exchange } from '../readings/exchange';
 import type { Reading, Tariff } from '../readings/reading';
 import { getWallClockTime } from '../time/local-date';
@@ -66,7 +71,7 @@ function listCounterRows(
   };
 
   for (const reading of [...readings].sort((first, second) => first.takenAt - second.takenAt)) {
-    while (pendingExchanges.length > 0 && isAfterExchange(reading, pendingExchanges[0])) {
+    while (pendingExchanges.length > 0 && isAfterExchange(log, reading, pendingExchanges[0])) {
       addExchange(pendingExchanges[0]);
       pendingExchanges.shift();
     }
@@ -77,10 +82,12 @@ function listCounterRows(
   return rows;
 }
 
-function isAfterExchange(reading: Reading, { exchangedAt, counters }: Exchange): boolean {
-  if (reading.takenAt !== exchangedAt) return reading.takenAt > exchangedAt;
-  const counter = counters.find(({ tariff }) => tariff === reading.tariff);
-  return !counter || !isOldCounterValue(reading.valueMicros, counter);
+function isAfterExchange(
+  log: CounterLog,
+  { takenAt }: Reading,
+  { exchangedAt }: Exchange,
+): boolean {
+  return takenAt === exchangedAt ? !precedesExchange(log, takenAt) : takenAt > exchangedAt;
 }
 
 /** Spreadsheets read this form as a date in every locale, but not with an offset appended. */

@@ -1,8 +1,14 @@
 import { getSeries, listExchanges, type Household } from '../household';
 import type { Meter } from '../meters/meter';
 import type { Instant } from '../time/time-range';
-import { getCounterPoint, removeReading, upsertReading, type CounterPoint } from './check-reading';
-import { buildCounterLog, getStepMicros } from './counter-log';
+import {
+  findOrderProblem,
+  getCounterPoint,
+  removeReading,
+  upsertReading,
+  type CounterPoint,
+} from './check-reading';
+import { buildCounterLog, findReadingIndex, getStepMicros } from './counter-log';
 import type { Exchange } from './exchange';
 import type { Reading, Tariff } from './reading';
 
@@ -19,6 +25,8 @@ export interface ExchangeChange {
 
 export type ExchangeProblem =
   | { type: 'duplicateMinute' }
+  /** The exchange is dated so that one of `readings` is still out of order. */
+  | { type: 'unexplainedReading' }
   | { type: 'oldFinalTooLow' | 'newStartTooHigh'; tariff: Tariff; neighbor: CounterPoint };
 
 /** Checks an exchange against the values before and after it, as if `change` were saved. */
@@ -62,6 +70,9 @@ export function findExchangeProblem(
     const next = getCounterPoint(log, newStartIndex + 1);
     if (next && getStepMicros(log, newStartIndex + 1) < 0) {
       return { type: 'newStartTooHigh', tariff, neighbor: next };
+    }
+    if (reading && findOrderProblem(log, findReadingIndex(log, reading.takenAt), meter)) {
+      return { type: 'unexplainedReading' };
     }
   }
   return null;

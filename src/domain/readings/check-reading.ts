@@ -1,5 +1,6 @@
-import { bisectLeft } from 'd3-array';
+import { bisectLeft, bisectRight } from 'd3-array';
 
+import type { Curve } from '../curve/curve';
 import { getCounterLog, getTariffCurve } from '../curve/meter-curve';
 import { getSeries, listExchanges, type Household } from '../household';
 import type { Meter } from '../meters/meter';
@@ -10,6 +11,7 @@ import {
   findReadingIndex,
   getReadingDelta,
   getStepMicros,
+  isExchangePoint,
   type CounterLog,
   type ReadingDelta,
 } from './counter-log';
@@ -39,7 +41,7 @@ export type ReadingProblem =
   | { type: 'duplicateMinute' }
   /** `rolloverDigits` is set if a rollover would explain the value. */
   | { type: 'lowerThanPrevious'; previous: CounterPoint; rolloverDigits: number | null }
-  | { type: 'higherThanNext'; next: CounterPoint }
+  | { type: 'higherThanNext'; next: CounterPoint; rolloverDigits: number | null }
   | { type: 'unusuallyHigh'; useMicros: Micros; elapsedMs: number };
 
 export interface ReadingCheck {
@@ -62,6 +64,17 @@ export function findPointBefore(
 ): CounterPoint | null {
   const log = getCounterLog(household, meter, tariff);
   return getCounterPoint(log, bisectLeft(log.points.takenAt, instant) - 1);
+}
+
+/** Returns the counter's first known value after `instant`, from a reading or an exchange. */
+export function findPointAfter(
+  household: Household,
+  meter: Meter,
+  tariff: Tariff,
+  instant: Instant,
+): CounterPoint | null {
+  const log = getCounterLog(household, meter, tariff);
+  return getCounterPoint(log, bisectRight(log.points.takenAt, instant));
 }
 
 /** Returns the counter's whole digits if passing its top would explain the lower value. */
@@ -99,11 +112,15 @@ function sliceNeighborhood(series: ReadingSeries, takenAt: Instant): ReadingSeri
   return buildSeries((column) => series[column].subarray(Math.max(0, index - 2), index + 3));
 }
 
-function findOrderProblem(log: CounterLog, index: number, meter: Meter): ReadingProblem | null {
+export function findOrderProblem(
+  log: CounterLog,
+  index: number,
+  meter: Meter,
+): ReadingProblem | null {
   if (meter.mayRunBackwards) return null;
+  const valueMicros = log.points.valueMicros[index];
   const previous = getCounterPoint(log, index - 1);
   if (previous && getStepMicros(log, index) < 0) {
-    const valueMicros = log.points.valueMicros[index];
     const rolloverDigits = inferRolloverDigits(
       meter.wholeDigits,
       previous.valueMicros,
@@ -112,7 +129,31 @@ function findOrderProblem(log: CounterLog, index: number, meter: Meter): Reading
     return { type: 'lowerThanPrevious', previous, rolloverDigits };
   }
   const next = getCounterPoint(log, index + 1);
-  return next && getStepMicros(log, index + 1) < 0 ? { type: 'higherThanNext', next } : null;
+  if (!next || getStepMicros(log, index + 1) >= 0) return null;
+  // A rollover is stored on the reading that follows it.
+  const rolloverDigits = isExchangePoint(log, index + 1)
+    ? null
+    : inferRolloverDigits(meter.wholeDigits, valueMicros, next.valueMicros);
+  return { type: 'higherThanNext', next, rolloverDigits };
+}
+
+/** Rates the use up to the point at `index` or, for the first point, the use after it. */
+function findRateProblem(log: CounterLog, index: number, curve: Curve): ReadingProblem | null {
+  const isFirstPoint = index === 0;
+  const endIndex = isFirstPoint ? 1 : index;
+  const start = getCounterPoint(log, endIndex - 1);
+  const end = getCounterPoint(log, endIndex);
+  // A reading in the minute of an exchange has no rate to compare.
+  if (!start || !end || start.takenAt === end.takenAt) return null;
+
+  const useMicros = getStepMicros(log, endIndex);
+  const elapsedMs = end.takenAt - start.takenAt;
+  const limit = getPlausibleUseLimit(curve, isFirstPoint ? Infinity : start.takenAt, elapsedMs);
+  const isUnusual =
+    limit === null
+      ? isExtraDigit(start.valueMicros, end.valueMicros)
+      : Math.abs(toUnits(useMicros)) > limit;
+  return isUnusual ? { type: 'unusuallyHigh', useMicros, elapsedMs } : null;
 }
 
 /**
@@ -136,19 +177,8 @@ export function checkReading(
 
   if (neighbors.takenAt.includes(takenAt))
     return { ...figures, problem: { type: 'duplicateMinute' } };
-  const orderProblem = findOrderProblem(log, index, meter);
-  // A reading in the minute of an exchange has no rate to compare.
-  if (orderProblem || !previous || previous.takenAt === takenAt)
-    return { ...figures, problem: orderProblem };
-
-  const useMicros = getStepMicros(log, index);
-  const elapsedMs = takenAt - previous.takenAt;
-  const curve = getTariffCurve(household, meter, tariff);
-  const limit = getPlausibleUseLimit(curve, previous.takenAt, elapsedMs);
-  const hasExtraDigit = isExtraDigit(previous.valueMicros, reading.valueMicros);
-  const isUnusual = limit === null ? hasExtraDigit : Math.abs(toUnits(useMicros)) > limit;
-  return {
-    ...figures,
-    problem: isUnusual ? { type: 'unusuallyHigh', useMicros, elapsedMs } : null,
-  };
+  const problem =
+    findOrderProblem(log, index, meter) ??
+    findRateProblem(log, index, getTariffCurve(household, meter, tariff));
+  return { ...figures, problem };
 }

@@ -12,11 +12,18 @@ export interface CounterLog {
   readonly newStartIndexes: ReadonlySet<number>;
 }
 
-/** A reading in the minute of an exchange belongs to the counter whose value is nearer. */
-export function isOldCounterValue(valueMicros: Micros, counter: ExchangedCounter): boolean {
-  return (
-    Math.abs(valueMicros - counter.oldFinalMicros) <= Math.abs(valueMicros - counter.newStartMicros)
-  );
+/**
+ * A reading in the minute of an exchange belongs to the counter whose value is nearer, unless the
+ * old counter had already passed it at `previousMicros`.
+ */
+export function isOldCounterValue(
+  valueMicros: Micros,
+  previousMicros: Micros | undefined,
+  { oldFinalMicros, newStartMicros }: ExchangedCounter,
+): boolean {
+  if (previousMicros !== undefined && valueMicros < Math.min(previousMicros, oldFinalMicros))
+    return false;
+  return Math.abs(valueMicros - oldFinalMicros) <= Math.abs(valueMicros - newStartMicros);
 }
 
 /** `exchanges` must be in time order. */
@@ -39,9 +46,11 @@ export function buildCounterLog(
     const counter = counters.find((candidate) => candidate.tariff === tariff);
     if (!counter) continue;
     const index = bisectLeft(series.takenAt, exchangedAt, copiedCount);
+    const previousMicros =
+      index > copiedCount ? series.valueMicros[index - 1] : parts.at(-1)?.valueMicros.at(-1);
     const followsReading =
       series.takenAt[index] === exchangedAt &&
-      isOldCounterValue(series.valueMicros[index], counter);
+      isOldCounterValue(series.valueMicros[index], previousMicros, counter);
     copyReadingsUntil(followsReading ? index + 1 : index);
 
     const point = { takenAt: exchangedAt, endsAt: null, rolloverDigits: null, temperature: null };
@@ -86,6 +95,12 @@ export function findReadingIndex(log: CounterLog, takenAt: number): number {
     if (!isExchangePoint(log, index)) return index;
   }
   return -1;
+}
+
+/** Tells whether the reading at `takenAt` comes before an exchange in the same minute. */
+export function precedesExchange(log: CounterLog, takenAt: number): boolean {
+  const index = findReadingIndex(log, takenAt);
+  return index >= 0 && log.points.takenAt[index + 1] === takenAt;
 }
 
 export interface ReadingDelta {

@@ -5,7 +5,7 @@ import { getSerial, listExchanges, type Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { toUnits } from '../numbers/micros';
 import { DAY_MS, type Instant } from '../time/time-range';
-import { getReadingDelta, isOldCounterValue, type ReadingDelta } from './counter-log';
+import { getReadingDelta, precedesExchange, type ReadingDelta } from './counter-log';
 import type { Exchange } from './exchange';
 import { TARIFFS, type Reading } from './reading';
 
@@ -47,12 +47,10 @@ function getDelta(
 }
 
 /** Orders a reading that shares an exchange's minute by the counter that it belongs to. */
-function getSortTime(entry: HistoryEntry, exchanges: readonly Exchange[]): number {
+function getSortTime(household: Household, meter: Meter, entry: HistoryEntry): number {
   if (entry.type === 'exchange') return entry.at;
-  const [{ tariff, valueMicros }] = entry.readings;
-  const exchange = exchanges.find(({ exchangedAt }) => exchangedAt === entry.at);
-  const counter = exchange?.counters.find((candidate) => candidate.tariff === tariff);
-  return counter && isOldCounterValue(valueMicros, counter) ? entry.at - 1 : entry.at + 1;
+  const log = getCounterLog(household, meter, entry.readings[0].tariff);
+  return precedesExchange(log, entry.at) ? entry.at - 1 : entry.at + 1;
 }
 
 /**
@@ -85,5 +83,5 @@ export function listHistoryEntries(
       })),
     })),
   ];
-  return sort(entries, (entry) => -getSortTime(entry, exchanges));
+  return sort(entries, (entry) => -getSortTime(household, meter, entry));
 }

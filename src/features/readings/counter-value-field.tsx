@@ -5,6 +5,7 @@ import type { Meter } from '../../domain/meters/meter';
 import { toMicros, toUnits } from '../../domain/numbers/micros';
 import {
   checkReading,
+  findPointAfter,
   findPointBefore,
   type ReadingCheck,
 } from '../../domain/readings/check-reading';
@@ -53,6 +54,7 @@ export function CounterValueField({
   const previous =
     check?.previous ??
     findPointBefore(household, meter, tariff, storedReading ? takenAt : takenAt + 1);
+  const neighbor = previous ?? findPointAfter(household, meter, tariff, takenAt);
   return (
     <Column gap="xs">
       <NumberField
@@ -62,7 +64,7 @@ export function CounterValueField({
         suffix={meter.unit}
         isSigned={meter.mayRunBackwards}
         expectedDecimals={meter.decimals}
-        referenceValue={previous ? toUnits(previous.valueMicros) : undefined}
+        referenceValue={neighbor ? toUnits(neighbor.valueMicros) : undefined}
       />
       {previous && (
         <Text tone="muted">

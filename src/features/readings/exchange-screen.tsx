@@ -41,8 +41,10 @@ export function ExchangeScreen(): ReactElement {
   const { exchangeId } = useLocalSearchParams<{ exchangeId?: string }>();
   const draft = useRouteExchangeDraft();
   // Looked up once, because saving a new date replaces the record.
-  const [storedExchange] = useState(() => exchanges.find(({ id }) => id === exchangeId));
-  if (!meter || (exchangeId && !storedExchange)) return <NotFoundScreen />;
+  const [storedExchange] = useState(() =>
+    exchanges.find(({ id, meterId }) => id === exchangeId && meterId === meter?.id),
+  );
+  if (meter?.mode !== 'counter' || (exchangeId && !storedExchange)) return <NotFoundScreen />;
   return <ExchangeForm meter={meter} storedExchange={storedExchange} draft={draft} />;
 }
 
@@ -64,8 +66,8 @@ function ExchangeForm({ meter, storedExchange, draft }: ExchangeFormProps): Reac
   const { control } = form;
 
   const showProblem = (problem: ExchangeProblem): void => {
-    if (problem.type === 'duplicateMinute')
-      return form.setError('time', { message: t('readings.exchange.duplicateMinute') });
+    if (problem.type === 'duplicateMinute' || problem.type === 'unexplainedReading')
+      return form.setError('time', { message: t(`readings.exchange.${problem.type}`) });
     const { type, tariff, neighbor } = problem;
     const message = t(`readings.exchange.${type}`, {
       value: formatter.formatReading(neighbor.valueMicros, meter),

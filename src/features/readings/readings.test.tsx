@@ -4,9 +4,11 @@ import {
   buildExchange,
   buildMeter,
   buildReadings,
+  describeMonths,
   parseLocal,
 } from '../../../test/support/household-fixture';
 import { fillField, pressControl, renderApp } from '../../../test/support/render-app';
+import { getMeterCurve } from '../../domain/curve/meter-curve';
 import { countReadings } from '../../domain/household';
 
 const power = buildMeter('Power');
@@ -63,12 +65,33 @@ test('a counter near its top can be saved as rolled over', async () => {
   expect(await screen.findByText('Δ 80 kWh')).toBeVisible();
 });
 
+test('a back-dated reading can be saved as the last before a rollover', async () => {
+  const app = await renderApp({
+    url: `/meters/Power/reading?backdatedTo=${parseLocal('2025-07-01')}`,
+    fixture: { meters: [power], readings: buildReadings(power, { '2025-07-15': 30 }) },
+  });
+  await fillField('Meter reading', '99950');
+  await pressControl('Save');
+  await pressControl('Counter rolled over');
+  const curve = getMeterCurve(await app.readStoredHousehold(), power);
+  expect(describeMonths(curve, '2025-07')).toEqual(['80 partial']);
+});
+
 test('the form shows how it read the number, and the Δ, while typing', async () => {
   await renderMeter({ '2025-07-15 12:00': 1200 });
   await pressControl('Add reading');
   await fillField('Meter reading', '1.234,5');
   expect(screen.getByText('Read as 1 234.5')).toBeVisible();
   expect(screen.getByText('Δ 34.5 kWh in 10 days')).toBeVisible();
+});
+
+test('ambiguous input before the first reading is read as the value near that reading', async () => {
+  await renderApp({
+    url: `/meters/Power/reading?backdatedTo=${parseLocal('2025-01-01')}`,
+    fixture: { meters: [power], readings: buildReadings(power, { '2025-07-15': 25800 }) },
+  });
+  await fillField('Meter reading', '24.310');
+  expect(screen.getByText('Read as 24 310')).toBeVisible();
 });
 
 test('an empty field is refused instead of being saved as 0', async () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { listReadingsAt } from '../../db/reading-queries';
 import type { Meter } from '../../domain/meters/meter';
 import {
   checkReading,
@@ -39,6 +40,7 @@ export function useReadingReview(meter: Meter): ReviewReadings {
   ): PromptOptions<'exchange' | 'rollover' | 'keep'> => {
     const title = appendTariffName(t, t(`readings.${warning.type}.title`), reading.tariff);
     const exchangeChoice = { value: 'exchange', label: t('readings.saveAsExchange') } as const;
+    const rolloverChoice = { value: 'rollover', label: t('readings.rolledOver') } as const;
     const describeNeighbor = (
       neighbor: CounterPoint,
     ): Record<'value' | 'neighbor' | 'date', string> => ({
@@ -51,19 +53,13 @@ export function useReadingReview(meter: Meter): ReviewReadings {
         return {
           title,
           message: t('readings.lowerThanPrevious.message', describeNeighbor(warning.previous)),
-          choices: [
-            warning.rolloverDigits !== null && {
-              value: 'rollover',
-              label: t('readings.rolledOver'),
-            },
-            exchangeChoice,
-          ],
+          choices: [warning.rolloverDigits !== null && rolloverChoice, exchangeChoice],
         };
       case 'higherThanNext':
         return {
           title,
           message: t('readings.higherThanNext.message', describeNeighbor(warning.next)),
-          choices: [exchangeChoice],
+          choices: [warning.rolloverDigits !== null && rolloverChoice, exchangeChoice],
         };
       case 'unusuallyHigh':
         return {
@@ -75,6 +71,24 @@ export function useReadingReview(meter: Meter): ReviewReadings {
           choices: [{ value: 'keep', label: t('readings.saveAnyway') }],
         };
     }
+  };
+
+  /** Returns the rows to save. A rollover is marked on the later of its two readings. */
+  const markRollover = async (
+    reading: Reading,
+    problem: ReadingProblem | null,
+  ): Promise<Reading[]> => {
+    if (problem?.type === 'lowerThanPrevious')
+      return [{ ...reading, rolloverDigits: problem.rolloverDigits }];
+    if (problem?.type !== 'higherThanNext') return [reading];
+    const { next, rolloverDigits } = problem;
+    const nextReadings = await store.read((database) =>
+      listReadingsAt(database, meter.id, next.takenAt),
+    );
+    const markedReadings = nextReadings
+      .filter(({ tariff }) => tariff === reading.tariff)
+      .map((nextReading) => ({ ...nextReading, rolloverDigits }));
+    return [reading, ...markedReadings];
   };
 
   return async (readings, replacedTakenAt) => {
@@ -91,9 +105,7 @@ export function useReadingReview(meter: Meter): ReviewReadings {
           draft: { readings, isOldMeter: problem?.type === 'higherThanNext' },
         };
       }
-      const rolloverDigits =
-        problem?.type === 'lowerThanPrevious' ? problem.rolloverDigits : reading.rolloverDigits;
-      acceptedReadings.push({ ...reading, rolloverDigits });
+      acceptedReadings.push(...(await markRollover(reading, problem)));
     }
     return { decision: 'save', readings: acceptedReadings };
   };

@@ -54,6 +54,8 @@ export const readings = defineMessages({
       draftNotice:
         'Your reading of {{values}} is saved with this exchange. Check the date and the values against the fitter’s note.',
       duplicateMinute: 'This meter already has an exchange in this minute.',
+      unexplainedReading:
+        'Choose a time between the old meter’s last reading and the new meter’s first.',
       oldFinalTooLow: 'This is less than the {{value}} of {{date}}. Check the value and the date.',
       newStartTooHigh:
         'This is more than the later {{value}} of {{date}}. Check the value and the date.',
@@ -112,6 +114,8 @@ export const readings = defineMessages({
       draftNotice:
         'Dein Stand {{values}} wird mit diesem Wechsel gespeichert. Vergleiche Datum und Werte mit dem Wechselprotokoll.',
       duplicateMinute: 'In dieser Minute gibt es schon einen Zählerwechsel.',
+      unexplainedReading:
+        'Wähle eine Zeit zwischen dem letzten Stand des alten und dem ersten des neuen Zählers.',
       oldFinalTooLow: 'Das ist weniger als {{value}} vom {{date}}. Prüfe Wert und Datum.',
       newStartTooHigh:
         'Das ist mehr als der spätere Stand {{value}} vom {{date}}. Prüfe Wert und Datum.',

@@ -71,11 +71,11 @@ function settleMinute(
       skipEntry(entry, 'conflict');
     }
   }
-  return orderAroundExchange(points);
+  return points;
 }
 
 /** Puts a reading on the side of the exchange to which the counter log will assign it. */
-function orderAroundExchange(points: Point[]): Point[] {
+function orderAroundExchange(points: Point[], previous: Point | undefined): Point[] {
   const oldFinal = points.find(({ event }) => event === 'oldFinal');
   const newStart = points.find(({ event }) => event === 'newStart');
   if (!oldFinal || !newStart) return points;
@@ -85,7 +85,9 @@ function orderAroundExchange(points: Point[]): Point[] {
     oldFinalMicros: oldFinal.valueMicros,
     newStartMicros: newStart.valueMicros,
   } as const;
-  const isBefore = readings.some(({ valueMicros }) => isOldCounterValue(valueMicros, counter));
+  const isBefore = readings.some(({ valueMicros }) =>
+    isOldCounterValue(valueMicros, previous?.valueMicros, counter),
+  );
   return isBefore ? [...readings, oldFinal, newStart] : [oldFinal, newStart, ...readings];
 }
 
@@ -119,7 +121,12 @@ export function mergePoints(
       const storedPoints: StoredPoint[] = [];
       while (storedTimes[storedIndex] === takenAt)
         storedPoints.push(getStoredPoint(log, storedIndex++));
-      points.push(...settleMinute(storedPoints, entries.slice(entryIndex, endIndex), skipEntry));
+      const minutePoints = settleMinute(
+        storedPoints,
+        entries.slice(entryIndex, endIndex),
+        skipEntry,
+      );
+      points.push(...orderAroundExchange(minutePoints, points.at(-1)));
     }
     entryIndex = endIndex;
   }

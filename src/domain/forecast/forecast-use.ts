@@ -81,14 +81,15 @@ export function forecastUse(
   };
 }
 
-/** Returns the use that the points up to `range.start` predict for `range`, ignoring later ones. */
+/** Returns the use that the points up to `historyEnd` predict for `range`, ignoring later ones. */
 export function forecastFromEarlierUse(
   curve: Curve,
   kind: SeasonKind,
   timeZone: string,
   range: TimeRange,
+  historyEnd = range.start,
 ): UseForecast {
-  const pointCount = bisectRight(curve.times, range.start);
+  const pointCount = bisectRight(curve.times, historyEnd);
   const earlierCurve = {
     times: curve.times.subarray(0, pointCount),
     totalMicros: curve.totalMicros.subarray(0, pointCount),

@@ -34,7 +34,7 @@ export function DeadlineNotices({ contractId }: { contractId?: string }): ReactE
           label={t('offers.notice.stop')}
           onPress={() => void write((writer) => writer.saveRecords('dismissals', [dismissal]))}
         />
-        <Button label={t('offers.compare')} onPress={() => openOfferForm(contract.id)} />
+        <Button label={t('offers.notice.compare')} onPress={() => openOfferForm(contract.id)} />
       </Notice>
     ));
 }

@@ -46,7 +46,9 @@ export function SelfSufficiencyCard({ system, balance, context }: BalanceProps):
       <View style={[styles.track, { backgroundColor: colors.surfaceVariant }]}>
         <View style={{ backgroundColor: mark, width: `${100 * share}%` }} />
       </View>
-      <Text tone="muted">{isWholeInterval ? range : t('solar.sharedTime', { range })}</Text>
+      <Text tone="muted">
+        {t(isWholeInterval ? 'solar.wholeInterval' : 'solar.sharedTime', { range })}
+      </Text>
     </Card>
   );
 }

@@ -15,6 +15,7 @@ import { describeRange } from '../../ui/chart/chart-labels';
 import { useChartLocale } from '../../ui/chart/use-chart-locale';
 import { ListRow } from '../../ui/list-row';
 import { useHousehold } from '../shell/store-context';
+import { UnusualUseNotice } from '../unusual-use/unusual-use-notice';
 
 /** Replaces the form for a new meter. */
 export function SolarSetupLink(): ReactElement {
@@ -37,9 +38,16 @@ export function HouseholdSolarLinks(): ReactElement[] {
     .map((system) => <SolarLink key={system.houseUse.id} system={system} />);
 }
 
+/** Also shows unusual house use, which a reading of any of the system's meters can reveal. */
 export function MeterSolarLink({ meterId }: { meterId: string }): ReactElement | null {
   const system = findSolarSystem(useHousehold(), meterId);
-  return system ? <SolarLink system={system} /> : null;
+  if (!system) return null;
+  return (
+    <>
+      {meterId !== system.houseUse.id && <UnusualUseNotice meter={system.houseUse} />}
+      <SolarLink system={system} />
+    </>
+  );
 }
 
 function SolarLink({ system }: { system: SolarSystem }): ReactElement {

@@ -35,6 +35,7 @@ export const solar = defineMessages({
     selfSuppliedShare: '{{percent}} self-sufficiency',
     implausible:
       'These readings don’t add up: more was fed in than generated, or a meter ran backwards. Check them, and read all three meters on the same day.',
+    wholeInterval: 'Self-sufficiency · {{range}}',
     sharedTime: 'Covers the time in which all meters have readings: {{range}}',
     generationTitle: 'Where your solar power went',
     houseUseTitle: 'Where your electricity came from',
@@ -114,6 +115,7 @@ export const solar = defineMessages({
     selfSuppliedShare: '{{percent}} Autarkie',
     implausible:
       'Die Stände passen nicht zusammen: Es wurde mehr eingespeist als erzeugt, oder ein Zähler lief rückwärts. Prüfe sie und lies alle drei Zähler am selben Tag ab.',
+    wholeInterval: 'Autarkie · {{range}}',
     sharedTime: 'Gilt für die Zeit, in der alle Zähler Stände haben: {{range}}',
     generationTitle: 'Wohin dein Solarstrom ging',
     houseUseTitle: 'Woher dein Strom kam',

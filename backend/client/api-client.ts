@@ -33,6 +33,15 @@ function formatQuery(query: ApiRequest['query'] = {}): string {
   return pairs.length > 0 ? `?${pairs.join('&')}` : '';
 }
 
+/** On Android, Expo's fetch resolves with the bytes received so far when the connection is lost. */
+async function readCompleteBytes(response: Response): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const contentLength = Number(response.headers.get('Content-Length'));
+  if (bytes.length < contentLength && !response.headers.has('Content-Encoding'))
+    throw new Error(`The response ended after ${bytes.length} of ${contentLength} bytes`);
+  return bytes;
+}
+
 async function fetchResponse(url: string, request: ApiRequest): Promise<ApiResponse> {
   const { method, token, json, bytes } = request;
   const headers = { ...request.headers };
@@ -57,7 +66,7 @@ async function fetchResponse(url: string, request: ApiRequest): Promise<ApiRespo
     clearTimeout(timeout);
     timeout = startTimeout(Number(response.headers.get('Content-Length') ?? MAX_BACKUP_BYTES));
     const isBinary = response.headers.get('Content-Type') === BINARY_CONTENT_TYPE;
-    const body = isBinary ? new Uint8Array(await response.arrayBuffer()) : await response.text();
+    const body = isBinary ? await readCompleteBytes(response) : await response.text();
     return { status: response.status, body };
   } catch (cause) {
     throw new CloudError('unreachable', `${method} ${request.path} got no response`, { cause });

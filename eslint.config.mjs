@@ -36,6 +36,14 @@ function restrictLayer(layer, higherLayers, packages = []) {
 }
 
 const MISSING_IN_HERMES = 'Hermes does not implement this.';
+const MISSING_INTL_MEMBERS = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+  'supportedValuesOf',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'android', 'ios', 'test-results']),
@@ -67,6 +75,11 @@ export default defineConfig(
         { property: 'toSorted', message: MISSING_IN_HERMES },
         { object: 'Object', property: 'groupBy', message: MISSING_IN_HERMES },
         { object: 'Map', property: 'groupBy', message: MISSING_IN_HERMES },
+        ...MISSING_INTL_MEMBERS.map((property) => ({
+          object: 'Intl',
+          property,
+          message: MISSING_IN_HERMES,
+        })),
       ],
       'no-restricted-syntax': [
         'error',

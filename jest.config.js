@@ -4,7 +4,6 @@ const NATIVE_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@shopify/flash-list',
   'lucide-react-native',
   'standard-navigation',
 ];

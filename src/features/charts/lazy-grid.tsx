@@ -1,6 +1,7 @@
 import { cumsum, range as listIntegers } from 'd3-array';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../ui/theme';
 import { useIsWide } from '../../ui/use-is-wide';
@@ -28,6 +29,7 @@ interface LazyGridProps {
  */
 export function LazyGrid({ header, footer, cells }: LazyGridProps): ReactElement {
   const windowHeight = useWindowDimensions().height;
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const columnCount = useIsWide() ? 2 : 1;
   const [scrollOffset, setScrollOffset] = useState(0);
   const [measuredHeights, setMeasuredHeights] = useState<Partial<Record<number, number>>>({});
@@ -54,7 +56,7 @@ export function LazyGrid({ header, footer, cells }: LazyGridProps): ReactElement
       onScroll={({ nativeEvent }) =>
         setScrollOffset(Math.round(nativeEvent.contentOffset.y / SCROLL_STEP) * SCROLL_STEP)
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     >
       <View style={styles.header}>{header}</View>
       {rows.map((rowCells, index) => (
@@ -79,7 +81,7 @@ export function LazyGrid({ header, footer, cells }: LazyGridProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.xl },
+  content: { paddingHorizontal: spacing.lg - CELL_PADDING },
   header: { paddingHorizontal: CELL_PADDING },
   row: { flexDirection: 'row' },
   cell: { padding: CELL_PADDING },

@@ -75,7 +75,7 @@ export function ArrangeMetersScreen(): ReactElement {
     >
       <ReorderList
         items={rows}
-        getKey={(row) => row.record.id}
+        getKey={(row) => `${row.type} ${row.record.id}`}
         getLabel={(row) => row.record.name}
         getMenuItems={(row) => (row.type === 'group' ? listGroupCommands(row.record) : [])}
         isHeading={(row) => row.type === 'group'}

@@ -35,3 +35,8 @@ export class CloudError extends Error {
 export function isCloudError(error: unknown, code: CloudErrorCode): error is CloudError {
   return error instanceof CloudError && error.code === code;
 }
+
+/** A revoked token has no household left to act on. The next upload reports that to the user. */
+export function ignoreRevokedToken(error: unknown): void {
+  if (!isCloudError(error, 'tokenRevoked')) throw error;
+}

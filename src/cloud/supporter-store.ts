@@ -49,8 +49,8 @@ export interface SupporterStore {
   /** Starts changing or cancelling a paid subscription. */
   startManagement(token: string, options: StorePageOptions): Promise<StorePageUrl>;
   /**
-   * Call before a device gives up `token` to join the household of `targetToken`. Moves the
-   * subscription there; if both households pay, the joining one's stops renewing. Safe to repeat.
+   * Moves the subscription of `token` to the household of `targetToken`. If both households pay,
+   * the moved subscription stops renewing. Safe to repeat.
    */
   transferSubscription(token: string, targetToken: string): Promise<void>;
 }

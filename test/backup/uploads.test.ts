@@ -1,14 +1,15 @@
 import { createDecipheriv, createHash, hkdfSync } from 'node:crypto';
 
 import { createCloudClient } from '../../backend/client/cloud-client';
+import { STORAGE_LIMITS } from '../../backend/protocol/limits';
 import { startTestBackend, type TestBackend } from '../../dev/node/test-backend';
 import { decryptContent } from '../../src/cloud/backup/backup-encryption';
 import { BACKUP_DIRECTORY } from '../../src/cloud/backup/backup-service';
 import { CloudError } from '../../src/cloud/cloud-error';
 import { DecryptionError } from '../../src/cloud/keys/household-keys';
-import { DAY_MS } from '../../src/domain/time/time-range';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time/time-range';
 import { createBackupDevice } from '../support/backup-device';
-import { buildHourlyReadings, TWO_METERS } from '../support/backup-fixtures';
+import { buildHourlyReadings, power, TWO_METERS } from '../support/backup-fixtures';
 import { backUpAndUpload, getRecoveryCode, restoreWithCode } from './cloud-steps';
 import { startInterruptingProxy } from './interrupting-proxy';
 
@@ -88,6 +89,34 @@ test('the cloud keeps seven backups', async () => {
     lastBackupAt: device.clock.now,
     failure: null,
   });
+});
+
+test('offline app switches after a mistake do not keep the last good backup from the cloud', async () => {
+  const device = await createDevice();
+  await device.backups.runAutomaticBackup('leavingApp');
+  const [goodName] = await device.listLocalNames();
+  device.clock.now += DAY_MS;
+  for (let switchIndex = 0; switchIndex < 10; switchIndex++) {
+    device.clock.now += MINUTE_MS;
+    await device.saveData({ meters: [{ ...power, name: `Mistake ${switchIndex}` }] });
+    await device.backups.runAutomaticBackup('leavingApp');
+  }
+  await device.backups.uploads.uploadPending();
+  expect((await device.listCloudBackups()).map(({ name }) => name)).toContain(goodName);
+});
+
+test('a cloud that interrupted pruning has filled takes the next backup', async () => {
+  const device = await createDevice();
+  const deleteFile = jest
+    .spyOn(backend.cloud.backups, 'deleteFile')
+    .mockRejectedValue(new CloudError('unreachable', 'Offline'));
+  for (let day = 0; day < STORAGE_LIMITS.backupCount; day++) {
+    device.clock.now += DAY_MS;
+    await backUpAndUpload(device);
+  }
+  deleteFile.mockRestore();
+  await backUpAndUpload(device);
+  expect(device.getUploadState()).toMatchObject({ pendingNames: [], failure: null });
 });
 
 test('two devices that back up in the same minute both keep their backup', async () => {

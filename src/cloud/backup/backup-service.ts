@@ -130,7 +130,8 @@ export class BackupService {
       await writer.setDeviceSetting(LAST_BACKUP, { name, createdAt, revision: file.revision });
       await this.uploads.addUpload(writer, name);
     });
-    await this.localBackups.pruneAutomaticBackups(getCurrentTime());
+    for (const prunedName of await this.localBackups.pruneAutomaticBackups(getCurrentTime()))
+      await store.write((writer) => this.uploads.removeBackupReferences(writer, prunedName));
     return entry;
   }
 }

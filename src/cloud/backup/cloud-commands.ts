@@ -1,6 +1,6 @@
 import type { JobControl } from '../../domain/job-control';
 import type { Instant } from '../../domain/time/time-range';
-import { isCloudError } from '../cloud-error';
+import { ignoreRevokedToken } from '../cloud-error';
 import { CLOUD_MODE } from '../cloud-mode';
 import type { CloudServices } from '../cloud-services';
 import type { HouseholdKeys } from '../keys/household-keys';
@@ -42,7 +42,17 @@ export class CloudCommands {
 
   changeRecoveryCode(): Promise<void> {
     const { keyStore } = this.backups.environment;
-    return this.backups.uploads.runExclusively(() => keyStore.changeCode(this.cloud.households));
+    const { households } = this.cloud;
+    return this.backups.uploads.runExclusively(async () => {
+      const previousKeys = await keyStore.getKeys();
+      try {
+        await keyStore.changeCode(households);
+      } catch (error) {
+        // If only the response was lost, the previous code no longer works.
+        const keys = await keyStore.getConfirmedKeys(households).catch(() => previousKeys);
+        if (keys.token === previousKeys.token) throw error;
+      }
+    });
   }
 
   /** Takes on the code to which another device has moved this device's household. */
@@ -65,7 +75,7 @@ export class CloudCommands {
   }
 
   /**
-   * Moves this device and its subscription to the household of `keys`. The keys are adopted only
+   * Moves this device to the household of `keys`. The keys are adopted only
    * after `writeData` is committed, so a device without the household's data never uploads to it.
    */
   joinHousehold(
@@ -76,16 +86,10 @@ export class CloudCommands {
   ): Promise<void> {
     const { store } = this.backups.environment;
     return this.backups.uploads.runExclusively(async () => {
-      const token = await this.getToken();
       await this.backups.writeAfterSafetyCopy(async (writer, writeControl) => {
         await writeData(writer, writeControl);
         // If the app stops before the keys are switched, the new data must not reach the old log.
         await writer.setDeviceSetting(CLOUD_MODE, 'off');
-        // Last in the transaction, so that a cancelled or failed join moves no subscription.
-        if (token !== keys.token)
-          await this.cloud.supporters
-            .transferSubscription(token, keys.token)
-            .catch(ignoreRevokedToken);
       }, control);
       await this.switchKeys(keys, lastBackupAt);
       // The user has just entered this code.
@@ -108,9 +112,4 @@ export class CloudCommands {
     const { keyStore } = this.backups.environment;
     return (await keyStore.getConfirmedKeys(this.cloud.households)).token;
   }
-}
-
-/** A revoked token has no household left to act on. The next upload reports that to the user. */
-function ignoreRevokedToken(error: unknown): void {
-  if (!isCloudError(error, 'tokenRevoked')) throw error;
 }

@@ -57,9 +57,11 @@ export class LocalBackups {
     return this.directory.deleteFile(name);
   }
 
-  async pruneAutomaticBackups(now: Instant): Promise<void> {
+  /** Returns the names of the deleted backups. */
+  async pruneAutomaticBackups(now: Instant): Promise<string[]> {
     const automaticBackups = (await this.listBackups()).filter(({ kind }) => kind === 'automatic');
-    for (const { name } of selectBackupsToPrune(automaticBackups, now))
-      await this.deleteBackup(name);
+    const names = selectBackupsToPrune(automaticBackups, now).map(({ name }) => name);
+    for (const name of names) await this.deleteBackup(name);
+    return names;
   }
 }

@@ -1,8 +1,7 @@
 import limitConcurrency from 'p-limit';
 
 import type { Writer } from '../../db/writer';
-import { KEPT_BACKUP_COUNT } from '../../domain/backup/retention';
-import { CloudError } from '../cloud-error';
+import { CloudError, isCloudError } from '../cloud-error';
 import { CLOUD_MODE } from '../cloud-mode';
 import type { CloudServices } from '../cloud-services';
 import { hasValidChecksum } from './backup-document';
@@ -24,9 +23,7 @@ export class UploadQueue {
   async addUpload(writer: Writer, name: string): Promise<void> {
     if (!this.isCloudOn()) return;
     const otherNames = this.getState().pendingNames.filter((pending) => pending !== name);
-    await this.updateState(writer, {
-      pendingNames: [name, ...otherNames].slice(0, KEPT_BACKUP_COUNT),
-    });
+    await this.updateState(writer, { pendingNames: [name, ...otherNames] });
   }
 
   /** For a local backup that was deleted or is unreadable. */
@@ -61,7 +58,14 @@ export class UploadQueue {
       return store.write((writer) => this.removeBackupReferences(writer, name));
 
     const cloudBackups = await openCloudBackups(cloud, keyStore);
-    await cloudBackups.addBackup(header, bytes);
+    try {
+      await cloudBackups.addBackup(header, bytes);
+    } catch (error) {
+      if (!isCloudError(error, 'storageFull')) throw error;
+      // Earlier uploads may have been interrupted before their pruning.
+      await cloudBackups.pruneBackups(getCurrentTime());
+      await cloudBackups.addBackup(header, bytes);
+    }
     await cloudBackups.pruneBackups(getCurrentTime());
     await store.write((writer) => {
       const { pendingNames, lastBackupAt } = this.getState();

@@ -23,6 +23,7 @@ import { matchMeters } from '../../domain/sync/match-meters';
 import { DAY_MS } from '../../domain/time/time-range';
 import { parseBackupFile } from '../backup/parse-backup-file';
 import { CLOUD_MODE } from '../cloud-mode';
+import { completeHouseholdChange, planSubscriptionTransfer } from '../household-change';
 import type { FoundHousehold } from './household-joiner';
 
 const localPower = { ...power, id: 'local-power' };
@@ -154,9 +155,12 @@ describe('a device with a subscription', () => {
     });
     const tablet = await createSyncDevice(cloud, GAS_DATA);
     await cloud.supporters.claimFreeOffer((await tablet.keyStore.getKeys()).token);
-    const getTier = async () =>
-      (await cloud.supporters.getStatus((await tablet.keyStore.getKeys()).token)).subscription
-        ?.tier;
+    const { environment } = tablet.backups;
+    await planSubscriptionTransfer(environment, true);
+    const getTier = async () => {
+      const token = await completeHouseholdChange(environment, cloud);
+      return (await cloud.supporters.getStatus(token)).subscription?.tier;
+    };
     return { tablet, secret: keys.secret, getTier };
   }
 

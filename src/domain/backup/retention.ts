@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 
 import { DAY_MS, HOUR_MS, type Instant } from '../time/time-range';
 
-export const KEPT_BACKUP_COUNT = 7;
+const KEPT_BACKUP_COUNT = 7;
 
 const KEPT_NEWEST_COUNT = 2;
 const YEAR_MS = 365 * DAY_MS;

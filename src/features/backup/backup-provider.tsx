@@ -7,6 +7,7 @@ import { useServices } from '../shell/services';
 import { useStore } from '../shell/store-context';
 import { BackupContext } from './backup-context';
 import { useAutomaticBackups } from './use-automatic-backups';
+import { useHouseholdChangeCompletion } from './use-household-change-completion';
 
 /** Provides the keys and the backup service, and runs automatic backups and uploads. */
 export function BackupProvider({ children }: { children: ReactNode }): ReactElement {
@@ -24,6 +25,7 @@ export function BackupProvider({ children }: { children: ReactNode }): ReactElem
     [store, device, cloud],
   );
   const automaticFailure = useAutomaticBackups(backups);
+  useHouseholdChangeCompletion(backups.environment);
   const value = useMemo(
     () => ({
       backups,

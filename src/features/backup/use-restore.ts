@@ -18,6 +18,7 @@ import { useSnackbar } from '../../ui/overlay/snackbar';
 import { useJobDialog } from '../../ui/overlay/use-job-dialog';
 import { useDevice } from '../shell/services';
 import { useStore } from '../shell/store-context';
+import { useTransferPrompt } from '../supporter/use-transfer-prompt';
 import { useBackupContext } from './backup-context';
 import { describeContents } from './describe-backup';
 import { useFailurePrompt } from './use-failure-prompt';
@@ -42,6 +43,7 @@ export function useRestore(): Restore {
   const store = useStore();
   const { backups } = useBackupContext();
   const { runJob, dialog } = useJobDialog();
+  const confirmTransfer = useTransferPrompt(runJob);
   const showPrompt = usePrompt();
   const showSnackbar = useSnackbar();
   const showFailure = useFailurePrompt(t('restore.failed'));
@@ -83,6 +85,7 @@ export function useRestore(): Restore {
       parseBackupFile(cryptography, await waitUnlessCancelled(control, readBytes()), control),
     );
     if (!backup || !(await confirmRestore(backup.header, joinHousehold !== undefined))) return;
+    if (joinHousehold && !(await confirmTransfer())) return;
 
     const isRestored = await runJob(t('restore.restoring'), async (control) => {
       await (joinHousehold ? joinHousehold(backup, control) : backups.restoreData(backup, control));

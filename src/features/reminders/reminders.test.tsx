@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as ExpoNotifications from 'expo-notifications';
 
 import { installAppStateEmitter } from '../../../test/support/app-state';
+import { createBackupDevice } from '../../../test/support/backup-device';
 import { buildMeter, buildReadings } from '../../../test/support/household-fixture';
 import { enterPin, openDatabaseWithPin } from '../../../test/support/pin-fixture';
 import { buildReminder } from '../../../test/support/reminder-fixture';
@@ -83,6 +84,22 @@ describe('reminders', () => {
     await pressControl(/Monthly on day 1/);
     await pressControl('Delete reminder');
     expect(await listPendingRequests()).toEqual([]);
+  });
+
+  test('a restore replaces the pending notifications with those of the backup', async () => {
+    const reminders = [buildReminder(water, { frequency: 'daily' })];
+    const bytes = await (
+      await createBackupDevice({ meters: [water], reminders })
+    ).createFileBytes();
+    const file = { name: 'backup.json', byteCount: bytes.length, readBytes: async () => bytes };
+    const pickFile = async () => file;
+    await renderApp({ url: '/backup/restore', fixture, device: { ...device, pickFile } });
+    await pressControl(/Choose a backup file/);
+    await pressControl('Restore backup');
+    await screen.findByText('Water');
+    expect(await listPendingRequests()).toMatchObject([
+      { content: { body: 'Water' }, trigger: { type: 'daily' } },
+    ]);
   });
 
   test('a tap opens the meter’s Add reading', async () => {

@@ -14,16 +14,20 @@ import type { Device } from '../../device/device';
 import { HOUSEHOLD_SETTINGS_ID } from '../../domain/household-settings';
 import { getRootCauseMessage } from '../../i18n/describe-failure';
 import { getDatabaseName, isDatabaseDamage } from './damaged-database';
+import { preserveSettings } from './preserved-settings';
 import { useDevice } from './services';
 import { StartupProblemScreen, type StartupProblem } from './startup-problem-screen';
 import { HOUSEHOLD_QUERY_KEY, HouseholdContext, StoreContext } from './store-context';
 
 async function openStore(device: Device, onBlocked: () => void): Promise<Store> {
   const { timeZone, currency } = device.getRegion();
-  return Store.open(await device.openDatabase(await getDatabaseName(device), onBlocked), {
+  const connection = await device.openDatabase(await getDatabaseName(device), onBlocked);
+  const store = await Store.open(connection, {
     defaultSettings: { id: HOUSEHOLD_SETTINGS_ID, timeZone, currency },
     getCurrentTime: Date.now,
   });
+  await preserveSettings(store, device.openDirectory);
+  return store;
 }
 
 function classifyOpenError(error: unknown): StartupProblem {

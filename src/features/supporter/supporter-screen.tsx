@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import type { SupporterStore } from '../../cloud/supporter-store';
+import type { CloudServices } from '../../cloud/cloud-services';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Column, ResponsiveGrid } from '../../ui/layout';
@@ -25,7 +25,7 @@ export function SupporterScreen(): ReactElement {
   return (
     <Screen width="wide" title={t('supporter.title')}>
       {cloud ? (
-        <Storefront supporters={cloud.supporters} />
+        <Storefront cloud={cloud} />
       ) : (
         <EmptyState
           icon={CloudOff}
@@ -37,16 +37,16 @@ export function SupporterScreen(): ReactElement {
   );
 }
 
-function Storefront({ supporters }: { supporters: SupporterStore }): ReactElement {
+function Storefront({ cloud }: { cloud: CloudServices }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const showPrompt = usePrompt();
-  const status = useSupporterStatus(supporters);
+  const status = useSupporterStatus(cloud);
   const prices = useQuery({
     queryKey: ['supporterPrices'],
-    queryFn: () => supporters.listPrices(),
+    queryFn: () => cloud.supporters.listPrices(),
   });
-  const actions = useStoreActions(supporters, (error) => {
+  const actions = useStoreActions(cloud.supporters, (error) => {
     void showPrompt({ ...describeStoreError(t, error), choices: [] });
   });
 

@@ -3,7 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SupporterStore } from '../../cloud/supporter-store';
+import type { CloudServices } from '../../cloud/cloud-services';
 import { Card, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useServices } from '../shell/services';
@@ -25,13 +25,13 @@ export function SupporterSettings(): ReactElement {
           onPress={() => router.navigate('/supporter')}
         />
       </Card>
-      {cloud && tier && isFocused ? <TierRefresher supporters={cloud.supporters} /> : null}
+      {cloud && tier && isFocused ? <TierRefresher cloud={cloud} /> : null}
     </Section>
   );
 }
 
 /** Checks on mount whether the stored tier still holds. Without a tier, Settings makes no request. */
-function TierRefresher({ supporters }: { supporters: SupporterStore }): null {
-  useSupporterStatus(supporters);
+function TierRefresher({ cloud }: { cloud: CloudServices }): null {
+  useSupporterStatus(cloud);
   return null;
 }

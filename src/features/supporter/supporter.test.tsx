@@ -47,6 +47,24 @@ test('a cancelled subscription shows its end date', async () => {
   expect(await screen.findByText('Cancelled. Ends on 24 Aug 2025.')).toBeVisible();
 });
 
+test.each([
+  ['Take it along', 1],
+  ['Leave it there', 0],
+])('on leaving the household, "%s" transfers %i subscriptions', async (choice, transferCount) => {
+  const transferSubscription = jest.fn().mockResolvedValue(undefined);
+  const getStatus: SupporterStore['getStatus'] = async () => ({
+    subscription: { tier: 'M', state: 'renewing', periodEndsAt: 0 },
+    isFreeOfferAvailable: false,
+    paymentFailureMessage: null,
+  });
+  await renderStore({ getStatus, transferSubscription }, '/sync');
+  await pressControl(/^Leave the household/);
+  await pressControl('Leave');
+  await pressControl(choice);
+  await screen.findByText('This device has left the household');
+  expect(transferSubscription).toHaveBeenCalledTimes(transferCount);
+});
+
 test('the free month is offered once', async () => {
   await renderStore();
   await pressControl('Start the free month');

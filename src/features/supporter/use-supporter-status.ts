@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { SupporterStatus, SupporterStore, SupporterTier } from '../../cloud/supporter-store';
+import type { BackupEnvironment } from '../../cloud/backup/backup-environment';
+import type { CloudServices } from '../../cloud/cloud-services';
+import { completeHouseholdChange } from '../../cloud/household-change';
+import type { SupporterStatus, SupporterTier } from '../../cloud/supporter-store';
 import type { DeviceSetting } from '../../db/device-settings';
-import { useKeyStore } from '../backup/backup-context';
-import { useStore } from '../shell/store-context';
+import { useBackupContext } from '../backup/backup-context';
 
 export const SUPPORTER_STATUS_QUERY_KEY = ['supporterStatus'];
 
@@ -13,19 +15,23 @@ export const SUPPORTER_TIER_SETTING: DeviceSetting<SupporterTier | null> = {
   defaultValue: null,
 };
 
-export function useSupporterStatus(supporters: SupporterStore): UseQueryResult<SupporterStatus> {
-  const keyStore = useKeyStore();
-  const store = useStore();
+export async function fetchSupporterStatus(
+  environment: BackupEnvironment,
+  cloud: CloudServices,
+): Promise<SupporterStatus> {
+  const { store } = environment;
+  const token = await completeHouseholdChange(environment, cloud);
+  const status = await cloud.supporters.getStatus(token);
+  const tier = status.subscription?.tier ?? null;
+  if (tier !== store.getDeviceSetting(SUPPORTER_TIER_SETTING))
+    await store.write((writer) => writer.setDeviceSetting(SUPPORTER_TIER_SETTING, tier));
+  return status;
+}
 
-  const fetchStatus = async (): Promise<SupporterStatus> => {
-    const status = await supporters.getStatus((await keyStore.getKeys()).token);
-    const tier = status.subscription?.tier ?? null;
-    if (tier !== store.getDeviceSetting(SUPPORTER_TIER_SETTING))
-      await store.write((writer) => writer.setDeviceSetting(SUPPORTER_TIER_SETTING, tier));
-    return status;
-  };
+export function useSupporterStatus(cloud: CloudServices): UseQueryResult<SupporterStatus> {
+  const { environment } = useBackupContext().backups;
   return useQuery({
     queryKey: SUPPORTER_STATUS_QUERY_KEY,
-    queryFn: fetchStatus,
+    queryFn: () => fetchSupporterStatus(environment, cloud),
   });
 }

@@ -14,6 +14,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { usePrompt } from '../../ui/overlay/prompt';
 import { useSnackbar } from '../../ui/overlay/snackbar';
+import { useJobDialog } from '../../ui/overlay/use-job-dialog';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TwoColumns } from '../../ui/two-columns';
@@ -21,6 +22,7 @@ import { useBackupContext } from '../backup/backup-context';
 import { CloudNotSetUp } from '../backup/cloud-not-set-up';
 import { useCloudCommand } from '../backup/use-cloud-command';
 import { useDeviceSetting } from '../shell/store-context';
+import { useTransferPrompt } from '../supporter/use-transfer-prompt';
 import { openJoinScreen } from './join-button';
 import { useSyncServices } from './sync-context';
 import { ReviewNotice, SyncFailureNotice } from './sync-notices';
@@ -86,6 +88,8 @@ function DeviceCards({ syncService, commands }: SyncCardProps): ReactElement {
   const { runCommand, isRunning } = useCloudCommand();
   const showPrompt = usePrompt();
   const showSnackbar = useSnackbar();
+  const { runJob, dialog } = useJobDialog();
+  const confirmTransfer = useTransferPrompt(runJob);
 
   const confirmAndLeave = async (): Promise<void> => {
     const choice = await showPrompt({
@@ -93,7 +97,7 @@ function DeviceCards({ syncService, commands }: SyncCardProps): ReactElement {
       message: t('sync.leave.message'),
       choices: [{ value: 'leave', label: t('sync.leave.confirm'), variant: 'destructive' }],
     });
-    if (!choice) return;
+    if (!choice || !(await confirmTransfer())) return;
     await syncService.runSync();
     await commands.startNewHousehold();
     showSnackbar(t('sync.leave.done'));
@@ -127,6 +131,7 @@ function DeviceCards({ syncService, commands }: SyncCardProps): ReactElement {
           />
         )}
       </Card>
+      {dialog}
     </>
   );
 }

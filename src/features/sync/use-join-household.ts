@@ -15,6 +15,7 @@ import { useJobDialog } from '../../ui/overlay/use-job-dialog';
 import { useBackupContext } from '../backup/backup-context';
 import { useFailurePrompt } from '../backup/use-failure-prompt';
 import { useStore } from '../shell/store-context';
+import { useTransferPrompt } from '../supporter/use-transfer-prompt';
 
 interface JoinFlow {
   /** Takes a code's secret. Its data is the household if the user has a choice left to make. */
@@ -30,6 +31,7 @@ export function useJoinHousehold(joiner: HouseholdJoiner): JoinFlow {
   const store = useStore();
   const { backups } = useBackupContext();
   const { runJob, dialog } = useJobDialog();
+  const confirmTransfer = useTransferPrompt(runJob);
   const showSnackbar = useSnackbar();
   const showFailure = useFailurePrompt(t('sync.join.failed'));
 
@@ -43,6 +45,7 @@ export function useJoinHousehold(joiner: HouseholdJoiner): JoinFlow {
     log: DownloadedLog,
     strategy: JoinStrategy,
   ): Promise<void> => {
+    if (!(await confirmTransfer())) return;
     const hasJoined = await runJob(t('sync.join.joining'), async (control) => {
       await joiner.joinLog({ ...household, log }, strategy, control);
       return true;

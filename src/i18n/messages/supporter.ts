@@ -38,6 +38,14 @@ export const supporter = defineMessages({
     alreadySubscribed: 'Your household already has a subscription, so no second one was started.',
     freeOfferUsed: 'Your household has already had its free month.',
     loading: 'Loading the store',
+    transfer: {
+      checking: 'Getting ready',
+      title: 'Take the subscription along?',
+      message:
+        'Your current household has a supporter subscription. If you pay for it, take it along, so that you can still change or cancel it. If someone else pays, leave it with them.',
+      takeAlong: 'Take it along',
+      leaveBehind: 'Leave it there',
+    },
   },
   de: {
     title: 'App unterstützen',
@@ -79,5 +87,13 @@ export const supporter = defineMessages({
     alreadySubscribed: 'Dein Haushalt hat schon ein Abo, deshalb wurde kein zweites gestartet.',
     freeOfferUsed: 'Dein Haushalt hatte seinen Gratismonat schon.',
     loading: 'Store wird geladen',
+    transfer: {
+      checking: 'Wird vorbereitet',
+      title: 'Abo mitnehmen?',
+      message:
+        'Dein bisheriger Haushalt hat ein Unterstützer-Abo. Wenn du es bezahlst, nimm es mit, damit du es weiter ändern oder kündigen kannst. Zahlt jemand anderes, lass es dort.',
+      takeAlong: 'Mitnehmen',
+      leaveBehind: 'Dort lassen',
+    },
   },
 });

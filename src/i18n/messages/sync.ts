@@ -80,7 +80,7 @@ export const sync = defineMessages({
       hint: 'This device keeps its data',
       confirmTitle: 'Leave the household?',
       message:
-        'This device keeps its data, gets a recovery code of its own and stops syncing with the others. They keep their data too.\n\nEarlier cloud backups and a supporter subscription stay with the current code. If this is your only device, save that code first.',
+        'This device keeps its data, gets a recovery code of its own and stops syncing with the others. They keep their data too.\n\nEarlier cloud backups stay with the current code. If this is your only device, save that code first.',
       confirm: 'Leave',
       done: 'This device has left the household',
     },
@@ -167,7 +167,7 @@ export const sync = defineMessages({
       hint: 'Dieses Gerät behält seine Daten',
       confirmTitle: 'Den Haushalt verlassen?',
       message:
-        'Dieses Gerät behält seine Daten, bekommt einen eigenen Wiederherstellungscode und synchronisiert nicht mehr mit den anderen. Auch sie behalten ihre Daten.\n\nFrühere Cloud-Backups und ein Unterstützer-Abo bleiben beim bisherigen Code. Ist das dein einziges Gerät, speichere ihn vorher.',
+        'Dieses Gerät behält seine Daten, bekommt einen eigenen Wiederherstellungscode und synchronisiert nicht mehr mit den anderen. Auch sie behalten ihre Daten.\n\nFrühere Cloud-Backups bleiben beim bisherigen Code. Ist das dein einziges Gerät, speichere ihn vorher.',
       confirm: 'Verlassen',
       done: 'Dieses Gerät hat den Haushalt verlassen',
     },

@@ -7,7 +7,7 @@ import { JobCancelledError, type JobControl } from '../../domain/job-control';
 import { Button } from '../button';
 import { Dialog } from './dialog';
 
-interface JobDialog {
+export interface JobDialog {
   /** Resolves with null if the user cancels or another job is running. Other errors are thrown. */
   runJob: <Result>(
     title: string,

@@ -69,6 +69,18 @@ describe('dates', () => {
     expect([series[0].entries[0].takenAt, questions]).toEqual([parseLocal('2025-01-02'), []]);
   });
 
+  test.each(['7.30', '0730'])('%s under the header Time is a time of day', async (time) => {
+    const { series } = await previewFile(`Date;Time;Reading\n2025-01-15;${time};100`);
+    expect(series[0].entries[0].takenAt).toBe(parseLocal('2025-01-15 07:30'));
+  });
+
+  test('a date that is merged across meters applies to each', async () => {
+    const { plan } = await previewFile(
+      'Datum;Zähler;Stand\n01.01.2025;Strom;1000\n;Gas;500\n01.02.2025;Strom;1100\n;Gas;600',
+    );
+    expect(plan).toMatchObject({ importedCount: 4, skippedRows: [] });
+  });
+
   test('each unusable row is listed with its number and reason', async () => {
     const { plan } = await previewFile(
       'Datum;Stand\n\n01.01.2025;1\n31.02.2025;2\n02.03.2025;kaputt\n03.03.2025;\n04.03.2025;5\n04.03.2025;6\n01.01.2099;9',
@@ -100,6 +112,11 @@ describe('numbers', () => {
     expect(questions).toMatchObject([
       { choices: [{ valueMicros: toMicros(10.375) }, { valueMicros: toMicros(10_375) }] },
     ]);
+  });
+
+  test('ISO dates between tabs do not settle the separator', async () => {
+    const { questions } = await previewFile('2025-01-01\t12.345\n2025-02-01\t12.611');
+    expect(questions).toMatchObject([{ type: 'decimalMark' }]);
   });
 
   test("values are converted to the target meter's unit", async () => {
@@ -160,6 +177,26 @@ describe('columns', () => {
       'Date,Gas,Temp (°F),Description\n2025-01-01,5,41,New boiler',
     );
     expect(series[0].entries).toMatchObject([{ temperature: 5, note: 'New boiler' }]);
+  });
+
+  test('values that keep rising by tiny steps are a counter, whatever the header says', async () => {
+    const rows = [54_157, 54_175, 54_219, 54_277].map(
+      (value, index) => `2025-0${index + 1}-15,${value}`,
+    );
+    const { series } = await previewFile(['Date,Consumption', ...rows].join('\n'));
+    expect(series).toMatchObject([{ kind: 'cumulative', isKindCertain: true }]);
+  });
+
+  test('use that could be a counter is asked', async () => {
+    const { questions } = await previewFile('Datum;Verbrauch\n01.01.2025;12000\n01.02.2025;12250');
+    expect(questions).toMatchObject([{ type: 'seriesKind' }]);
+  });
+
+  test('a meter column does not make an unknown column a meter', async () => {
+    const { series } = await previewFile(
+      'Type,Month,Usage,Wind\nGas,2025-01,90,4\nGas,2025-02,60,2',
+    );
+    expect(series).toMatchObject([{ header: 'Usage' }]);
   });
 
   test('falling values with refills are tank levels', async () => {

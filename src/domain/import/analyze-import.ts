@@ -7,8 +7,9 @@ import type { Column, ColumnRole } from './columns/column';
 import { parseDateColumn, type DateColumn, type DateOrderQuestion } from './columns/date-column';
 import { createDateTextGetter } from './columns/date-text';
 import { decideDecimalMarks, type DecimalMarkQuestion } from './columns/decimal-mark';
+import { fillMergedCells } from './columns/merged-cells';
 import type { ImportSource, SourceTable } from './import-source';
-import { ImportRefusal, MAX_SERIES_COUNT } from './refusal';
+import { ImportRefusal, MAX_SERIES_COUNT, MAX_UNNAMED_SERIES_COUNT } from './refusal';
 import { buildSeries } from './series/build-series';
 import type { ImportSeries, SeriesKind, SkippedRow } from './series/import-series';
 import { listUnusableRows, type ParsedTable } from './series/read-entries';
@@ -139,7 +140,7 @@ export async function analyzeImport(
   for (const [tableIndex, { table }] of source.tables.entries()) {
     const location = { tableIndex, tableName: source.tables.length > 1 ? table.name : '' };
     const parsed = await parseTable(
-      { table, columns: columns[tableIndex] },
+      { table: fillMergedCells(table, columns[tableIndex]), columns: columns[tableIndex] },
       location,
       { ...options, timeZone },
       checkpoint,
@@ -154,6 +155,10 @@ export async function analyzeImport(
   }
 
   const recommendedIds = recommendSeries(series);
+  const unnamedSeries = series.filter(
+    ({ id, kind, name }) => recommendedIds.has(id) && kind === 'interval' && /^\d{0,3}$/.test(name),
+  );
+  if (unnamedSeries.length > MAX_UNNAMED_SERIES_COUNT) throw new ImportRefusal('unnamedColumns');
   // A column that the user turned into values is meant to be imported.
   for (const { id, tableIndex, columnIndex } of series) {
     if (source.tables[tableIndex].columns[columnIndex].role !== 'value') recommendedIds.add(id);

@@ -51,6 +51,13 @@ test.each<[string, string | Uint8Array]>([
   ],
   ['Unix time', 'timestamp,gas\n1736935200,1234.5\n1740996000,1300'],
   ['spreadsheet serials', 'Date,Gas\n45672,1234.5\n45719,1300'],
+  ['serials and text dates', 'Date,Gas\n45672,1234.5\n2025-03-03,1300'],
+  ['each line in quotes', '"Date,Gas"\n"2025-01-15,""1,234.5"""\n"2025-03-03,1300"\n'],
+  [
+    'a date of entry',
+    'created_at,reading_date,gas\n2025-06-01 10:00,2025-01-15,1234.5\n2025-06-01 10:01,2025-03-03,1300',
+  ],
+  ['a year that is written once', 'Year,Month,Day,Gas\n2025,1,15,1234.5\n,3,3,1300'],
   ['compact dates', '20250115,1234.5\n20250303,1300'],
   ['units in cells', 'Date;Gas\n2025-01-15;1234,5 m³\n2025-03-03;1300 m³'],
   ['spaces and a note', '15.01.2025 1234,5\n03.03.2025 1300 after 3 weeks away'],
@@ -77,6 +84,30 @@ test.each<[string, string | Uint8Array]>([
 test.each(['utf8', 'latin1', 'utf16le'] as const)('a header in %s is decoded', async (encoding) => {
   const { series } = await previewFile(Buffer.from(GERMAN_CSV, encoding));
   expect(series).toMatchObject([{ meterName: 'Küche', unit: 'm³' }]);
+});
+
+test('UTF-8 with a single multi-byte character is decoded', async () => {
+  const { series } = await previewFile('Date,Consumption (m³)\n2025-01,5');
+  expect(series).toMatchObject([{ unit: 'm³' }]);
+});
+
+test.each(['utf8', 'latin1'] as const)('a late first umlaut in %s is decoded', async (encoding) => {
+  const text = `Datum;Stand;Notiz\n${'15.01.2025;5;\n'.repeat(1000)}03.03.2025;9;geschätzt`;
+  const { series } = await previewFile(Buffer.from(text, encoding));
+  expect(series[0].entries.at(-1)?.note).toBe('geschätzt');
+});
+
+test('the last line of a preamble can state the unit', async () => {
+  const { series } = await previewFile('Unit,Wh\nID,Date,Usage\n7,2025-01-15,500');
+  expect(series).toMatchObject([{ unit: 'Wh' }]);
+});
+
+test('a title and header that repeat for each day are one table', async () => {
+  const days = ['15', '16', '17'].map(
+    (day) => `Data for 2025-01-${day}\nTime,Usage\n2025-01-${day} 00:00,5\n2025-01-${day} 12:00,3`,
+  );
+  const { series } = await previewFile(days.join('\n'));
+  expect(series.map(({ entries }) => entries.length)).toEqual([6]);
 });
 
 test('a sheet for each meter gives meters that are named after the sheets', async () => {
@@ -137,6 +168,14 @@ describe('limits', () => {
     ['tooManyRows', () => writeRows(50_001)],
     ['tooManyRows', () => writeRows(90_000)],
     ['tooManyColumns', () => `2025-01-01${',1'.repeat(300)}`],
+    [
+      'unnamedColumns',
+      () =>
+        ['9', '2', '5', '1']
+          .map((use, index) => `2025-01-1${index}${`,${use}`.repeat(48)}`)
+          .join('\n'),
+    ],
+    ['noReadings', () => 'Date,Reading\n10-Jan,100\n17-Jan,120'],
     ['emptyFile', () => '\n \n'],
     ['notATable', () => '%PDF-1.7\n2025-01-01,5'],
     ['notATable', () => '{"date":"2025-01-01","value":5}'],

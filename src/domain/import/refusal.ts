@@ -5,6 +5,9 @@ export const MEGABYTE = 1_000_000;
 export const MAX_FILE_BYTES = 20 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 80 * MEGABYTE;
 
+/** More unnamed columns of use than this are the times of a day, not meters. */
+export const MAX_UNNAMED_SERIES_COUNT = 20;
+
 /** Readers stop here. The margin is for titles and headers, which do not count as rows. */
 export const MAX_SHEET_ROW_COUNT = MAX_ROW_COUNT + 500;
 
@@ -15,6 +18,7 @@ export type RefusalCause =
   | 'tooManyRows'
   | 'tooManyColumns'
   | 'tooManySeries'
+  | 'unnamedColumns'
   | 'notATable'
   | 'unreadableWorkbook'
   | 'unclosedQuote'

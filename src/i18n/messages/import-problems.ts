@@ -15,6 +15,8 @@ export const importProblems = defineMessages({
         'The file has more than {{maxColumns}} columns. Delete those you don’t need and try again.',
       tooManySeries:
         'That would make more than {{maxSeries}} meters. Keep only the columns and meters that you need.',
+      unnamedColumns:
+        'The file has many columns of numbers without names. Add a header row with the time of day or the meter’s name for each.',
       notATable:
         'The file is not a table. Choose a CSV, text, Excel or ODS file, or open it in a spreadsheet and save it as CSV.',
       unreadableWorkbook:
@@ -110,6 +112,8 @@ export const importProblems = defineMessages({
         'Die Datei hat mehr als {{maxColumns}} Spalten. Lösche die überflüssigen und versuche es noch einmal.',
       tooManySeries:
         'Das ergäbe mehr als {{maxSeries}} Zähler. Behalte nur die Spalten und Zähler, die du brauchst.',
+      unnamedColumns:
+        'Die Datei hat viele Zahlenspalten ohne Namen. Ergänze eine Kopfzeile, die für jede Spalte die Uhrzeit oder den Zähler nennt.',
       notATable:
         'Die Datei ist keine Tabelle. Wähle eine CSV-, Text-, Excel- oder ODS-Datei, oder speichere sie in einer Tabellenkalkulation als CSV.',
       unreadableWorkbook:

@@ -99,6 +99,8 @@ function parseNamedMonthDate(text: string): DateFields | null {
   // A word before the month is a weekday.
   const month = words.length <= 2 ? parseMonthName(words.at(-1) ?? '') : null;
   if (month === null || numbers.length > 2) return null;
+  // `10-Jan` is a day without its year, not January 2010.
+  if (numbers.length === 1 && /^\d\d?\D/.test(text)) return null;
   const [year = '', day] = numbers.at(0)?.length === 4 ? numbers : numbers.reverse();
   const isComplete = /^(\d\d){1,2}$/.test(year) && (words.length === 1 || day !== undefined);
   return isComplete ? createFields(text, year, month, day) : null;
@@ -124,21 +126,21 @@ export function parseDateFields(text: string): DateFields | null {
   return monthFirst ? createFields(text, monthFirst[2], monthFirst[1]) : parseNamedMonthDate(text);
 }
 
-const FIELD_INDEXES: Record<DateOrder, [year: number, month: number, day: number]> = {
-  dmy: [2, 1, 0],
-  mdy: [2, 0, 1],
-  ymd: [0, 1, 2],
+const FIELD_INDEXES: Record<DateOrder, { year: number; month: number; day: number }> = {
+  dmy: { year: 2, month: 1, day: 0 },
+  mdy: { year: 2, month: 0, day: 1 },
+  ymd: { year: 0, month: 1, day: 2 },
 };
 
 /** Returns NaN for a date that does not exist, such as 31 February. */
 export function resolveDate({ numbers, order }: DateFields, columnOrder: DateOrder): WallClock {
-  const [yearIndex, monthIndex, dayIndex] = FIELD_INDEXES[order ?? columnOrder];
-  const month = numbers[monthIndex];
-  const day = numbers[dayIndex];
-  let year = numbers[yearIndex];
+  const indexes = FIELD_INDEXES[order ?? columnOrder];
+  const month = numbers[indexes.month];
+  const day = numbers[indexes.day];
+  if (month < 1 || month > 12 || day < 1 || day > 31) return NaN;
+  let year = numbers[indexes.year];
   if (year < 100) year += year < CENTURY_PIVOT ? 2000 : 1900;
-  const isValid =
-    month >= 1 && month <= 12 && day >= 1 && (day <= 28 || day <= countDaysInMonth(year, month));
+  const isValid = day <= 28 || day <= countDaysInMonth(year, month);
   return isValid ? Date.UTC(year, month - 1, day) : NaN;
 }
 
@@ -160,14 +162,18 @@ export function splitDateRange(text: string): string[] {
 /** True for text in the form of a date that could not be a plain number. */
 export function isDateCell(cell: Cell): boolean {
   if (typeof cell === 'number' || cell.length > 2 * MAX_DATE_LENGTH) return false;
-  const text = normalizeDateText(splitDateRange(cell.trim())[0]);
-  if (/^\d*[.,]?\d*$/.test(text) && !/^(0[1-9]|1[0-2])\.20[0-4]\d$/.test(text)) return false;
-  if (!/\d/.test(text)) return false;
+  if (!/\d/.test(cell)) return false;
+  const [startText] = splitDateRange(cell.trim());
+  if (/^\d*[.,]?\d*$/.test(startText)) return /^(0[1-9]|1[0-2])\.20[0-4]\d$/.test(startText);
+  const text = normalizeDateText(startText);
   const dateLength = findDateLength(text);
   const hasValidTime =
     dateLength === text.length || parseTimeOfDay(text.slice(dateLength)) !== null;
   return hasValidTime && parseDateFields(text.slice(0, dateLength)) !== null;
 }
+
+/** Matches `7.30` and `0730`, which only the column's header can confirm as times. */
+export const NUMERIC_TIME_PATTERN = /^([01]?\d|2[0-3])\.?([0-5]\d)$/;
 
 export function isTimeCell(cell: Cell): boolean {
   const text = String(cell).trim();

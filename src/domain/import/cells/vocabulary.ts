@@ -25,6 +25,10 @@ const WORD_PATTERNS = {
   month: /^(month|mon|monat|maand|mois|mes|mese|maned|manad|miesiac|mm)$/,
   day: /^(day|tag|dag|jour|dia|giorno|dzien|dd)$/,
   hour: /^(hour|hr|stunde|uur|heure|hora|ora|timme|godzina)$/,
+  time: /^(time|uhrzeit|zeit|tijd|heure)$/,
+  // A date with one of these is not when the value was measured.
+  otherDate:
+    /revis|creat|updat|modif|erstellt|geandert|export|\bdue\b|fallig|\bbill date|rechnungsdatum|invoice|issue|paid|payment|\b(prev|previous|prior|next|vorige?|vorherige[rs]?|nachste[rs]?)\b/,
   start:
     /start|begin|anfang|debut|inici|\b(from|von|ab|van|vanaf|du|desde|fra|fran|prev|previous|prior|old|alt|alter|vorige?|vorheriger?|opening|ancien)\b/,
   end: /\b(end|ende|ending|ends|until|till|to|bis|tot|eind|einde|fin|au|hasta|til|closing)\b|\be(i)?nd(dat|zeit|tijd|time|stand)/,
@@ -68,7 +72,7 @@ export function hasWord(label: string, ...words: Word[]): boolean {
 
 const KIND_PATTERNS: Record<MeterKind, RegExp> = {
   electricity:
-    /strom|stroom|strøm|ele[ck]|\bpow(er)?\b|\b(el|pv|luz|luce|prad|ht|nt|grid)\b|solar|zonne|photovolt|einspeis|bezug|feed ?-?in|levering|offtake|injecti|afname|peak|wallbox|w(a|ae)rmepumpe|heat ?pump|\b[12]\.8\.\d/,
+    /strom|stroom|strøm|ele[ck]|\bpow(er)?\b|\b(el|pv|luz|luce|prad|ht|nt|grid)\b|solar|generat|erzeug|zonne|photovolt|einspeis|bezug|feed ?-?in|levering|offtake|injecti|afname|peak|wallbox|w(a|ae)rmepumpe|heat ?pump|\b[12]\.8\.\d/,
   gas: /gas(?!oline|t)|\bgaz/,
   water: /water|wasser|\beau\b|agua|acqua|vatten|\bvan[dn]\b|woda/,
   heat: /heat|w(a|ae)rme|heiz(?!ol)|warmte|chauffage|chaleur|varme/,

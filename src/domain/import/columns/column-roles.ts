@@ -1,5 +1,10 @@
 import { getShare } from '../cells/cell';
-import { isNumericDateCell, parseUtcOffset } from '../cells/date-cell';
+import {
+  isDateCell,
+  isNumericDateCell,
+  NUMERIC_TIME_PATTERN,
+  parseUtcOffset,
+} from '../cells/date-cell';
 import { splitNumberText } from '../cells/number-cell';
 import { extractTariff } from '../cells/tariff-words';
 import { findUnit, parseUnit } from '../cells/units';
@@ -80,16 +85,26 @@ function assignDateRoles(columns: Column[]): void {
   const numericDates = withContent('number').filter(
     ({ header, sample }) =>
       (header === '' || hasWord(header, 'date', 'start', 'end')) &&
-      getShare(sample, isNumericDateCell) > 0.7,
+      getShare(sample, (cell) => isNumericDateCell(cell) || isDateCell(cell)) > 0.7,
   );
   const textDates = withContent('date');
   const namedNumericDates = numericDates.filter(({ header }) => header !== '');
   const candidates = [textDates, namedNumericDates, numericDates.slice(0, 1)].find(
     ({ length }) => length > 0,
   );
-  assignStartAndEnd(candidates ?? [], 'date', 'endDate');
+  const measuringDates = candidates?.filter(({ header }) => !hasWord(header, 'otherDate')) ?? [];
   assignStartAndEnd(
-    withContent('time').filter(({ header }) => !hasWord(header, 'derived')),
+    measuringDates.length > 0 ? measuringDates : (candidates ?? []),
+    'date',
+    'endDate',
+  );
+  const numericTimes = withContent('number').filter(
+    (column) =>
+      hasWord(column.header, 'time') &&
+      getTextShare(column, (text) => NUMERIC_TIME_PATTERN.test(text)) === 1,
+  );
+  assignStartAndEnd(
+    [...withContent('time'), ...numericTimes].filter(({ header }) => !hasWord(header, 'derived')),
     'time',
     'endTime',
   );

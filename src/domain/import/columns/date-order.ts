@@ -1,5 +1,6 @@
 import { max, median, pairs } from 'd3-array';
 
+import { takeSample } from '../cells/cell';
 import { DATE_ORDERS, resolveDate, type DateFields, type DateOrder } from '../cells/date-cell';
 
 /** An order stays plausible if its penalty is less than this above the lowest. */
@@ -7,6 +8,8 @@ const DECISIVE_PENALTY = 2;
 
 /** The longest pause between dates, as a multiple of the usual one, that still counts as regular. */
 const IRREGULAR_GAP_FACTOR = 100;
+
+const SAMPLE_SIZE = 200;
 
 /** How unusual each order is with a separator. With points, the day nearly always comes first. */
 function getPriorPenalty(order: DateOrder, text: string): number {
@@ -26,7 +29,8 @@ function measureOrder(
   return {
     invalidCount: dates.length - days.length,
     reversalCount: Math.min(forwardCount, steps.length - forwardCount),
-    isIrregular: (max(gaps) ?? 0) > IRREGULAR_GAP_FACTOR * (median(gaps) ?? Infinity),
+    isIrregular:
+      (max(gaps) ?? 0) > IRREGULAR_GAP_FACTOR * (median(takeSample(gaps, SAMPLE_SIZE)) ?? Infinity),
   };
 }
 
@@ -58,10 +62,10 @@ export function listPlausibleOrders(dates: readonly DateFields[]): DateOrder[] {
     }))
     .sort((first, second) => first.penalty - second.penalty);
 
-  const [best] = ranking;
+  const [best, ...others] = ranking;
   const differsFromBest = (order: DateOrder): boolean =>
     openDates.some((date) => !Object.is(resolveDate(date, order), resolveDate(date, best.order)));
-  const rivals = ranking.filter(
+  const rivals = others.filter(
     ({ order, penalty }) => penalty < best.penalty + DECISIVE_PENALTY && differsFromBest(order),
   );
   return [best, ...rivals].map(({ order }) => order);

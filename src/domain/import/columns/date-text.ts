@@ -1,5 +1,10 @@
 import { getCellText, getShare, type Row } from '../cells/cell';
-import { convertNumericDate, findDateLength, splitDateRange } from '../cells/date-cell';
+import {
+  convertNumericDate,
+  findDateLength,
+  NUMERIC_TIME_PATTERN,
+  splitDateRange,
+} from '../cells/date-cell';
 import { parseMonthName } from '../cells/month-names';
 import { hasWord } from '../cells/vocabulary';
 import type { Table } from '../table/find-tables';
@@ -24,10 +29,12 @@ function createDatePartsGetter(columns: readonly Column[]): TextGetter | null {
   };
 }
 
-function createTimeGetter({ rows }: Table, { index, content }: Column): TextGetter {
+function createTimeGetter({ rows }: Table, { index, sample, content }: Column): TextGetter {
   // Of a range such as `00:00-00:15`, the start counts.
   if (content !== 'number')
     return (row) => getCellText(row, index).replace(/^(\d\d?:\d\d)[-–].*/, '$1');
+  if (sample.every((cell) => NUMERIC_TIME_PATTERN.test(String(cell).trim())))
+    return (row) => getCellText(row, index).replace(NUMERIC_TIME_PATTERN, '$1:$2');
   // Hours that are numbered from 1 to 24 name the hour's end.
   const firstHour = rows.some((row) => Number(row[index]) === 24) ? 1 : 0;
   return (row) => `${Number(row[index]) - firstHour}:00`;

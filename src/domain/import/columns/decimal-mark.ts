@@ -89,7 +89,8 @@ function findConventionalMark(
   dateOrder: DateOrder,
 ): DecimalMark | null {
   if (delimiter === ';') return separator === ',' ? ',' : null;
-  return dateOrder === 'mdy' || (dateOrder === 'ymd' && separator === '.') ? '.' : null;
+  if (dateOrder === 'mdy') return '.';
+  return delimiter === ',' && dateOrder === 'ymd' && separator === '.' ? '.' : null;
 }
 
 /**

@@ -12,8 +12,11 @@ export interface ImportFile {
   readBytes: () => Promise<Uint8Array>;
 }
 
-/** chardet needs seconds for each megabyte. */
-const ENCODING_SAMPLE_BYTES = 8192;
+/** chardet needs seconds for each megabyte on Hermes, so it gets a sample. */
+const SAMPLE_MARGIN_BYTES = 1024;
+
+/** With fewer multi-byte characters than this, chardet can rank Latin-1 above valid UTF-8. */
+const SAMPLE_COPY_COUNT = 4;
 
 /** These match the first bytes, read as Latin-1. */
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -21,12 +24,16 @@ const XLS_SIGNATURE = '\xd0\xcf\x11\xe0';
 const OTHER_FORMAT_PATTERN =
   /^(%PDF|\x89PNG|\xff\xd8\xff|GIF8|.\x8b|SQLite|....ftyp|\s*(<[?!a-z]|\{|\[\s*[{[]))/is;
 
-/** ASCII tells nothing about the encoding, so the sample is the block with the first other byte. */
+/** Returns copies of the block around the first byte that is not ASCII text. */
 function takeEncodingSample(bytes: Uint8Array): Uint8Array {
   let index = 0;
   while (index < bytes.length && bytes[index] > 0 && bytes[index] < 0x80) index++;
-  const start = Math.max(0, index - ENCODING_SAMPLE_BYTES / 2);
-  return bytes.subarray(start, start + ENCODING_SAMPLE_BYTES);
+  let end = index + SAMPLE_MARGIN_BYTES;
+  while (end < index + 2 * SAMPLE_MARGIN_BYTES && bytes[end] >= 0x80) end++;
+  const block = bytes.subarray(Math.max(0, index - SAMPLE_MARGIN_BYTES), end);
+  return new Uint8Array(SAMPLE_COPY_COUNT * block.length).map(
+    (_, offset) => block[offset % block.length],
+  );
 }
 
 function decodeText(bytes: Uint8Array): string {

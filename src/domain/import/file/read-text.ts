@@ -72,13 +72,24 @@ function parseInChunks(
   });
 }
 
+/** A spreadsheet that opened a CSV file as one column saves each line as one quoted field. */
+function unquoteLines(text: string): string {
+  const lines = text
+    .slice(0, SAMPLE_LENGTH)
+    .split(/[\r\n]+/)
+    .slice(0, -1);
+  const isQuoted = lines.length > 1 && lines.every((line) => /^"([^"]|"")+"$/.test(line));
+  return isQuoted ? text.replace(/^"|"$/gm, '').replaceAll('""', '"') : text;
+}
+
 export type DelimiterDetector = (lines: readonly string[]) => string | null;
 
 export async function readText(
-  text: string,
+  fileText: string,
   checkpoint: Checkpoint,
   chooseDelimiter: DelimiterDetector = detectDelimiter,
 ): Promise<Sheet> {
+  const text = unquoteLines(fileText);
   const head = text.slice(0, SAMPLE_LENGTH);
   const lines = head.split(/[\r\n]+/).filter(isFilledCell);
   const delimiter = /^"?sep=([^\w\s"]|\t)/.exec(head)?.[1] ?? chooseDelimiter(lines);

@@ -4,9 +4,10 @@ import type { Meter } from '../../meters/meter';
 import type { Tariff } from '../../readings/reading';
 import type { ImportEntry } from '../series/import-series';
 import { measureSteps } from '../series/series-kind';
-import { mergePoints, type SkipEntry } from './counter-points';
-import { CounterReview, type PlannedExchange } from './counter-review';
+import type { SkipEntry } from './counter-points';
+import type { PlannedExchange } from './counter-review';
 import type { Finding, Resolution } from './finding';
+import { reviewEntries } from './review-entries';
 
 /** A meter that runs backwards falls about as fast as it rises. */
 const MAX_BACKWARDS_STEP_FACTOR = 10;
@@ -62,17 +63,14 @@ function planCounterValues(input: CounterInput): CounterOutcome {
     meter.mayRunBackwards || (choices.runsBackwards[seriesId] ?? appearsToRunBackwards);
   const backwardsLimitMicros =
     statesEvents || usualStepMicros === 0 ? Infinity : MAX_BACKWARDS_STEP_FACTOR * usualStepMicros;
-  const review = new CounterReview(
-    mergePoints(getCounterLog(household, meter, tariff), entries, skipEntry),
-    {
-      counterKey: seriesId,
-      wholeDigits: meter.wholeDigits,
-      maxBackwardsMicros: runsBackwards ? backwardsLimitMicros : 0,
-      checksRate: !statesEvents,
-      resolutions: choices.resolutions,
-      skipEntry,
-    },
-  );
+  const review = reviewEntries(getCounterLog(household, meter, tariff), entries, {
+    counterKey: seriesId,
+    wholeDigits: meter.wholeDigits,
+    maxBackwardsMicros: runsBackwards ? backwardsLimitMicros : 0,
+    checksRate: !statesEvents,
+    resolutions: choices.resolutions,
+    skipEntry,
+  });
   const { exchanges, findings, hasNegativeUse } = review;
   return { entries: review.entries, exchanges, findings, hasNegativeUse, appearsToRunBackwards };
 }

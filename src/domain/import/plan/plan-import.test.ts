@@ -110,6 +110,36 @@ test('a meter that was renamed is still recognized by its readings', async () =>
   expect(plan).toMatchObject({ importedCount: 1, meters: [] });
 });
 
+describe('a second import of a file that created its meter', () => {
+  const rows = [
+    [1, 100],
+    [2, 5000],
+    [2, 5],
+    [3, 5],
+    [6, 120],
+    [6, 5000],
+    [8, 0],
+    [9, 130],
+  ];
+  const text = ['Date,Reading', ...rows.map(([day, value]) => `2025-01-0${day},${value}`)].join(
+    '\n',
+  );
+
+  test('targets that meter', async () => {
+    const store = await openStoreWith();
+    const { meters } = await importFile(store, text);
+    expect((await importFile(store, text)).counters).toMatchObject([
+      { meter: { id: meters[0].id } },
+    ]);
+  });
+
+  test('does not turn the skipped values into an exchange', async () => {
+    const store = await openStoreWith();
+    await importFile(store, text);
+    expect(await importFile(store, text)).toMatchObject({ importedCount: 0, exchanges: [] });
+  });
+});
+
 describe('for any two files', () => {
   const row = fc.tuple(fc.nat(12), fc.constantFrom(0, 5, 40, 100, 110, 120, 130, 990, 5000));
   const file = fc

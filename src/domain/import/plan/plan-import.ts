@@ -11,16 +11,9 @@ import type { Instant } from '../../time/time-range';
 import type { ImportAnalysis } from '../analyze-import';
 import { takeSample } from '../cells/cell';
 import { getConversionFactor } from '../cells/units';
-import {
-  createSkippedRow,
-  sortEntries,
-  type ImportEntry,
-  type ImportSeries,
-  type SkippedRow,
-} from '../series/import-series';
-import { isValidTime, isValidValue } from '../series/row-rules';
-import type { SkipEntry } from './counter-points';
-import { planCounter, type CounterOutcome, type PlanChoices } from './plan-counter';
+import type { ImportEntry, ImportSeries, SkippedRow } from '../series/import-series';
+import { checkSeries } from './check-series';
+import type { CounterOutcome, PlanChoices } from './plan-counter';
 import { MODE_BY_SERIES_KIND, type ImportTarget } from './targets';
 
 const MAX_SHOWN_DECIMALS = 3;
@@ -83,35 +76,6 @@ function createTargetMeter(
   });
 }
 
-/** Converts to the meter's unit, and applies the rules that hold for any single reading. */
-function prepareEntries(
-  series: ImportSeries,
-  meter: Meter,
-  now: Instant,
-  skipEntry: SkipEntry,
-): ImportEntry[] {
-  const factor = getConversionFactor(series.unit, meter.unit) ?? 1;
-  const entries =
-    factor === 1
-      ? series.entries
-      : series.entries.map((entry) => ({
-          ...entry,
-          valueMicros: Math.round(entry.valueMicros * factor),
-        }));
-  // The entries are sorted, so the last one tells whether any unconverted reading breaks a rule.
-  if (factor === 1 && meter.mode !== 'usage' && entries[entries.length - 1].takenAt <= now)
-    return entries;
-  return entries.filter((entry) => {
-    const { takenAt, endsAt } = entry;
-    if (takenAt > now) skipEntry(entry, 'future');
-    else if (endsAt !== null && !(isValidTime(takenAt) && isValidTime(endsAt) && takenAt < endsAt))
-      skipEntry(entry, 'badDate');
-    else if (factor > 1 && !isValidValue(entry.valueMicros)) skipEntry(entry, 'badValue');
-    else return true;
-    return false;
-  });
-}
-
 /** Joins the tariffs' exchanges of one minute, also with a stored exchange of the other tariff. */
 function collectExchanges(household: Household, counters: readonly PlannedCounter[]): Exchange[] {
   const exchangeById = new Map<string, Exchange>();
@@ -148,7 +112,7 @@ export function planImport(
 ): ImportPlan {
   const { household, now, choices } = context;
   const storable = assignments.filter(({ series }) => MODE_BY_SERIES_KIND[series.kind] !== null);
-  const skippedEntries: SkippedRow[] = [];
+  let skippedEntries: SkippedRow[] = [];
   const counters: PlannedCounter[] = [];
   const meters: Meter[] = [];
 
@@ -164,21 +128,15 @@ export function planImport(
     const meterCounters = groups(meterAssignments, ({ target }) => target.tariff).map(
       ([tariff, counterAssignments]) => {
         const allSeries = counterAssignments.map(({ series }) => series);
-        const [{ id: seriesId, name, statesEvents }] = allSeries;
-        const skipEntry: SkipEntry = (entry, reason) =>
-          skippedEntries.push(createSkippedRow(entry, reason, name));
-        const parts = allSeries.map((series) => prepareEntries(series, meter, now, skipEntry));
-        const entries = parts.length === 1 ? parts[0] : sortEntries(parts.flat());
-        const outcome = planCounter({
+        const { outcome, skippedRows } = checkSeries({
+          allSeries,
           household,
           meter,
           tariff,
-          seriesId,
-          statesEvents,
-          entries,
           choices,
-          skipEntry,
+          now,
         });
+        skippedEntries = skippedEntries.concat(skippedRows);
         return { ...outcome, meter, tariff, seriesIds: allSeries.map(({ id }) => id) };
       },
     );

@@ -58,9 +58,11 @@ export function describeSeries(
   fileName: string,
 ): SeriesDescription {
   const { meterLabel, tariffLabel, unitLabel } = group;
+  const { header } = column;
   if (isOwnFormat(table)) {
     return {
       name: `${meterLabel} ${tariffLabel}`.trim(),
+      header,
       meterName: meterLabel.slice(0, MAX_NAME_LENGTH),
       meterKind: parseKindLabel(group.kindLabel),
       tariff: extractTariff(tariffLabel).tariff,
@@ -68,7 +70,6 @@ export function describeSeries(
     };
   }
 
-  const { header } = column;
   const name = [meterLabel, meterLabel && !toMeterName(header) ? '' : header, tariffLabel]
     .filter(Boolean)
     .join(' ')
@@ -97,6 +98,7 @@ export function describeSeries(
     : tableName.replace(/\b(19|20)\d\d\b/, '');
   return {
     name,
+    header,
     meterName: toMeterName(remainder) || toMeterName(sheetName),
     meterKind:
       findFirst(

@@ -44,6 +44,8 @@ export interface SkippedRow extends RowLocation {
 export interface SeriesDescription {
   /** As the file calls it. Empty for a column without a header. */
   name: string;
+  /** The part of `name` that the value column contributes. */
+  header: string;
   /** `name` without unit, tariff and generic words. Empty if nothing is left. */
   meterName: string;
   meterKind: MeterKind | null;

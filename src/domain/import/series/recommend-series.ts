@@ -66,7 +66,7 @@ function isCodeOrRowIndex({ entries }: ImportSeries): boolean {
   return isCode || (entries.length >= 3 && isRowIndex);
 }
 
-function hasMeterWords({ name, tariff }: ImportSeries): boolean {
+function hasMeterWords({ name, tariff }: Pick<ImportSeries, 'name' | 'tariff'>): boolean {
   return (
     tariff !== 'single' ||
     findUnit(name) !== null ||
@@ -93,7 +93,9 @@ function selectColumns(columns: ImportSeries[]): ImportSeries[] {
       !columns.some((other) => other.name === name && other.entries.length >= 2 * entries.length),
   );
   keepOnly((series) => hasMeterWords(series) || !isCodeOrRowIndex(series));
-  keepOnly((series) => series.kind === 'cumulative' || hasMeterWords(series));
+  keepOnly(
+    ({ kind, header, tariff }) => kind === 'cumulative' || hasMeterWords({ name: header, tariff }),
+  );
   keepOnly(({ kind, name }) => kind !== 'cumulative' || !hasWord(name, 'start'));
 
   // Use beside a counter is derived from it, unless it is of another kind, as fuel beside an odometer is.

@@ -1,3 +1,5 @@
+import { range as listIntegers } from 'd3-array';
+
 import { unescapeFormula } from '../../export/csv-writer';
 import { getCellText, type Row } from '../cells/cell';
 import { processRows, type Checkpoint } from '../checkpoint';
@@ -51,16 +53,14 @@ export async function groupRows(
     return group;
   };
 
-  let group: RowGroup | undefined;
+  if (keyColumns.length === 0) {
+    return [{ ...createGroup('', []), rowIndexes: listIntegers(table.rows.length) }];
+  }
   await processRows(table.rows.length, checkpoint, (rowIndex) => {
     const row = table.rows[rowIndex];
-    const text =
-      keyColumns.length === 0
-        ? ''
-        : keyColumns.map(({ index }) => getCellText(row, index)).join('\t');
-    const key = isCaseSensitive || text === '' ? text : text.toLowerCase();
-    if (group?.key !== key) group = groupByKey.get(key) ?? createGroup(key, row);
-    group.rowIndexes.push(rowIndex);
+    const text = keyColumns.map(({ index }) => getCellText(row, index)).join('\t');
+    const key = isCaseSensitive ? text : text.toLowerCase();
+    (groupByKey.get(key) ?? createGroup(key, row)).rowIndexes.push(rowIndex);
   });
   return [...groupByKey.values()];
 }

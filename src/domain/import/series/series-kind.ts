@@ -13,6 +13,9 @@ const SAMPLE_SIZE = 200;
 /** A counter changes by a small part of its value, even one that runs both ways. */
 const MAX_COUNTER_STEP_RATIO = 0.01;
 
+/** Use per period rarely keeps rising by less than this part of its value. */
+const MAX_STEADY_RISE_RATIO = 0.1;
+
 export interface StepStatistics {
   riseCount: number;
   fallCount: number;
@@ -58,15 +61,15 @@ export function detectSeriesKind(
     median(takeSample(entries, SAMPLE_SIZE), (entry) => entry.valueMicros) ?? 0;
   const namesCounter = hasWord(label, 'counter');
   const namesUsage = hasWord(label, 'usage') && !namesCounter;
+  const hasSmallSteps = usualStepMicros < MAX_COUNTER_STEP_RATIO * usualValueMicros;
+  const isPower = getDimension(unit) === 'power';
 
   if (fallCount >= riseCount && (unit === '%' || hasWord(label, 'level')) && !namesUsage)
     return decide('level');
   if (namesUsage && hasEndColumn) return decide('interval');
   if (changeCount >= MIN_TELLING_CHANGE_COUNT) {
-    if (fallShare <= (namesUsage ? 0.05 : 0.15)) return decide('cumulative');
+    if (fallShare <= 0.15) return decide('cumulative', !namesUsage || fallShare <= 0.05);
     if (fallShare >= 0.8 && !namesUsage && !namesCounter) return decide('level', false);
-    const hasSmallSteps = usualStepMicros < MAX_COUNTER_STEP_RATIO * usualValueMicros;
-    const isPower = getDimension(unit) === 'power';
     if (namesUsage || isPower) return decide('interval');
     if (hasSmallSteps || (namesCounter && fallShare <= 0.3)) return decide('cumulative');
     return decide(
@@ -75,8 +78,15 @@ export function detectSeriesKind(
     );
   }
   if (namesCounter) return decide('cumulative');
-  if (namesUsage || getDimension(unit) === 'power' || usualValueMicros === 0)
-    return decide('interval');
+  if (isPower || usualValueMicros === 0) return decide('interval');
+  if (namesUsage) {
+    // People also head a column of counter values with "consumption".
+    const risesSteadily =
+      riseCount > 2 * fallCount && usualStepMicros < MAX_STEADY_RISE_RATIO * usualValueMicros;
+    return risesSteadily
+      ? decide('cumulative', hasSmallSteps && riseCount > 2)
+      : decide('interval');
+  }
   if (hasEndColumn) return decide('interval', fallCount > 0);
   if (riseCount >= 3 * fallCount) return decide('cumulative');
   if (precision === 'month' || precision === 'year') return decide('interval');

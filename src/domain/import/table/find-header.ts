@@ -75,8 +75,11 @@ function mergeHeaderRows(rows: readonly Row[], lastIndex: number, dateIndex: num
   const hasUnitsBelow = isUnitRow(rows[lastIndex]) && isTextRow(lastIndex - 1);
   const nameIndex = hasUnitsBelow ? lastIndex - 1 : lastIndex;
   const rowAbove = isTextRow(nameIndex - 1) ? rows[nameIndex - 1] : [];
+  // A unit above the dates belongs to a preamble line such as `Unit,kWh`.
   const unitRow =
-    [rows[lastIndex], rowAbove].find((row) => row !== rows[nameIndex] && isUnitRow(row)) ?? [];
+    [rows[lastIndex], rowAbove].find(
+      (row) => row !== rows[nameIndex] && isUnitRow(row) && !parseUnit(getCellText(row, dateIndex)),
+    ) ?? [];
 
   let names = rows[nameIndex].map((cell) =>
     String(cell)

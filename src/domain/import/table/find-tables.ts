@@ -38,25 +38,37 @@ function isLabelRow(row: Row): boolean {
   return texts.length >= 2 && texts.every(isTextCell);
 }
 
+/** Returns a header with the words of its title, or null if the title names no date. */
+function getDatedHeaderKey(titleRow: Row | undefined, headerRow: Row): string | null {
+  const [title = '', ...otherTexts] = listFilledTexts(titleRow ?? []);
+  if (otherTexts.length > 0 || !/\d[-./]\d\d?[-./]\d/.test(title)) return null;
+  // The dates, times and hour counts vary.
+  return [title.replace(/\d[\d./:-]{4,}|\b2[345]\b/g, ''), ...headerRow].join();
+}
+
 /** Splits a sheet at each header that follows data. A title above that header goes with it. */
 async function splitSections(sheet: Sheet, checkpoint: Checkpoint): Promise<Sheet[]> {
   const { rows } = sheet;
   const startIndexes = [0];
   let dataRowCount = 0;
+  let previousKey: string | null = null;
   await processRows(rows.length, checkpoint, (index) => {
     if (rows[index].length > MAX_COLUMN_COUNT) throw new ImportRefusal('tooManyColumns');
     if (!isLabelRow(rows[index])) {
       dataRowCount++;
       return;
     }
-    const startIndex = startIndexes[startIndexes.length - 1];
-    if (index <= startIndex + 1) return;
+    // A report that repeats its title and header for each day is one table.
+    const key = getDatedHeaderKey(rows[index - 1], rows[index]);
+    const continuesTable = key !== null && key === previousKey;
+    previousKey = key;
+    if (continuesTable || index <= startIndexes[startIndexes.length - 1] + 1) return;
     const previousRow = rows[index - 1];
     const isNewSection =
       parseSectionTitle(previousRow) !== null ||
       (dataRowCount >= 2 &&
         hasDateHeader(rows[index]) &&
-        holdsData(rows.slice(index - dataRowCount, index)));
+        findHeader(rows.slice(index - dataRowCount, index)) !== null);
     if (isNewSection) {
       const hasTitle =
         listFilledTexts(previousRow).length === 1 && isTextCell(getCellText(previousRow, 0));
@@ -77,10 +89,6 @@ async function splitSections(sheet: Sheet, checkpoint: Checkpoint): Promise<Shee
       rowNumbers: sheet.rowNumbers.slice(startIndex, endIndex),
     };
   });
-}
-
-function holdsData(rows: readonly Row[]): boolean {
-  return findHeader(rows) !== null;
 }
 
 function createTable(section: Sheet): Table | null {

@@ -81,6 +81,14 @@ const METERS: (Partial<NewMeter> & Pick<NewMeter, 'id' | 'name' | 'kind'>)[] = [
     icon: 'sprout',
     color: '#0ca678',
   },
+  {
+    id: 'indoor-water',
+    name: 'Haus ohne Garten',
+    kind: 'water',
+    groupId: 'water',
+    mode: 'virtual',
+    sources: [createVirtualSource('water'), createVirtualSource('garden', { sign: -1 })],
+  },
 ];
 
 const WATER_COUNTER: SimulatedCounter = {

@@ -4,8 +4,9 @@ import { getCurveRange, measureUse } from '../curve/curve';
 import { getMeterCurve, getTariffCurve } from '../curve/meter-curve';
 import { getSeries, type Household } from '../household';
 import type { Meter } from '../meters/meter';
+import { listRealCounters, type RealCounter } from '../meters/meter-graph';
 import { DAY_MS, type Instant, type TimeRange } from '../time/time-range';
-import { listIncludedCounters, type RealCounter } from './cost-meters';
+import { listIncludedCounters } from './cost-meters';
 
 /** A reading this close to a date counts as a reading for it, so nothing is marked as estimated. */
 const READING_TOLERANCE_MS = 3 * DAY_MS;
@@ -63,7 +64,7 @@ export function findMeterUnreadAt(
   meter: Meter,
   instant: Instant,
 ): Meter | undefined {
-  return listIncludedCounters(household, meter).find(
+  return listRealCounters(household, meter).find(
     (counter) => getFirstReadingTime(household, counter) - instant > READING_TOLERANCE_MS,
   )?.meter;
 }

@@ -18,6 +18,7 @@ import {
 } from './chart-requirements';
 import { computeComparisonChart } from './comparison-charts';
 import { computeSavingsChart, measureCost } from './cost-charts';
+import { findGroupOmission } from './group-omissions';
 import { computeChangeChart, computeContinuousChart, computePeriodChart } from './period-charts';
 import { measureConsumption } from './period-stack';
 import { computeTrendChart } from './trend-charts';
@@ -138,6 +139,8 @@ export function computeChart(context: ChartContext, chartId: ChartId): ChartResu
     const { flow } = context;
     const result =
       findUnmetRequirement(context, chartId) ?? CHART_CATALOG[chartId].compute(context);
-    return isChartData(result) && flow !== 'consumption' ? { ...result, flow } : result;
+    if (!isChartData(result)) return result;
+    const omission = findGroupOmission(context, result.valueUnit);
+    return { ...result, omission, flow: flow === 'consumption' ? undefined : flow };
   });
 }

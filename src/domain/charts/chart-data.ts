@@ -67,6 +67,11 @@ export type ChartFinding =
   | { type: 'savings'; total: number }
   | { type: 'balance'; balance: number; stage: 'toDate' | 'forecast' | 'final' };
 
+export interface GroupOmission {
+  reason: 'noPrice' | 'subMeter';
+  names: string[];
+}
+
 export interface ChartData {
   mark: ChartMark;
   axis: ChartAxis;
@@ -75,6 +80,8 @@ export interface ChartData {
   /** The time that the values come from. */
   range: TimeRange;
   finding: ChartFinding;
+  /** The meters of a group that the values leave out. */
+  omission?: GroupOmission;
   /** Mean degrees Celsius for each position of the axis. NaN stands for no data. */
   temperatures?: Float64Array;
   /** Absent means consumption. */

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 
 import { listContracts } from '../billing/contract-queries';
+import { findBilledMeter } from '../billing/cost-meters';
 import { measureUse } from '../curve/curve';
 import { getPeriod, getPeriodStart, type PeriodUnit } from '../time/periods';
 import { HOUR_MS, intersectRanges, SHORTEST_DAY_MS, type TimeRange } from '../time/time-range';
@@ -122,5 +123,6 @@ export const requireRepeatedMonth: RequirementCheck = (context) => {
 
 export const requireContract: RequirementCheck = ({ household, subject }) => {
   if (subject.groupMeters) return 'singleMeter';
-  return listContracts(household, subject.meters[0].id).length > 0 ? null : 'contract';
+  const billedMeter = findBilledMeter(household, subject.meters[0]);
+  return listContracts(household, billedMeter.id).length > 0 ? null : 'contract';
 };

@@ -1,3 +1,4 @@
+import { buildContract } from '../../../test/support/billing-fixture';
 import {
   buildChartContext,
   computeChartData,
@@ -85,4 +86,54 @@ test('a month that one of the meters lacks is partial', () => {
     [100, '80 partial'],
     [100, null],
   ]);
+});
+
+describe('a group with a main meter, its sub-meter and their difference', () => {
+  const garden = buildMeter('Garden', { kind: 'water', pricePerUnit: '2' });
+  const indoors = buildVirtualMeter(
+    'Indoors',
+    [createVirtualSource('Cold'), createVirtualSource('Garden', { sign: -1 })],
+    { kind: 'water' },
+  );
+  const context = buildChartContext(buildGroupFixture([cold, garden, indoors]), {
+    subjectKey: 'house/m3 water',
+  });
+
+  test('uses as much as the main meter, and names the sub-meter', () => {
+    expect(computeChartData(context, 'consumptionPerMonth')).toMatchObject({
+      finding: { total: 100 },
+      omission: { reason: 'subMeter', names: ['Garden'] },
+    });
+  });
+
+  test('costs as much as the main meter', () => {
+    expect(computeChartData(context, 'costsPerMonth').finding).toMatchObject({ total: 200 });
+  });
+});
+
+test("a group's costs name the meters that have no price, directly or through a conversion", () => {
+  const context = buildChartContext(buildGroupFixture([power, gas, gasEnergy, hot]), {
+    subjectKey: 'house/kwh',
+  });
+  expect(computeChartData(context, 'costsPerMonth').omission).toEqual({
+    reason: 'noPrice',
+    names: ['Hot'],
+  });
+});
+
+describe('a gas meter whose conversion has the contract', () => {
+  const context = buildChartContext({
+    ...buildGroupFixture([gas, gasEnergy]),
+    contracts: [buildContract(gasEnergy)],
+  });
+
+  test('shows the costs of that contract', () => {
+    expect(computeChartData(context, 'costsPerMonth').series.flatMap(describeSeries)).toEqual([
+      100 * 10 * 0.3 + 10,
+    ]);
+  });
+
+  test('shows the billing period of that contract', () => {
+    expect(computeChartData(context, 'billingPeriod').finding.type).toBe('balance');
+  });
 });

@@ -1,5 +1,5 @@
 import { getCostCurve, listCostComponents } from '../billing/cost-curve';
-import { selectCostMeters } from '../billing/cost-meters';
+import { findBilledMeter, selectCostMeters } from '../billing/cost-meters';
 import { sumMoney } from '../billing/money';
 import { listMonthlySavings } from '../billing/savings';
 import type { Curve } from '../curve/curve';
@@ -19,7 +19,8 @@ import type { StackPart } from './chart-subject';
 import { createQualities, measureParts, type MeasureStack } from './period-stack';
 
 function listCostMeters({ household, subject }: ChartContext): Meter[] {
-  return selectCostMeters(household, subject.groupMeters ?? subject.meters);
+  const meters = subject.groupMeters ?? [findBilledMeter(household, subject.meters[0])];
+  return selectCostMeters(household, meters);
 }
 
 const negatedCurveCache = new DependencyCache<Curve>();

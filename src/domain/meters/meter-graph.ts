@@ -1,5 +1,6 @@
-import { findMeter, type Household } from '../household';
-import type { Meter } from './meter';
+import { findMeter, getCounterKey, type Household } from '../household';
+import type { Tariff } from '../readings/reading';
+import { listTariffs, type Meter } from './meter';
 
 type MeterGraph = Pick<Household, 'meters'>;
 
@@ -31,4 +32,36 @@ export function listDependentMeters(graph: MeterGraph, meterId: string): Meter[]
   return graph.meters.filter(
     (meter) => meter.id !== meterId && meter.sources.some((source) => source.meterId === meterId),
   );
+}
+
+export interface RealCounter {
+  meter: Meter;
+  tariff: Tariff;
+  /** From `getCounterKey`. */
+  key: string;
+  /** -1 if the counter's use is subtracted. */
+  sign: number;
+}
+
+/** Lists the real counters behind `tariffs` of `meter`, through any depth of virtual meters. */
+export function listRealCounters(
+  graph: MeterGraph,
+  meter: Meter,
+  tariffs: Tariff[] = listTariffs(meter),
+): RealCounter[] {
+  if (meter.mode !== 'virtual') {
+    return tariffs.map((tariff) => ({
+      meter,
+      tariff,
+      key: getCounterKey(meter.id, tariff),
+      sign: 1,
+    }));
+  }
+  if (findCycle(graph, meter)) return [];
+  return meter.sources.flatMap(({ meterId, tariff, sign }) => {
+    const source = findMeter(graph, meterId);
+    if (!source) return [];
+    const counters = listRealCounters(graph, source, tariff ? [tariff] : undefined);
+    return counters.map((counter) => ({ ...counter, sign: counter.sign * sign }));
+  });
 }

@@ -10,6 +10,12 @@ export const billing = defineMessages({
         'Enter the price and the advance from your contract, and see the bill months before it arrives.',
       addMeter: 'Add a meter first',
     },
+    awaited: {
+      refund: 'About {{amount}} refund due',
+      extraPayment: 'About {{amount}} extra payment due',
+      settled: 'Your advances matched your costs',
+      description: 'For the billing period that has just ended',
+    },
     household: {
       refund: 'About {{amount}} refund expected',
       extraPayment: 'About {{amount}} extra payment expected',
@@ -108,6 +114,12 @@ export const billing = defineMessages({
       message:
         'Trage Preis und Abschlag aus deinem Vertrag ein, und du kennst die Rechnung Monate, bevor sie kommt.',
       addMeter: 'Zuerst einen Zähler anlegen',
+    },
+    awaited: {
+      refund: 'Etwa {{amount}} Erstattung fällig',
+      extraPayment: 'Etwa {{amount}} Nachzahlung fällig',
+      settled: 'Deine Abschläge haben gepasst',
+      description: 'Für den gerade beendeten Zeitraum',
     },
     household: {
       refund: 'Etwa {{amount}} Erstattung erwartet',

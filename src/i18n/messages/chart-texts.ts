@@ -47,6 +47,10 @@ export const chartTexts = defineMessages({
       forecastHigh: 'High estimate',
     },
     total: '{{amount}} in total',
+    omission: {
+      noPrice: 'without {{names}} (no price)',
+      subMeter: '{{names}} included in the main meter',
+    },
     average: {
       hour: '{{amount}} an hour on average',
       day: '{{amount}} a day on average',
@@ -142,6 +146,10 @@ export const chartTexts = defineMessages({
       forecastHigh: 'Obere Schätzung',
     },
     total: '{{amount}} insgesamt',
+    omission: {
+      noPrice: 'ohne {{names}} (kein Preis)',
+      subMeter: '{{names}} im Hauptzähler enthalten',
+    },
     average: {
       hour: 'Im Schnitt {{amount}} pro Stunde',
       day: 'Im Schnitt {{amount}} pro Tag',

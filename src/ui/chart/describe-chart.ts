@@ -102,15 +102,20 @@ export function reportsGain({ finding, flow }: ChartData): boolean {
   return flow !== undefined && 'ratio' in finding && classifyChange(finding.ratio) === 'up';
 }
 
-/** The line under the finding: the time that the chart covers, and the total behind an average. */
+/** The line under the finding: the time covered, the total behind an average, and omitted meters. */
 export function describeScope(
   locale: ChartLocale,
-  { finding, range, valueUnit }: ChartData,
+  { finding, range, valueUnit, omission }: ChartData,
 ): string {
-  const dates = describeRange(locale, range);
-  if (finding.type !== 'average') return dates;
-  const amount = formatValue(locale.formatter, valueUnit, finding.total);
-  return `${dates} · ${locale.t('chartTexts.total', { amount })}`;
+  const { t, formatter } = locale;
+  const parts = [describeRange(locale, range)];
+  if (finding.type === 'average') {
+    parts.push(t('chartTexts.total', { amount: formatValue(formatter, valueUnit, finding.total) }));
+  }
+  if (omission) {
+    parts.push(t(`chartTexts.omission.${omission.reason}`, { names: omission.names.join(', ') }));
+  }
+  return parts.join(' · ');
 }
 
 function describeQuality(t: TFunction, quality: number): string | null {

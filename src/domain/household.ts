@@ -1,5 +1,8 @@
+import { max } from 'd3-array';
+
 import type { HouseholdSettings } from './household-settings';
 import { listTariffs, type Meter } from './meters/meter';
+import type { Purchase } from './purchases/purchase';
 import type { Exchange } from './readings/exchange';
 import type { Tariff } from './readings/reading';
 import { EMPTY_SERIES, type ReadingSeries } from './readings/reading-series';
@@ -38,14 +41,23 @@ export function listExchanges(household: Household, meterId: string): Exchange[]
     .sort((first, second) => first.exchangedAt - second.exchangedAt);
 }
 
+/** Lists a tank's deliveries or a vehicle's fill-ups, in no particular order. */
+export function listPurchases(household: Household, meter: Meter): Purchase[] {
+  const purchases = meter.mode === 'vehicle' ? household.fillUps : household.deliveries;
+  return purchases.filter(({ meterId }) => meterId === meter.id);
+}
+
+/** Deliveries and fill-ups count as readings. */
 export function countReadings(household: Household, meter: Meter): number {
   return listTariffs(meter).reduce(
     (count, tariff) => count + getSeries(household, meter.id, tariff).takenAt.length,
-    0,
+    listPurchases(household, meter).length,
   );
 }
 
 export function getLastReadingTime(household: Household, meter: Meter): Instant | null {
+  if (meter.mode === 'vehicle')
+    return max(listPurchases(household, meter), ({ purchasedAt }) => purchasedAt) ?? null;
   const times = listTariffs(meter).flatMap(
     (tariff) => getSeries(household, meter.id, tariff).takenAt.at(-1) ?? [],
   );

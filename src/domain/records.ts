@@ -7,9 +7,11 @@ import { householdSettingsSchema } from './household-settings';
 import { groupSchema } from './meters/group';
 import { meterSchema } from './meters/meter';
 import { offerSchema } from './offers/offer';
+import { purchaseSchema } from './purchases/purchase';
 import { exchangeSchema } from './readings/exchange';
 import { reminderSchema } from './reminders/reminder';
 import { readingConflictSchema } from './sync/reading-conflict';
+import { fillUpSchema } from './vehicles/fill-up';
 
 /**
  * Every kind of household data except readings. A collection listed here is stored, backed up
@@ -18,8 +20,10 @@ import { readingConflictSchema } from './sync/reading-conflict';
 export const RECORD_SCHEMAS = {
   chartConfigs: chartConfigSchema,
   contracts: contractSchema,
+  deliveries: purchaseSchema,
   dismissals: dismissalSchema,
   exchanges: exchangeSchema,
+  fillUps: fillUpSchema,
   groups: groupSchema,
   householdSettings: householdSettingsSchema,
   meters: meterSchema,

@@ -16,6 +16,7 @@ import { meters } from './messages/meters';
 import { offers } from './messages/offers';
 import { handover, moving } from './messages/moving';
 import { privacy } from './messages/privacy';
+import { purchases } from './messages/purchases';
 import { readings } from './messages/readings';
 import { recoveryCode } from './messages/recovery-code';
 import { reminders } from './messages/reminders';
@@ -31,8 +32,10 @@ import { styling } from './messages/styling';
 import { supporter } from './messages/supporter';
 import { sync } from './messages/sync';
 import { syncReview } from './messages/sync-review';
+import { tanks } from './messages/tanks';
 import { tutorial } from './messages/tutorial';
 import { unusualUse } from './messages/unusual-use';
+import { vehicles } from './messages/vehicles';
 import { virtualMeters } from './messages/virtual-meters';
 
 /** Each key is the first segment of its messages' keys, as in `t('common.save')`. */
@@ -56,6 +59,7 @@ export const CATALOG = {
   moving,
   offers,
   privacy,
+  purchases,
   readings,
   recoveryCode,
   reminders,
@@ -71,7 +75,9 @@ export const CATALOG = {
   supporter,
   sync,
   syncReview,
+  tanks,
   tutorial,
   unusualUse,
+  vehicles,
   virtualMeters,
 };

@@ -1,10 +1,11 @@
 import type { Meter } from '../domain/meters/meter';
 import { MAX_DECIMALS, toUnits, type DecimalString, type Micros } from '../domain/numbers/micros';
 import type { DecimalMark } from '../domain/numbers/parse-typed-number';
+import { getReadingUnit } from '../domain/tanks/tank-settings';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-type MeterUnit = Pick<Meter, 'unit' | 'decimals'>;
+type MeterUnit = Pick<Meter, 'unit' | 'decimals' | 'tank'>;
 
 export interface NumberFormatter {
   decimalMark: DecimalMark;
@@ -12,8 +13,10 @@ export interface NumberFormatter {
   formatNumber: (value: number, maxDecimals?: number, minDecimals?: number) => string;
   /** Groups digits with spaces, so that the only separator is the decimal mark. */
   formatUnambiguousNumber: (value: DecimalString) => string;
-  /** A counter value with all its digits and the meter's unit. */
+  /** A counter value or tank level with all its digits and its unit. */
   formatReading: (valueMicros: Micros, meter: MeterUnit) => string;
+  /** Like `formatReading`, but in the meter's unit even if its gauge shows per cent. */
+  formatUse: (useMicros: Micros, meter: MeterUnit) => string;
   /** The exact difference of two counter values, without trailing zeros. */
   formatDelta: (useMicros: Micros, unit: string) => string;
   /** A calculated amount, with fewer decimals the larger it is. */
@@ -60,6 +63,8 @@ export function createNumberFormatter(locale: string, currency: string): NumberF
     formatWithStyle('decimal', value, maxDecimals, minDecimals);
   const formatMoney = (amount: number, maxDecimals = 2): string =>
     formatWithStyle('currency', amount, maxDecimals, Math.min(2, maxDecimals));
+  const formatUse = (micros: Micros, { unit, decimals }: MeterUnit): string =>
+    appendUnit(formatNumber(toUnits(micros), MAX_DECIMALS, decimals), unit);
   const decimalMark = formatNumber(0.5, 1).includes(',') ? ',' : '.';
 
   return {
@@ -72,8 +77,9 @@ export function createNumberFormatter(locale: string, currency: string): NumberF
       const [whole, ...fraction] = value.split('.');
       return [whole.replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE), ...fraction].join(decimalMark);
     },
-    formatReading: (valueMicros, { unit, decimals }) =>
-      appendUnit(formatNumber(toUnits(valueMicros), MAX_DECIMALS, decimals), unit),
+    formatUse,
+    formatReading: (valueMicros, meter) =>
+      formatUse(valueMicros, { unit: getReadingUnit(meter), decimals: meter.decimals }),
     formatDelta: (useMicros, unit) =>
       appendUnit(formatNumber(toUnits(useMicros), MAX_DECIMALS), unit),
     formatAmount: (amount, unit) =>

@@ -14,8 +14,11 @@ export interface HouseholdData {
   readingBlocks: ReadingBlock[];
 }
 
+/** Deliveries and fill-ups count as readings. */
 export function countAllReadings(household: Household): number {
-  return sum(household.seriesByCounter.values(), (series) => series.takenAt.length);
+  const { seriesByCounter, deliveries, fillUps } = household;
+  const rowCount = sum(seriesByCounter.values(), (series) => series.takenAt.length);
+  return rowCount + deliveries.length + fillUps.length;
 }
 
 export function hasDataWorthKeeping(household: Household): boolean {

@@ -4,7 +4,7 @@ import { CurveBuilder } from '../curve/curve-builder';
 import { getMeterCurve } from '../curve/meter-curve';
 import { DependencyCache } from '../dependency-cache';
 import { splitByMonth } from '../forecast/monthly-values';
-import type { Household } from '../household';
+import { listPurchases, type Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { MICROS_PER_UNIT } from '../numbers/micros';
 import type { TimeRange } from '../time/time-range';
@@ -37,7 +37,11 @@ function buildFixedCostCurve(
 }
 
 export function hasPrice(household: Household, meter: Meter): boolean {
-  return meter.pricePerUnit !== null || listContracts(household, meter.id).length > 0;
+  return (
+    meter.pricePerUnit !== null ||
+    listContracts(household, meter.id).length > 0 ||
+    listPurchases(household, meter).some(({ cost }) => cost !== null)
+  );
 }
 
 interface CostCurves {

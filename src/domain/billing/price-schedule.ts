@@ -6,6 +6,7 @@ import { getMeterCurve, getTariffCurve } from '../curve/meter-curve';
 import { DependencyCache } from '../dependency-cache';
 import type { Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
+import { listPurchasePrices } from '../purchases/purchase-prices';
 import type { Tariff } from '../readings/reading';
 import { earnsIncome, getMeterFlow } from '../solar/meter-flow';
 import { getStartOfDate, toLocalDate } from '../time/local-date';
@@ -129,7 +130,9 @@ export function getPriceSchedule(household: Household, meter: Meter): PriceSched
       const curve = getTariffCurve(household, meter, tariff);
       return {
         curve,
-        weights: listPriceWeights(getMeterPrice(household, meter), spans, curve, tariff),
+        weights:
+          listPurchasePrices(household, meter) ??
+          listPriceWeights(getMeterPrice(household, meter), spans, curve, tariff),
         zeroBefore: -Infinity,
       };
     });

@@ -2,8 +2,15 @@ import { DependencyCache } from '../dependency-cache';
 import { findMeter, getSeries, listExchanges, type Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
 import { findCycle } from '../meters/meter-graph';
-import { buildCounterLog, type CounterLog } from '../readings/counter-log';
-import type { Tariff } from '../readings/reading';
+import {
+  buildCounterLog,
+  getReadingDelta,
+  type CounterLog,
+  type ReadingDelta,
+} from '../readings/counter-log';
+import type { ReadingKey, Tariff } from '../readings/reading';
+import { getLevelDelta, getTankLog } from '../tanks/tank-log';
+import { getVehicleLog } from '../vehicles/vehicle-log';
 import { combineCurves, sumCurves } from './combine-curves';
 import { buildCounterCurve } from './counter-curve';
 import { EMPTY_CURVE, type Curve } from './curve';
@@ -19,6 +26,17 @@ export function getCounterLog(household: Household, meter: Meter, tariff: Tariff
   return logCache.getOrCompute(meter, tariff, [series, ...exchanges], () =>
     buildCounterLog(series, exchanges, tariff),
   );
+}
+
+/** Returns the use that leads up to a stored counter value or tank level. */
+export function getStoredDelta(
+  household: Household,
+  meter: Meter,
+  { tariff, takenAt }: Omit<ReadingKey, 'meterId'>,
+): ReadingDelta | null {
+  return meter.mode === 'tank'
+    ? getLevelDelta(getTankLog(household, meter), takenAt)
+    : getReadingDelta(getCounterLog(household, meter, tariff), takenAt);
 }
 
 function getVirtualCurve(household: Household, meter: Meter): Curve {
@@ -55,6 +73,10 @@ export function getTariffCurve(household: Household, meter: Meter, tariff: Tarif
     }
     case 'virtual':
       return getVirtualCurve(household, meter);
+    case 'tank':
+      return getTankLog(household, meter).curve;
+    case 'vehicle':
+      return getVehicleLog(household, meter).curve;
   }
 }
 

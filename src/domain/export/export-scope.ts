@@ -3,15 +3,16 @@ import { sum } from 'd3-array';
 import { getCurveRange } from '../curve/curve';
 import { getMeterCurve } from '../curve/meter-curve';
 import { EARLIEST_INSTANT, LATEST_INSTANT } from '../field-schemas';
-import { getSeries, type Household } from '../household';
+import { getSeries, listPurchases, type Household } from '../household';
 import { listActiveMeters } from '../meters/arrangement';
 import { listTariffs, type Meter } from '../meters/meter';
+import type { Purchase } from '../purchases/purchase';
 import type { Tariff } from '../readings/reading';
 import { sliceSeries, type ReadingSeries } from '../readings/reading-series';
 import { sortRecords } from '../records';
 import { addDays, addMonths, getStartOfDate, type LocalDate } from '../time/local-date';
 import { getPeriod } from '../time/periods';
-import { intersectRanges, type TimeRange } from '../time/time-range';
+import { intersectRanges, type Instant, type TimeRange } from '../time/time-range';
 
 /** About 125 pages. */
 export const MAX_PDF_READINGS = 5000;
@@ -76,6 +77,22 @@ export function getExportedSeries(
   return sliceSeries(getSeries(household, meter.id, tariff), getReadingRange(meter, range));
 }
 
+/** Unlike a reading, a purchase at the very end of the range belongs only to the next one. */
+export function isPurchaseExported(
+  { range }: Pick<ExportScope, 'range'>,
+  purchasedAt: Instant,
+): boolean {
+  return purchasedAt >= range.start && purchasedAt < range.end;
+}
+
+function listExportedPurchases(scope: ExportScope): Purchase[] {
+  return scope.meters.flatMap((meter) =>
+    listPurchases(scope.household, meter).filter(({ purchasedAt }) =>
+      isPurchaseExported(scope, purchasedAt),
+    ),
+  );
+}
+
 function listExportedSeries(scope: ExportScope): ReadingSeries[] {
   return scope.meters.flatMap((meter) =>
     listTariffs(meter).map((tariff) => getExportedSeries(scope, meter, tariff)),
@@ -83,7 +100,8 @@ function listExportedSeries(scope: ExportScope): ReadingSeries[] {
 }
 
 export function countExportedReadings(scope: ExportScope): number {
-  return sum(listExportedSeries(scope), (series) => series.takenAt.length);
+  const rowCount = sum(listExportedSeries(scope), (series) => series.takenAt.length);
+  return rowCount + listExportedPurchases(scope).length;
 }
 
 /** Returns the part of the scope's range between the meter's first and last known use. */
@@ -96,6 +114,10 @@ export function getUseRange({ household, range }: ExportScope, meter: Meter): Ti
 export function getDataRange(scope: ExportScope): TimeRange | null {
   const ranges = [
     ...scope.meters.flatMap((meter) => getUseRange(scope, meter) ?? []),
+    ...listExportedPurchases(scope).map(({ purchasedAt }) => ({
+      start: purchasedAt,
+      end: purchasedAt + 1,
+    })),
     ...listExportedSeries(scope).flatMap(({ takenAt }) =>
       takenAt.length > 0 ? { start: takenAt[0], end: takenAt[takenAt.length - 1] + 1 } : [],
     ),

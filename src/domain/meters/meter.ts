@@ -10,14 +10,19 @@ import {
 } from '../field-schemas';
 import { MAX_DECIMALS, MAX_WHOLE_DIGITS, type DecimalString } from '../numbers/micros';
 import type { Tariff } from '../readings/reading';
+import { tankSettingsSchema, type TankSettings } from '../tanks/tank-settings';
 import type { Instant } from '../time/time-range';
+import { DISTANCE_UNITS, type DistanceUnit } from '../vehicles/distance-unit';
 import { virtualSourceSchema, type VirtualSource } from './virtual-source';
 
 export const METER_KINDS = ['electricity', 'gas', 'water', 'heat', 'fuel', 'other'] as const;
 export type MeterKind = (typeof METER_KINDS)[number];
 
-/** Where a meter's curve comes from: counter readings, use per period, or other meters. */
-export const METER_MODES = ['counter', 'usage', 'virtual'] as const;
+/**
+ * Where a meter's curve comes from: counter readings, use per period, other meters, a tank's levels
+ * and deliveries, or a vehicle's fill-ups.
+ */
+export const METER_MODES = ['counter', 'usage', 'virtual', 'tank', 'vehicle'] as const;
 export type MeterMode = (typeof METER_MODES)[number];
 
 export const COUNTED_FLOWS = ['consumption', 'generation', 'export'] as const;
@@ -46,6 +51,10 @@ export interface Meter {
   pricePerUnit: DecimalString | null;
   /** Empty unless `mode` is `virtual`. */
   sources: VirtualSource[];
+  /** Absent unless `mode` is `tank`. */
+  tank?: TankSettings;
+  /** Absent unless `mode` is `vehicle`. */
+  distanceUnit?: DistanceUnit;
   sortIndex: number;
   createdAt: Instant;
   archived: boolean;
@@ -70,6 +79,8 @@ export const meterSchema: ObjectSchema<Meter> = object({
   flow: string().oneOf(COUNTED_FLOWS),
   pricePerUnit: decimalSchema.nullable(),
   sources: array(virtualSourceSchema).defined(),
+  tank: tankSettingsSchema.optional().default(undefined),
+  distanceUnit: string().oneOf(DISTANCE_UNITS),
   sortIndex: integerSchema,
   createdAt: instantSchema,
   archived: boolean().defined(),
@@ -87,12 +98,19 @@ export const KIND_DEFAULTS: Record<
   other: { unit: '', decimals: 0, color: '#0ca678', icon: 'gauge' },
 };
 
+const MODE_ICONS: Partial<Record<MeterMode, string>> = { tank: 'cylinder', vehicle: 'car' };
+
+export function getDefaultIcon(kind: MeterKind, mode: MeterMode = 'counter'): string {
+  return MODE_ICONS[mode] ?? KIND_DEFAULTS[kind].icon;
+}
+
 export type NewMeter = Pick<Meter, 'id' | 'name' | 'kind' | 'createdAt'> & Partial<Meter>;
 
 /** Fills every field that `fields` omits with the default for its kind. */
 export function createMeter(fields: NewMeter): Meter {
   return {
     ...KIND_DEFAULTS[fields.kind],
+    icon: getDefaultIcon(fields.kind, fields.mode),
     mode: 'counter',
     wholeDigits: null,
     serial: null,
@@ -109,4 +127,14 @@ export function createMeter(fields: NewMeter): Meter {
 
 export function listTariffs(meter: Pick<Meter, 'hasTariffs'>): Tariff[] {
   return meter.hasTariffs ? ['high', 'low'] : ['single'];
+}
+
+/** Tanks and vehicles are priced by their deliveries and fill-ups, and have no contracts. */
+export function hasPurchases({ mode }: Pick<Meter, 'mode'>): boolean {
+  return mode === 'tank' || mode === 'vehicle';
+}
+
+/** Tells whether the meter has a counter or a gauge whose value can be read at any time. */
+export function isReadable({ mode }: Pick<Meter, 'mode'>): boolean {
+  return mode === 'counter' || mode === 'tank';
 }

@@ -1,6 +1,6 @@
 import { getCounterLog } from '../curve/meter-curve';
 import { getSerial, type Household } from '../household';
-import { listTariffs, type Meter } from '../meters/meter';
+import { isReadable, listTariffs, type Meter } from '../meters/meter';
 import type { CounterPoint } from '../readings/check-reading';
 import type { Tariff } from '../readings/reading';
 import { sliceSeries } from '../readings/reading-series';
@@ -29,13 +29,13 @@ function findLastReading(
   day: TimeRange,
 ): CounterPoint | null {
   // The entries of a usage meter are amounts, not values of its counter.
-  if (meter.mode !== 'counter') return null;
+  if (!isReadable(meter)) return null;
   const { takenAt, valueMicros } = sliceSeries(getCounterLog(household, meter, tariff).points, day);
   const index = takenAt.length - 1;
   return index < 0 ? null : { takenAt: takenAt[index], valueMicros: valueMicros[index] };
 }
 
-/** Omits virtual meters, which nobody can read. */
+/** Omits virtual meters, which nobody can read, and vehicles. */
 export function listHandoverMeters(
   household: Household,
   meters: readonly Meter[],
@@ -54,10 +54,10 @@ export function listHandoverMeters(
 }
 
 export function isHandedOver(meter: Meter): boolean {
-  return meter.mode !== 'virtual';
+  return meter.mode !== 'virtual' && meter.mode !== 'vehicle';
 }
 
 /** Tells whether the app could hold a reading for the handover day, but does not. */
 export function isReadingMissing({ meter, counters }: HandoverMeter): boolean {
-  return meter.mode === 'counter' && counters.some(({ reading }) => reading === null);
+  return isReadable(meter) && counters.some(({ reading }) => reading === null);
 }

@@ -23,7 +23,8 @@ export interface MoveOutChanges {
 
 /** Selects a virtual meter by its sources instead of its group: it moves if all of them do. */
 function listMovedMeters(household: Household, meters: readonly Meter[]): Meter[] {
-  const meterIds = new Set(meters.map(({ id }) => id));
+  // A vehicle stays with its owner.
+  const meterIds = new Set(meters.filter(({ mode }) => mode !== 'vehicle').map(({ id }) => id));
   return listActiveMeters(household).filter((meter) => {
     const activeSources = listRealMeters(household, [meter]).filter(({ archived }) => !archived);
     return activeSources.length > 0

@@ -1,16 +1,11 @@
 import { getSeries, listExchanges, type Household } from '../household';
 import type { Meter } from '../meters/meter';
 import type { Instant } from '../time/time-range';
-import {
-  findOrderProblem,
-  getCounterPoint,
-  removeReading,
-  upsertReading,
-  type CounterPoint,
-} from './check-reading';
+import { findOrderProblem, getCounterPoint, type CounterPoint } from './check-reading';
 import { buildCounterLog, findReadingIndex, getStepMicros } from './counter-log';
 import type { Exchange } from './exchange';
 import type { Reading, Tariff } from './reading';
+import { removeReading, upsertReading } from './reading-series';
 
 /** Everything that saving the exchange form writes. */
 export interface ExchangeChange {

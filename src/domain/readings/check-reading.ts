@@ -5,6 +5,7 @@ import { getCounterLog, getTariffCurve } from '../curve/meter-curve';
 import { getSeries, listExchanges, type Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { countWholeDigits, toMicros, toUnits, type Micros } from '../numbers/micros';
+import { checkLevel } from '../tanks/check-level';
 import type { Instant } from '../time/time-range';
 import {
   buildCounterLog,
@@ -16,13 +17,7 @@ import {
   type ReadingDelta,
 } from './counter-log';
 import type { Reading, Tariff } from './reading';
-import {
-  buildSeries,
-  createSeries,
-  EMPTY_SERIES,
-  replaceSeriesRange,
-  type ReadingSeries,
-} from './reading-series';
+import { buildSeries, removeReading, upsertReading, type ReadingSeries } from './reading-series';
 import { getPlausibleUseLimit } from './usual-rate';
 
 /** A counter is near its top in the last tenth of its range. */
@@ -42,6 +37,9 @@ export type ReadingProblem =
   /** `rolloverDigits` is set if a rollover would explain the value. */
   | { type: 'lowerThanPrevious'; previous: CounterPoint; rolloverDigits: number | null }
   | { type: 'higherThanNext'; next: CounterPoint; rolloverDigits: number | null }
+  /** A tank's level rises by more than its deliveries explain. */
+  | { type: 'risingLevel'; earlier: CounterPoint; later: CounterPoint }
+  | { type: 'aboveCapacity' }
   | { type: 'unusuallyHigh'; useMicros: Micros; elapsedMs: number };
 
 export interface ReadingCheck {
@@ -96,16 +94,6 @@ export function isExtraDigit(previousMicros: Micros, valueMicros: Micros): boole
   );
 }
 
-export function removeReading(series: ReadingSeries, takenAt: Instant | null): ReadingSeries {
-  if (takenAt === null) return series;
-  return replaceSeriesRange(series, { start: takenAt, end: takenAt + 1 }, EMPTY_SERIES);
-}
-
-export function upsertReading(series: ReadingSeries, reading: Reading): ReadingSeries {
-  const range = { start: reading.takenAt, end: reading.takenAt + 1 };
-  return replaceSeriesRange(series, range, createSeries([reading]));
-}
-
 /** Keeps two readings on each side, so that one remains if the other is being replaced. */
 function sliceNeighborhood(series: ReadingSeries, takenAt: Instant): ReadingSeries {
   const index = bisectLeft(series.takenAt, takenAt);
@@ -157,7 +145,7 @@ function findRateProblem(log: CounterLog, index: number, curve: Curve): ReadingP
 }
 
 /**
- * Checks a counter reading against its neighbors as if it were saved.
+ * Checks a counter value or tank level against its neighbors as if it were saved.
  * `replacedTakenAt` is the stored time of the reading that is being edited.
  */
 export function checkReading(
@@ -166,6 +154,8 @@ export function checkReading(
   reading: Reading,
   replacedTakenAt: Instant | null = null,
 ): ReadingCheck {
+  if (meter.mode === 'tank') return checkLevel(household, meter, reading, replacedTakenAt);
+
   const { tariff, takenAt } = reading;
   const neighborhood = sliceNeighborhood(getSeries(household, meter.id, tariff), takenAt);
   const neighbors = removeReading(neighborhood, replacedTakenAt);

@@ -1,11 +1,16 @@
 import { groups, sort } from 'd3-array';
 
-import { getCounterLog } from '../curve/meter-curve';
+import { getCounterLog, getStoredDelta } from '../curve/meter-curve';
 import { getSerial, listExchanges, type Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { toUnits } from '../numbers/micros';
+import {
+  listPurchaseEntries,
+  type DeliveryEntry,
+  type FillUpEntry,
+} from '../purchases/purchase-history';
 import { DAY_MS, type Instant } from '../time/time-range';
-import { getReadingDelta, precedesExchange, type ReadingDelta } from './counter-log';
+import { precedesExchange, type ReadingDelta } from './counter-log';
 import type { Exchange } from './exchange';
 import { TARIFFS, type Reading } from './reading';
 
@@ -23,7 +28,7 @@ export interface ExchangeEntry {
   oldSerial: string | null;
 }
 
-export type HistoryEntry = ReadingsEntry | ExchangeEntry;
+export type HistoryEntry = ReadingsEntry | ExchangeEntry | DeliveryEntry | FillUpEntry;
 
 /** Over a shorter time, use per day would only repeat or extrapolate the Δ. */
 const MIN_RATE_DURATION_MS = 1.5 * DAY_MS;
@@ -43,19 +48,19 @@ function getDelta(
   { tariff, takenAt, endsAt, valueMicros }: Reading,
 ): ReadingDelta | null {
   if (endsAt !== null) return { useMicros: valueMicros, elapsedMs: endsAt - takenAt };
-  return getReadingDelta(getCounterLog(household, meter, tariff), takenAt);
+  return getStoredDelta(household, meter, { tariff, takenAt });
 }
 
 /** Orders a reading that shares an exchange's minute by the counter that it belongs to. */
 function getSortTime(household: Household, meter: Meter, entry: HistoryEntry): number {
-  if (entry.type === 'exchange') return entry.at;
+  if (entry.type !== 'readings') return entry.at;
   const log = getCounterLog(household, meter, entry.readings[0].tariff);
   return precedesExchange(log, entry.at) ? entry.at - 1 : entry.at + 1;
 }
 
 /**
- * Joins the tariffs of each minute and inserts the exchanges, newest first. Unless `isComplete`,
- * `latestReadings` is the newest part of the history, and older exchanges are left out.
+ * Joins the tariffs of each minute and inserts the exchanges and purchases, newest first. Unless
+ * `isComplete`, `latestReadings` is the newest part of the history, and older entries are left out.
  */
 export function listHistoryEntries(
   household: Household,
@@ -68,6 +73,9 @@ export function listHistoryEntries(
     ({ exchangedAt }) => exchangedAt >= oldestAt,
   );
   const entries: HistoryEntry[] = [
+    ...listPurchaseEntries(household, meter)
+      .filter(({ at }) => at >= oldestAt)
+      .reverse(),
     ...exchanges.map((exchange) => ({
       type: 'exchange' as const,
       at: exchange.exchangedAt,

@@ -1,11 +1,11 @@
-import { getCounterLog } from '../curve/meter-curve';
+import { getStoredDelta } from '../curve/meter-curve';
 import { getCounterKey, getSeries, type Household } from '../household';
 import { listActiveMeters, listMeterSections } from '../meters/arrangement';
-import { listTariffs, type Meter } from '../meters/meter';
+import { isReadable, listTariffs, type Meter } from '../meters/meter';
 import { isMeterDue } from '../reminders/due-meters';
 import { truncateToMinute, type Instant } from '../time/time-range';
 import type { CounterPoint } from './check-reading';
-import { getReadingDelta, type ReadingDelta } from './counter-log';
+import type { ReadingDelta } from './counter-log';
 import type { Tariff } from './reading';
 
 /** A `groupId` of null selects the meters without a group. */
@@ -21,7 +21,7 @@ export interface RoundReading extends CounterPoint {
   delta: ReadingDelta | null;
 }
 
-/** Lists only meters with a counter to read, in display order. */
+/** Lists only meters with a counter or a gauge to read, in display order. */
 export function listRoundMeters(household: Household, scope: RoundScope, now: Instant): Meter[] {
   const meters =
     scope.type === 'due'
@@ -29,7 +29,7 @@ export function listRoundMeters(household: Household, scope: RoundScope, now: In
       : listMeterSections(household)
           .filter(({ group }) => (group?.id ?? null) === scope.groupId)
           .flatMap((section) => section.meters);
-  return meters.filter((meter) => meter.mode === 'counter');
+  return meters.filter(isReadable);
 }
 
 export function listRoundSteps(meters: readonly Meter[]): RoundStep[] {
@@ -53,7 +53,7 @@ export function findRoundReading(
   return {
     takenAt,
     valueMicros: series.valueMicros[lastIndex],
-    delta: getReadingDelta(getCounterLog(household, meter, tariff), takenAt),
+    delta: getStoredDelta(household, meter, { tariff, takenAt }),
   };
 }
 

@@ -1,6 +1,6 @@
 import { bisectLeft, sum } from 'd3-array';
 
-import type { TimeRange } from '../time/time-range';
+import type { Instant, TimeRange } from '../time/time-range';
 import type { Reading } from './reading';
 
 /** The numeric fields of a reading, in the order in which they are packed. */
@@ -63,4 +63,14 @@ export function replaceSeriesRange(
     replacement,
     sliceSeries(series, { start: range.end, end: Infinity }),
   ]);
+}
+
+export function removeReading(series: ReadingSeries, takenAt: Instant | null): ReadingSeries {
+  if (takenAt === null) return series;
+  return replaceSeriesRange(series, { start: takenAt, end: takenAt + 1 }, EMPTY_SERIES);
+}
+
+export function upsertReading(series: ReadingSeries, reading: Reading): ReadingSeries {
+  const range = { start: reading.takenAt, end: reading.takenAt + 1 };
+  return replaceSeriesRange(series, range, createSeries([reading]));
 }

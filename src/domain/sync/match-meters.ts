@@ -1,6 +1,7 @@
 import { findMeter } from '../household';
 import type { Meter } from '../meters/meter';
 import type { Collections } from '../records';
+import { getReadingUnit } from '../tanks/tank-settings';
 
 /** Two meters with different ids that may be the same physical meter. */
 export interface MeterMatch {
@@ -32,6 +33,8 @@ function areCompatible(local: Meter, remote: Meter): boolean {
     local.mode === remote.mode &&
     local.hasTariffs === remote.hasTariffs &&
     isSameLabel(local.unit, remote.unit) &&
+    isSameLabel(getReadingUnit(local), getReadingUnit(remote)) &&
+    local.distanceUnit === remote.distanceUnit &&
     (local.serial === null || remote.serial === null || hasSameSerial(local, remote))
   );
 }

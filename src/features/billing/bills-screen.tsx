@@ -9,6 +9,7 @@ import { hasEnded, listContracts } from '../../domain/billing/contract-queries';
 import { getCurrentBilling } from '../../domain/billing/household-balance';
 import type { BillingSubject } from '../../domain/billing/projected-cost';
 import { listHouseholdSavings } from '../../domain/billing/savings';
+import { hasPurchases } from '../../domain/meters/meter';
 import { sortRecords } from '../../domain/records';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button, type ButtonVariant } from '../../ui/button';
@@ -80,7 +81,9 @@ export function BillsScreen(): ReactElement {
 function AddContractButton({ variant }: { variant: ButtonVariant }): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
-  const meters = sortRecords(useHousehold().meters).filter((meter) => !meter.archived);
+  const meters = sortRecords(useHousehold().meters).filter(
+    (meter) => !meter.archived && !hasPurchases(meter),
+  );
   if (meters.length === 0) {
     return (
       <Button

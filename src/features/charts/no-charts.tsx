@@ -7,6 +7,7 @@ import type { ChartSubject } from '../../domain/charts/chart-subject';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { openReadingForm } from '../meters/meter-routes';
+import { LABELS_BY_MODE } from '../meters/mode-labels';
 
 /** For a household without meters, and for a subject without consumption. */
 export function NoCharts({ subject }: { subject: ChartSubject | undefined }): ReactElement {
@@ -35,7 +36,10 @@ export function NoCharts({ subject }: { subject: ChartSubject | undefined }): Re
       message={t(isVirtual ? 'charts.noReadings.virtualMessage' : 'charts.noReadings.message')}
     >
       {!isVirtual && !meter.archived && (
-        <Button label={t('readings.add')} onPress={() => openReadingForm(meter.id)} />
+        <Button
+          label={t(LABELS_BY_MODE[meter.mode].add)}
+          onPress={() => openReadingForm(meter.id)}
+        />
       )}
     </EmptyState>
   );

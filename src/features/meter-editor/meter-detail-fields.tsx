@@ -14,6 +14,7 @@ import { SelectField } from '../../ui/form/select-field';
 import type { Option } from '../../ui/form/select-sheet';
 import { SwitchField } from '../../ui/form/switch-field';
 import { TextField } from '../../ui/form/text-field';
+import { LABELS_BY_MODE } from '../meters/mode-labels';
 import { useHousehold } from '../shell/store-context';
 import { FlowField } from '../solar/flow-field';
 import { ColorPicker } from '../styling/color-picker';
@@ -53,7 +54,7 @@ export function MeterDetailFields({ form, hasHistory }: DetailFieldsProps): Reac
           <PriceField
             {...field}
             label={t('meterEditor.price')}
-            hint={t('meterEditor.priceHint')}
+            hint={t(LABELS_BY_MODE[mode].priceHint)}
             priceUnit={{ currency, unit }}
           />
         )}
@@ -63,7 +64,9 @@ export function MeterDetailFields({ form, hasHistory }: DetailFieldsProps): Reac
         name="groupId"
         render={(field) => <GroupField {...field} label={t('meterEditor.group')} />}
       />
-      {mode !== 'virtual' && <RecordingFields form={form} hasHistory={hasHistory} />}
+      {(mode === 'counter' || mode === 'usage') && (
+        <RecordingFields form={form} hasHistory={hasHistory} />
+      )}
       <FormField
         control={control}
         name="color"

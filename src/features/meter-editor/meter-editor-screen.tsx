@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { listContracts } from '../../domain/billing/contract-queries';
 import { MAX_NAME_LENGTH } from '../../domain/field-schemas';
 import { countReadings, listExchanges } from '../../domain/household';
-import { createMeter, type Meter } from '../../domain/meters/meter';
+import { createMeter, hasPurchases, type Meter } from '../../domain/meters/meter';
 import { getNextSortIndex } from '../../domain/records';
 import { listRedirectedContracts } from '../../domain/solar/meter-flow';
 import { useFormatter } from '../../i18n/formatter-context';
@@ -19,6 +20,9 @@ import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
 import { SolarSetupLink } from '../solar/solar-links';
+import { TankFields } from '../tanks/tank-fields';
+import { VehicleFields } from '../vehicles/vehicle-fields';
+import { FuelModeField } from './fuel-fields';
 import { KindPicker } from './kind-picker';
 import { MeterDetailFields, UnitField } from './meter-detail-fields';
 import {
@@ -67,6 +71,8 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
   const suggestedName = suggestMeterName(t, kind, otherMeters);
   const hasHistory =
     countReadings(household, meter) > 0 || listExchanges(household, meter.id).length > 0;
+  const hasContracts = listContracts(household, meter.id).length > 0;
+  const offersFuelModes = kind === 'fuel' && mode !== 'virtual' && !hasHistory && !hasContracts;
 
   const submission = useFormSubmit(form, async (values) => {
     const saved = toMeter(values, suggestedName, currency);
@@ -89,6 +95,7 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
           onChange={(newKind) => changeKind(form, newKind, { keepsUnit: hasHistory })}
         />
       )}
+      {offersFuelModes && <FuelModeField form={form} />}
       <FormField
         control={form.control}
         name="name"
@@ -102,9 +109,11 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
         )}
       />
       {isNew && mode === 'counter' && <StartValueFields form={form} />}
+      {mode === 'tank' && <TankFields form={form} hasHistory={hasHistory} />}
+      {mode === 'vehicle' && !hasHistory && <VehicleFields form={form} />}
       {mode === 'virtual' && <SourceFields form={form} />}
       {mode === 'virtual' && <UnitField form={form} />}
-      {isNew && otherMeters.length > 0 && <PresetPicker form={form} />}
+      {isNew && otherMeters.length > 0 && !hasPurchases({ mode }) && <PresetPicker form={form} />}
       {isNew && kind === 'electricity' && mode !== 'virtual' && <SolarSetupLink />}
       <MeterDetailFields form={form} hasHistory={hasHistory} />
     </FormScreen>

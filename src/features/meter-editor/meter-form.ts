@@ -1,12 +1,22 @@
 import type { TFunction } from 'i18next';
 import type { UseFormReturn } from 'react-hook-form';
-import { object, type AnyObjectSchema } from 'yup';
+import { lazy, mixed, object, type AnyObjectSchema } from 'yup';
 
-import type { Household } from '../../domain/household';
-import { KIND_DEFAULTS, listTariffs, type Meter, type MeterKind } from '../../domain/meters/meter';
+import { listPurchases, type Household } from '../../domain/household';
+import {
+  getDefaultIcon,
+  hasPurchases,
+  KIND_DEFAULTS,
+  listTariffs,
+  type Meter,
+  type MeterKind,
+  type MeterMode,
+} from '../../domain/meters/meter';
 import { findCycle } from '../../domain/meters/meter-graph';
 import { createVirtualSource } from '../../domain/meters/virtual-source';
-import { createReading, type Reading } from '../../domain/readings/reading';
+import { createReading, TARIFFS, type Reading } from '../../domain/readings/reading';
+import { getTankSettings, needsCapacity, PERCENT_UNIT } from '../../domain/tanks/tank-settings';
+import { getDistanceUnit } from '../../domain/vehicles/distance-unit';
 import type { Formatter } from '../../i18n/formatter';
 import {
   createInstantInput,
@@ -14,7 +24,7 @@ import {
   getRequiredInstant,
   type InstantInput,
 } from '../../ui/form/instant-field';
-import { createNumberSchema } from '../../ui/form/number-input';
+import { createNumberSchema, EMPTY_NUMBER_INPUT } from '../../ui/form/number-input';
 import { createPriceInput, getOptionalPrice, type PriceInput } from '../../ui/form/price-input';
 import {
   createTariffInputs,
@@ -23,16 +33,26 @@ import {
   type TariffInputs,
 } from '../readings/tariff-inputs';
 import {
+  createTankFormSchema,
+  toTankFormValues,
+  toTankSettings,
+  type TankFormValues,
+} from '../tanks/tank-form';
+import {
   createSourcesSchema,
   toSourceValues,
   toVirtualSource,
   type SourceValues,
 } from './source-form';
 
-export interface MeterFormValues extends Omit<Meter, 'serial' | 'pricePerUnit' | 'sources'> {
+export interface MeterFormValues extends Omit<
+  Meter,
+  'serial' | 'pricePerUnit' | 'sources' | 'tank'
+> {
   serial: string;
   pricePerUnit: PriceInput;
   sources: SourceValues[];
+  tank: TankFormValues;
   startValues: TariffInputs;
   startTime: InstantInput;
 }
@@ -46,6 +66,10 @@ export function toMeterFormValues(
 ): MeterFormValues {
   return {
     ...meter,
+    // The form shows the unit that the tank will have once its capacity is known.
+    unit: needsCapacity(meter) ? KIND_DEFAULTS.fuel.unit : meter.unit,
+    tank: toTankFormValues(getTankSettings(meter), formatter),
+    distanceUnit: getDistanceUnit(meter),
     serial: meter.serial ?? '',
     pricePerUnit: createPriceInput(meter.pricePerUnit, { currency, unit: meter.unit }, formatter),
     sources: meter.sources.map((source) => toSourceValues(source, formatter)),
@@ -66,6 +90,11 @@ export function createMeterFormSchema(
   return object({
     pricePerUnit: createNumberSchema(t),
     sources: createSourcesSchema(t, findCycleError),
+    tank: lazy((_, { parent }) => {
+      const { mode, pricePerUnit } = parent as MeterFormValues;
+      const hasAmounts = pricePerUnit.value !== null || listPurchases(household, meter).length > 0;
+      return mode === 'tank' ? createTankFormSchema(t, hasAmounts) : mixed();
+    }),
     startValues: createTariffInputsSchema(t, []),
     startTime: createPastInstantSchema(t),
   });
@@ -89,7 +118,7 @@ export function toMeter(
   suggestedName: string,
   currency: string,
 ): { meter: Meter; startReadings: Reading[] } {
-  const { startValues, startTime, ...fields } = values;
+  const { startValues, startTime, tank, distanceUnit, ...fields } = values;
   const isVirtual = values.mode === 'virtual';
   const meter: Meter = {
     ...fields,
@@ -99,7 +128,10 @@ export function toMeter(
     pricePerUnit: getOptionalPrice(values.pricePerUnit, { currency, unit: values.unit }),
     hasTariffs: values.hasTariffs && !isVirtual,
     sources: isVirtual ? values.sources.map(toVirtualSource) : [],
+    ...(values.mode === 'tank' && { tank: toTankSettings(tank) }),
+    ...(values.mode === 'vehicle' && { distanceUnit }),
   };
+  if (needsCapacity(meter)) meter.unit = PERCENT_UNIT;
   const takenAt = getRequiredInstant(startTime);
   const enteredValues =
     meter.mode === 'counter' ? listEnteredValues(startValues, listTariffs(meter)) : [];
@@ -111,8 +143,22 @@ export function toMeter(
   };
 }
 
+/** Changes the mode, and resets the settings that only a counter has. */
+export function changeMode(form: MeterForm, mode: MeterMode): void {
+  const { kind, icon, mode: previousMode } = form.getValues();
+  if (mode === previousMode) return;
+  if (icon === getDefaultIcon(kind, previousMode))
+    form.setValue('icon', getDefaultIcon(kind, mode));
+  form.setValue('decimals', mode === 'tank' ? 0 : KIND_DEFAULTS[kind].decimals);
+  form.setValue('hasTariffs', false);
+  form.setValue('mayRunBackwards', false);
+  for (const tariff of TARIFFS) form.setValue(`startValues.${tariff}`, EMPTY_NUMBER_INPUT);
+  form.setValue('mode', mode);
+}
+
 /** Changes the kind, and with it each setting that still has the previous kind's default. */
 export function changeKind(form: MeterForm, kind: MeterKind, { keepsUnit = false } = {}): void {
+  if (!keepsUnit && kind !== 'fuel' && hasPurchases(form.getValues())) changeMode(form, 'counter');
   const previousDefaults = KIND_DEFAULTS[form.getValues('kind')];
   const fieldNames = keepsUnit
     ? (['color', 'icon'] as const)

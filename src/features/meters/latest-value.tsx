@@ -14,6 +14,9 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useHousehold } from '../shell/store-context';
 import { useCurrentTime } from '../shell/use-current-time';
+import { TankStock } from '../tanks/tank-stock';
+import { AverageEconomy } from '../vehicles/vehicle-economy';
+import { LABELS_BY_MODE } from './mode-labels';
 
 export function LastReadingAge({ meter }: { meter: Meter }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +24,7 @@ export function LastReadingAge({ meter }: { meter: Meter }): ReactElement {
   const formatter = useFormatter();
   const now = useCurrentTime();
 
-  if (meter.mode !== 'counter') {
+  if (meter.mode === 'usage' || meter.mode === 'virtual') {
     const range = getCurveRange(getMeterCurve(household, meter));
     const emptyText =
       meter.mode === 'virtual' ? t('meters.noSourceReadings') : t('meters.noReadings');
@@ -32,11 +35,12 @@ export function LastReadingAge({ meter }: { meter: Meter }): ReactElement {
     );
   }
   const takenAt = getLastReadingTime(household, meter);
+  const labels = LABELS_BY_MODE[meter.mode];
   return (
     <Text tone="muted">
       {takenAt === null
-        ? t('meters.noReadings')
-        : t('meters.lastRead', { age: describeAge(t, takenAt, now, formatter.timeZone) })}
+        ? t(labels.none)
+        : t(labels.last, { age: describeAge(t, takenAt, now, formatter.timeZone) })}
     </Text>
   );
 }
@@ -46,12 +50,24 @@ interface LatestValueProps {
   size?: 'medium' | 'large';
 }
 
-/** Shows a counter's last value. A meter without a counter shows its recent use instead. */
-export function LatestValue({ meter, size }: LatestValueProps): ReactElement | null {
+/** Shows the one figure that sums up a meter of its mode. */
+export function LatestValue({ meter, size }: LatestValueProps): ReactElement {
+  switch (meter.mode) {
+    case 'counter':
+      return <CounterValues meter={meter} size={size} />;
+    case 'tank':
+      return <TankStock meter={meter} isDetailed={size === 'large'} />;
+    case 'vehicle':
+      return <AverageEconomy meter={meter} />;
+    case 'usage':
+    case 'virtual':
+      return <RecentUse meter={meter} />;
+  }
+}
+
+function CounterValues({ meter, size }: LatestValueProps): ReactElement | null {
   const { t } = useTranslation();
   const household = useHousehold();
-  if (meter.mode !== 'counter') return <RecentUse meter={meter} />;
-
   const counters = listTariffs(meter).flatMap((tariff) => {
     const point = findPointBefore(household, meter, tariff, Infinity);
     return point ? [{ tariff, valueMicros: point.valueMicros }] : [];

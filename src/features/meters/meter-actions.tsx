@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +16,7 @@ import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useOpenMeterCharts } from '../charts/chart-routes';
 import { openExport } from '../export/export-routes';
+import { getDeliveryRoute } from '../purchases/purchase-routes';
 import { openExchangeForm, openScan } from './meter-routes';
 
 export function MeterActions({ meter }: { meter: Meter }): ReactElement {
@@ -30,6 +33,13 @@ export function MeterActions({ meter }: { meter: Meter }): ReactElement {
           label={t('readings.exchange.action')}
           icon={Repeat}
           onPress={() => openExchangeForm(meter.id)}
+        />
+      )}
+      {meter.mode === 'tank' && !meter.archived && (
+        <Action
+          label={t('tanks.delivery.add')}
+          icon={Truck}
+          onPress={() => router.navigate(getDeliveryRoute(meter.id))}
         />
       )}
       <Action

@@ -17,6 +17,7 @@ import { useHousehold } from '../shell/store-context';
 import { RecentUnusualUseNotice } from '../unusual-use/unusual-use-notice';
 import { LastReadingAge, LatestValue } from './latest-value';
 import { openMeter, openReadingForm } from './meter-routes';
+import { LABELS_BY_MODE } from './mode-labels';
 import { Sparkline } from './sparkline';
 import { TrendLabel } from './trend-label';
 
@@ -52,7 +53,7 @@ export function MeterCard({ meter }: { meter: Meter }): ReactElement {
       <RecentUnusualUseNotice meter={meter} style={styles.notice} />
       {meter.mode !== 'virtual' && (
         <IconButton
-          label={t('meters.addReadingFor', { name: meter.name })}
+          label={t(LABELS_BY_MODE[meter.mode].addFor, { name: meter.name })}
           icon={Plus}
           onPress={() => openReadingForm(meter.id)}
           style={[styles.addButton, { backgroundColor: colors.surfaceVariant }]}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +12,12 @@ import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { MeterBillCard } from '../billing/meter-bill-card';
 import { MeterChart } from '../charts/meter-chart';
+import { getDeliveryRoute } from '../purchases/purchase-routes';
 import { useHousehold } from '../shell/store-context';
 import { MeterSolarLink } from '../solar/solar-links';
 import { UnusualUseNotice } from '../unusual-use/unusual-use-notice';
+import { TankFigures } from '../tanks/tank-stock';
+import { VehicleFigures } from '../vehicles/vehicle-economy';
 import { LastReadingAge, LatestValue } from './latest-value';
 import { MeterActions } from './meter-actions';
 import { TrendLabel } from './trend-label';
@@ -32,7 +36,7 @@ export function MeterOverview({ meter }: { meter: Meter }): ReactElement {
           <Button label={t('meters.archive.restore')} onPress={() => void setArchived(false)} />
         </Notice>
       )}
-      {problem && <ProblemNotice problem={problem} />}
+      {problem && <ProblemNotice meter={meter} problem={problem} />}
       <UnusualUseNotice meter={meter} />
       <Card>
         <LastReadingAge meter={meter} />
@@ -41,13 +45,19 @@ export function MeterOverview({ meter }: { meter: Meter }): ReactElement {
       </Card>
       <MeterActions meter={meter} />
       <MeterSolarLink meterId={meter.id} />
-      <MeterBillCard meter={meter} />
+      <CostCard meter={meter} />
       <MeterChart meter={meter} />
     </Column>
   );
 }
 
-function ProblemNotice({ problem }: { problem: MeterProblem }): ReactElement {
+function CostCard({ meter }: { meter: Meter }): ReactElement {
+  if (meter.mode === 'tank') return <TankFigures meter={meter} />;
+  if (meter.mode === 'vehicle') return <VehicleFigures meter={meter} />;
+  return <MeterBillCard meter={meter} />;
+}
+
+function ProblemNotice({ meter, problem }: { meter: Meter; problem: MeterProblem }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   switch (problem.type) {
@@ -57,6 +67,26 @@ function ProblemNotice({ problem }: { problem: MeterProblem }): ReactElement {
     }
     case 'missingSource':
       return <Notice severity="warning" message={t('virtualMeters.missingSource')} />;
+    case 'fallingOdometer':
+      return (
+        <Notice
+          severity="warning"
+          message={t('vehicles.fallingOdometer', { date: formatter.formatDate(problem.at) })}
+        />
+      );
+    case 'risingLevel':
+      return (
+        <Notice
+          severity="warning"
+          message={t('tanks.missingDelivery', { date: formatter.formatDate(problem.at) })}
+        >
+          <Button
+            variant="text"
+            label={t('tanks.delivery.addMissing')}
+            onPress={() => router.navigate(getDeliveryRoute(meter.id, { backdatedTo: problem.at }))}
+          />
+        </Notice>
+      );
     case 'fallingCounter':
       return (
         <Notice

@@ -17,6 +17,7 @@ import { useHousehold } from '../shell/store-context';
 import { MeterMenu } from './meter-menu';
 import { MeterOverview } from './meter-overview';
 import { openMeterEditor, openReadingForm, useRouteMeter } from './meter-routes';
+import { LABELS_BY_MODE } from './mode-labels';
 import { VirtualFormula } from './virtual-formula';
 
 export function MeterScreen(): ReactElement {
@@ -49,7 +50,7 @@ export function MeterScreen(): ReactElement {
           <Button
             variant="floating"
             icon={Plus}
-            label={t('readings.add')}
+            label={t(LABELS_BY_MODE[meter.mode].add)}
             onPress={() => openReadingForm(meter.id)}
           />
         )

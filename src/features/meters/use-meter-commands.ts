@@ -8,6 +8,7 @@ import { listDependentMeters } from '../../domain/meters/meter-graph';
 import { usePrompt } from '../../ui/overlay/prompt';
 import { useStore } from '../shell/store-context';
 import { useWrite } from '../shell/use-write';
+import { LABELS_BY_MODE } from './mode-labels';
 
 interface MeterCommands {
   setArchived: (archived: boolean) => Promise<boolean>;
@@ -42,7 +43,9 @@ export function useMeterCommands(meter: Meter): MeterCommands {
     }
     return showPrompt({
       title: t('meters.deletion.title', { name: meter.name }),
-      message: t('meters.deletion.message', { count: countReadings(household, meter) }),
+      message: t(LABELS_BY_MODE[meter.mode].deletionMessage, {
+        count: countReadings(household, meter),
+      }),
       choices: [
         archiveChoice,
         { value: 'delete', label: t('common.delete'), variant: 'destructive' },

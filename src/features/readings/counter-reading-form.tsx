@@ -23,6 +23,7 @@ import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
 import { useRouteBackdatedTime } from '../meters/meter-routes';
+import { LABELS_BY_MODE } from '../meters/mode-labels';
 import { ScanButton } from '../scan/scan-button';
 import { ScannedPicture } from '../scan/scanned-picture';
 import type { ScanResult } from '../scan/scanner';
@@ -93,11 +94,13 @@ export function CounterReadingForm({
 
     const review = await reviewReadings(enteredReadings, replacedTakenAt);
     switch (review.decision) {
-      case 'save':
+      case 'save': {
         await store.write((writer) =>
           replaceReadings(writer, meter.id, replacedTakenAt, review.readings),
         );
-        return navigateBack;
+        const { nextRoute } = review;
+        return nextRoute ? () => router.replace(nextRoute) : navigateBack;
+      }
       case 'exchange': {
         const exchangeRoute = await saveExchangeDraft({ ...review.draft, replacedTakenAt });
         return () => router.replace(exchangeRoute);
@@ -126,7 +129,7 @@ export function CounterReadingForm({
   }));
   return (
     <FormScreen
-      title={replacedTakenAt === null ? t('readings.add') : t('readings.edit')}
+      title={t(LABELS_BY_MODE[meter.mode][replacedTakenAt === null ? 'add' : 'edit'])}
       subtitle={meter.name}
       submission={submission}
       actions={
@@ -160,14 +163,16 @@ export function CounterReadingForm({
           />
         )}
       />
-      <ScanButton
-        meter={meter}
-        tariff={tariff}
-        takenAt={time.instant ?? Date.now()}
-        startsWithScan={startsWithScan}
-        onScan={applyScan}
-        onTypeValue={() => form.setFocus(`values.${tariff}`)}
-      />
+      {meter.mode === 'counter' && (
+        <ScanButton
+          meter={meter}
+          tariff={tariff}
+          takenAt={time.instant ?? Date.now()}
+          startsWithScan={startsWithScan}
+          onScan={applyScan}
+          onTypeValue={() => form.setFocus(`values.${tariff}`)}
+        />
+      )}
       <FormField
         control={control}
         name="time"

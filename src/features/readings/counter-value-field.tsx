@@ -10,14 +10,17 @@ import {
   type ReadingCheck,
 } from '../../domain/readings/check-reading';
 import { createReading, type Reading, type Tariff } from '../../domain/readings/reading';
+import { getReadingUnit } from '../../domain/tanks/tank-settings';
 import type { Instant } from '../../domain/time/time-range';
 import { describeDuration } from '../../i18n/describe-time';
 import { useFormatter } from '../../i18n/formatter-context';
 import { NumberField, type NumberFieldProps } from '../../ui/form/number-field';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { LABELS_BY_MODE } from '../meters/mode-labels';
 import { useHousehold } from '../shell/store-context';
 import { appendTariffName } from './tariff-inputs';
+import { WARNING_TITLES } from './use-reading-review';
 
 interface CounterValueFieldProps extends Omit<NumberFieldProps, 'label' | 'expectedDecimals'> {
   meter: Meter;
@@ -27,7 +30,7 @@ interface CounterValueFieldProps extends Omit<NumberFieldProps, 'label' | 'expec
   storedReading?: Reading;
 }
 
-/** The large field for a counter's value, with the previous value and the live Δ below it. */
+/** The large field for a counter's value or a tank's level, above the previous one and the Δ. */
 export function CounterValueField({
   meter,
   tariff,
@@ -60,8 +63,8 @@ export function CounterValueField({
       <NumberField
         {...field}
         isLarge
-        label={appendTariffName(t, t('readings.value'), tariff)}
-        suffix={meter.unit}
+        label={appendTariffName(t, t(LABELS_BY_MODE[meter.mode].value), tariff)}
+        suffix={getReadingUnit(meter)}
         isSigned={meter.mayRunBackwards}
         expectedDecimals={meter.decimals}
         referenceValue={neighbor ? toUnits(neighbor.valueMicros) : undefined}
@@ -89,7 +92,7 @@ function LiveDelta({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const warning =
-    problem && problem.type !== 'duplicateMinute' ? t(`readings.${problem.type}.title`) : null;
+    problem && problem.type !== 'duplicateMinute' ? t(WARNING_TITLES[problem.type]) : null;
   const difference =
     delta &&
     `Δ ${formatter.formatDelta(delta.useMicros, unit)} ${describeDuration(t, delta.elapsedMs)}`;

@@ -10,6 +10,9 @@ import { Column } from '../../ui/layout';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
+import { LABELS_BY_MODE } from '../meters/mode-labels';
+import { DeliveryRow } from '../tanks/delivery-row';
+import { FillUpRow } from '../vehicles/fill-up-row';
 import { ExchangeRow, ReadingRow } from './history-rows';
 import { useMeterHistoryQuery } from './use-meter-history-query';
 
@@ -19,15 +22,21 @@ interface ReadingListProps {
   header?: ReactNode;
 }
 
+function getEntryKey(entry: HistoryEntry): string {
+  if (entry.type === 'delivery') return entry.delivery.id;
+  return entry.type === 'fillUp' ? entry.fillUp.id : `${entry.type} ${entry.at}`;
+}
+
 export function ReadingList({ meter, header }: ReadingListProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { entries, loadMore } = useMeterHistoryQuery(meter);
   const lastEntry = entries?.at(-1);
+  const labels = LABELS_BY_MODE[meter.mode];
   return (
     <FlatList
       data={entries}
-      keyExtractor={(entry) => `${entry.type} ${entry.at}`}
+      keyExtractor={getEntryKey}
       windowSize={5}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
@@ -38,14 +47,14 @@ export function ReadingList({ meter, header }: ReadingListProps): ReactElement {
       ListHeaderComponent={
         <Column style={styles.header}>
           {header}
-          <Section title={t('readings.listTitle')} />
+          <Section title={t(labels.listTitle)} />
         </Column>
       }
       ListEmptyComponent={
         entries && (
           <Card>
             <Text variant="bodyLarge" tone="muted">
-              {t('readings.emptyList')}
+              {t(labels.emptyList)}
             </Text>
           </Card>
         )
@@ -84,14 +93,23 @@ const HistoryItem = memo(function HistoryItem({
   const rowColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
     <View style={[styles.row, rowColors, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      {entry.type === 'exchange' ? (
-        <ExchangeRow meter={meter} entry={entry} />
-      ) : (
-        <ReadingRow meter={meter} entry={entry} />
-      )}
+      <HistoryRow meter={meter} entry={entry} />
     </View>
   );
 }, hasEqualValues);
+
+function HistoryRow({ meter, entry }: { meter: Meter; entry: HistoryEntry }): ReactElement {
+  switch (entry.type) {
+    case 'readings':
+      return <ReadingRow meter={meter} entry={entry} />;
+    case 'exchange':
+      return <ExchangeRow meter={meter} entry={entry} />;
+    case 'delivery':
+      return <DeliveryRow meter={meter} delivery={entry.delivery} />;
+    case 'fillUp':
+      return <FillUpRow meter={meter} entry={entry} />;
+  }
+}
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },

@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 import { useRouteMeter } from '../meters/meter-routes';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useStore } from '../shell/store-context';
+import { FillUpForm } from '../vehicles/fill-up-screen';
 import { CounterReadingForm } from './counter-reading-form';
 import { UsageEntryForm } from './usage-entry-form';
 
@@ -44,9 +45,12 @@ function StoredReadingLoader({ meter, takenAt }: { meter: Meter; takenAt: Instan
 function ReadingForm(props: { meter: Meter; storedReadings: Reading[] }): ReactElement {
   switch (props.meter.mode) {
     case 'counter':
+    case 'tank':
       return <CounterReadingForm {...props} />;
     case 'usage':
       return <UsageEntryForm {...props} />;
+    case 'vehicle':
+      return <FillUpForm meter={props.meter} />;
     case 'virtual':
       return <NotFoundScreen />;
   }

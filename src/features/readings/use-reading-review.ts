@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { listReadingsAt } from '../../db/reading-queries';
@@ -12,12 +13,14 @@ import type { Instant } from '../../domain/time/time-range';
 import { describeDuration } from '../../i18n/describe-time';
 import { useFormatter } from '../../i18n/formatter-context';
 import { usePrompt, type PromptOptions } from '../../ui/overlay/prompt';
+import { getDeliveryRoute } from '../purchases/purchase-routes';
 import { useStore } from '../shell/store-context';
 import type { ExchangeDraft } from './exchange-draft';
 import { appendTariffName } from './tariff-inputs';
 
 export type ReadingReview =
-  | { decision: 'save'; readings: Reading[] }
+  /** `nextRoute` is a form that the user chose to fill in after saving. */
+  | { decision: 'save'; readings: Reading[]; nextRoute?: Href }
   | { decision: 'exchange'; draft: Omit<ExchangeDraft, 'replacedTakenAt'> }
   | { decision: 'duplicateMinute' | 'cancel' };
 
@@ -26,6 +29,14 @@ type ReviewReadings = (
   replacedTakenAt: Instant | null,
 ) => Promise<ReadingReview>;
 type Warning = Exclude<ReadingProblem, { type: 'duplicateMinute' }>;
+
+export const WARNING_TITLES = {
+  lowerThanPrevious: 'readings.lowerThanPrevious.title',
+  higherThanNext: 'readings.higherThanNext.title',
+  unusuallyHigh: 'readings.unusuallyHigh.title',
+  risingLevel: 'tanks.risingLevel.title',
+  aboveCapacity: 'tanks.aboveCapacity.title',
+} as const;
 
 /** Checks readings against their neighbors, and asks the user about each doubtful one. */
 export function useReadingReview(meter: Meter): ReviewReadings {
@@ -37,8 +48,8 @@ export function useReadingReview(meter: Meter): ReviewReadings {
   const createPrompt = (
     warning: Warning,
     reading: Reading,
-  ): PromptOptions<'exchange' | 'rollover' | 'keep'> => {
-    const title = appendTariffName(t, t(`readings.${warning.type}.title`), reading.tariff);
+  ): PromptOptions<'exchange' | 'rollover' | 'keep' | 'delivery'> => {
+    const title = appendTariffName(t, t(WARNING_TITLES[warning.type]), reading.tariff);
     const exchangeChoice = { value: 'exchange', label: t('readings.saveAsExchange') } as const;
     const rolloverChoice = { value: 'rollover', label: t('readings.rolledOver') } as const;
     const describeNeighbor = (
@@ -60,6 +71,28 @@ export function useReadingReview(meter: Meter): ReviewReadings {
           title,
           message: t('readings.higherThanNext.message', describeNeighbor(warning.next)),
           choices: [warning.rolloverDigits !== null && rolloverChoice, exchangeChoice],
+        };
+      case 'risingLevel':
+        return {
+          title,
+          message: t('tanks.risingLevel.message', {
+            earlier: formatter.formatReading(warning.earlier.valueMicros, meter),
+            earlierDate: formatter.formatDate(warning.earlier.takenAt),
+            later: formatter.formatReading(warning.later.valueMicros, meter),
+            laterDate: formatter.formatDate(warning.later.takenAt),
+          }),
+          choices: [
+            { value: 'delivery', label: t('tanks.delivery.saveLevelAndAdd') },
+            { value: 'keep', label: t('tanks.risingLevel.keep'), variant: 'secondary' },
+          ],
+        };
+      case 'aboveCapacity':
+        return {
+          title,
+          message: t('tanks.aboveCapacity.message', {
+            value: formatter.formatReading(reading.valueMicros, meter),
+          }),
+          choices: [{ value: 'keep', label: t('readings.saveAnyway') }],
         };
       case 'unusuallyHigh':
         return {
@@ -104,6 +137,10 @@ export function useReadingReview(meter: Meter): ReviewReadings {
           decision: 'exchange',
           draft: { readings, isOldMeter: problem?.type === 'higherThanNext' },
         };
+      }
+      if (choice === 'delivery' && problem?.type === 'risingLevel') {
+        const nextRoute = getDeliveryRoute(meter.id, { backdatedTo: problem.later.takenAt });
+        return { decision: 'save', readings, nextRoute };
       }
       acceptedReadings.push(...(await markRollover(reading, problem)));
     }

@@ -83,12 +83,14 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
         />
       )}
       <Row wrap>
-        <IconButton
-          label={t('round.scan')}
-          icon={ScanLine}
-          onPress={() => setIsScanning(true)}
-          style={[styles.scanButton, { backgroundColor: colors.surfaceVariant }]}
-        />
+        {meter.mode === 'counter' && (
+          <IconButton
+            label={t('round.scan')}
+            icon={ScanLine}
+            onPress={() => setIsScanning(true)}
+            style={[styles.scanButton, { backgroundColor: colors.surfaceVariant }]}
+          />
+        )}
         <Button variant="secondary" label={t('round.skip')} onPress={withInputFocus(onComplete)} />
         <Button
           label={t('round.next')}

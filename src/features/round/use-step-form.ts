@@ -74,6 +74,7 @@ export function useStepForm({ step, startedAt, onComplete }: StepFormOptions): S
     if (review.decision === 'save') {
       await store.write((writer) => writer.saveReadings(review.readings));
       onComplete();
+      if (review.nextRoute) router.push(review.nextRoute);
     } else if (review.decision === 'exchange') {
       isExchangeOpen.current = true;
       router.push(await saveExchangeDraft({ ...review.draft, replacedTakenAt: null }));

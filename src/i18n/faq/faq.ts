@@ -4,12 +4,14 @@ import type { Language } from '../language';
 import { listCostEntries } from './cost-entries';
 import { listDataEntries } from './data-entries';
 import type { FaqLink, FaqText, QuoteLabel } from './faq-entry';
+import { listFuelEntries } from './fuel-entries';
 import { listMeterEntries } from './meter-entries';
 import { listReadingEntries } from './reading-entries';
 
 const TOPICS = [
   { name: 'readings', listEntries: listReadingEntries },
   { name: 'meters', listEntries: listMeterEntries },
+  { name: 'fuel', listEntries: listFuelEntries },
   { name: 'costs', listEntries: listCostEntries },
   { name: 'data', listEntries: listDataEntries },
 ] as const;

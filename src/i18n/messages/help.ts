@@ -14,6 +14,7 @@ export const help = defineMessages({
     topics: {
       readings: 'Readings',
       meters: 'Meters',
+      fuel: 'Tanks and cars',
       costs: 'Bills and charts',
       data: 'Your data',
     },
@@ -63,6 +64,7 @@ export const help = defineMessages({
     topics: {
       readings: 'Zählerstände',
       meters: 'Zähler',
+      fuel: 'Tanks und Autos',
       costs: 'Abrechnung und Diagramme',
       data: 'Deine Daten',
     },

@@ -15,6 +15,7 @@ import { useFormatter } from '../../../i18n/formatter-context';
 import { Card } from '../../../ui/card';
 import { FormField } from '../../../ui/form/form-field';
 import { FormScreen } from '../../../ui/form/form-screen';
+import { SegmentedField } from '../../../ui/form/segmented-field';
 import { useFormSubmit } from '../../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../../ui/form/use-validated-form';
 import { navigateBack } from '../../../ui/navigate-back';
@@ -39,7 +40,6 @@ import {
 import { createContractFormSchema } from './contract-schema';
 import { MoreContractFields } from './more-contract-fields';
 import { MainPriceFields } from './prices-fields';
-import { SegmentedField } from './segmented-field';
 
 export function NewContractScreen(): ReactElement {
   const household = useHousehold();

@@ -6,13 +6,13 @@ import { BILLING_MONTH_COUNTS } from '../../../domain/billing/contract';
 import { Section } from '../../../ui/card';
 import { FormField } from '../../../ui/form/form-field';
 import { MoreSection } from '../../../ui/form/more-section';
+import { SegmentedField } from '../../../ui/form/segmented-field';
 import { SelectField } from '../../../ui/form/select-field';
 import { SwitchField } from '../../../ui/form/switch-field';
 import { BonusField, TaxField } from './bound-fields';
 import { AdvanceChangeFields, PriceChangeFields } from './change-fields';
 import type { ContractFieldsProps, ContractForm } from './contract-form';
 import { FurtherPriceFields } from './prices-fields';
-import { SegmentedField } from './segmented-field';
 
 const VALIDATED_FIELD_NAMES = [
   'prices.tiers',

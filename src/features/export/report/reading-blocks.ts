@@ -71,7 +71,7 @@ function describeReadings(context: ReportContext, meter: Meter, entry: ReadingsE
       date: formatter.formatDateTime(takenAt),
       tariff,
       reading: value,
-      delta: hasPreviousInRange ? formatter.formatReading(delta.useMicros, meter) : '',
+      delta: hasPreviousInRange ? formatter.formatUse(delta.useMicros, meter) : '',
       note,
     };
   });
@@ -100,6 +100,7 @@ export async function listReadingTableBlocks(
   const { t, scope } = context;
   const { start, end } = getReadingRange(meter, scope.range);
   const entries = listHistoryEntries(scope.household, meter, readings, { isComplete: true })
+    .filter((entry) => entry.type === 'readings' || entry.type === 'exchange')
     .filter(({ at }) => at >= start && at < end)
     .reverse();
   if (entries.length === 0) return [];

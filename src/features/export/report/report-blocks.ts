@@ -12,6 +12,7 @@ import { joinDetails } from '../titled-table';
 import { listChartBlocks, listPeriodTableBlocks } from './analysis-blocks';
 import { listBillBlocks, listReportedBills } from './bill-blocks';
 import { describeCounter } from './describe-figures';
+import { listEconomyFigureBlocks, listPurchaseTableBlocks } from './purchase-blocks';
 import { listCounterFigureBlocks, listReadingTableBlocks } from './reading-blocks';
 import type { ReportContext } from './report-context';
 import { listSolarBlocks } from './solar-blocks';
@@ -45,7 +46,10 @@ async function listMeterBlocks(
   meter: Meter,
 ): Promise<PdfBlock[]> {
   const { scope, options } = context;
-  const blocks = listCounterFigureBlocks(context, meter);
+  const blocks = [
+    ...listCounterFigureBlocks(context, meter),
+    ...listEconomyFigureBlocks(context, meter),
+  ];
   await reportProgress(control, 0);
   if (options.includesCharts) blocks.push(...listChartBlocks(context, meter));
   blocks.push(...listPeriodTableBlocks(context, meter));
@@ -62,6 +66,7 @@ async function listMeterBlocks(
     const readings = await loadReadings(store, meterScope, createStageControl(control, 0.4, 0.5));
     const tableControl = createStageControl(control, 0.5, 1);
     blocks.push(...(await listReadingTableBlocks(context, meter, readings, tableControl)));
+    blocks.push(...listPurchaseTableBlocks(context, meter));
   }
   return blocks.length > 0 ? [createMeterHeading(context, meter), ...blocks] : [];
 }

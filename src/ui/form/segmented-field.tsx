@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { FieldFrame, type ValueFieldProps } from '../../../ui/form/field-frame';
-import { SegmentedControl } from '../../../ui/form/segmented-control';
-import type { Option } from '../../../ui/form/select-sheet';
+import { FieldFrame, type ValueFieldProps } from './field-frame';
+import { SegmentedControl } from './segmented-control';
+import type { Option } from './select-sheet';
 
 interface SegmentedFieldProps<Value> extends ValueFieldProps<Value> {
   options: Option<Value>[];

@@ -1,0 +1,6 @@
+export const DISTANCE_UNITS = ['km', 'mi'] as const;
+export type DistanceUnit = (typeof DISTANCE_UNITS)[number];
+
+export function getDistanceUnit(meter: { distanceUnit?: DistanceUnit }): DistanceUnit {
+  return meter.distanceUnit ?? 'km';
+}

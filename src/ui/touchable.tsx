@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { getSpaceKeyProps } from './space-key-props';
 import { useAppTheme } from './theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -24,6 +25,7 @@ export function Touchable({ style, children, ...props }: TouchableProps): ReactE
       role="button"
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
+      {...getSpaceKeyProps(props.role)}
       {...props}
       style={[styles.touchable, props.disabled && styles.disabled, style]}
     >

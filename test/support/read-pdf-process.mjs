@@ -3,6 +3,11 @@ import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 
 // Reads a PDF from stdin with PDF.js, and writes its pages to stdout as JSON.
 
+// Node 20 lacks this method, and PDF.js then silently truncates a page's operator list.
+ArrayBuffer.prototype.transferToFixedLength ??= function (byteLength) {
+  return this.slice(0, byteLength);
+};
+
 const { OPS } = await getResolvedPDFJS();
 const document = await getDocumentProxy(new Uint8Array(await buffer(process.stdin)), {
   stopAtErrors: true,

@@ -14,7 +14,7 @@ import { addDays, addMonths, getStartOfDate, type LocalDate } from '../time/loca
 import { getPeriod } from '../time/periods';
 import { intersectRanges, type Instant, type TimeRange } from '../time/time-range';
 
-/** About 125 pages. */
+/** About 130 pages. */
 export const MAX_PDF_READINGS = 5000;
 
 export const ALL_TIME: TimeRange = { start: EARLIEST_INSTANT, end: LATEST_INSTANT + 1 };

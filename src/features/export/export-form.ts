@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { object, string, type AnyObjectSchema, type StringSchema } from 'yup';
 
+import { findBilledMeter } from '../../domain/billing/cost-meters';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../domain/export/export-options';
 import {
   listExportableMeters,
@@ -23,10 +24,13 @@ export function createExportForm(
   preselectedMeter: Meter | undefined,
   today: LocalDate,
 ): ExportForm {
-  const meters = preselectedMeter ? [preselectedMeter] : listActiveMeters(household);
+  // A gas meter's bill may belong to its conversion to kWh.
+  const meters = preselectedMeter
+    ? [preselectedMeter, findBilledMeter(household, preselectedMeter)]
+    : listActiveMeters(household);
   return {
     ...DEFAULT_EXPORT_OPTIONS,
-    meterIds: meters.map(({ id }) => id),
+    meterIds: [...new Set(meters.map(({ id }) => id))],
     rangePreset: 'all',
     firstDay: `${today.slice(0, 4)}-01-01`,
     lastDay: today,

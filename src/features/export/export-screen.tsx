@@ -5,18 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { findExportProblem } from '../../domain/export/export-options';
 import { countExportedReadings, MAX_PDF_READINGS } from '../../domain/export/export-scope';
 import { useFormatter } from '../../i18n/formatter-context';
-import { Button } from '../../ui/button';
 import { FormField } from '../../ui/form/form-field';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { usePrompt } from '../../ui/overlay/prompt';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { TwoColumns } from '../../ui/two-columns';
 import { useToday } from '../billing/use-today';
 import { useRouteMeter } from '../meters/meter-routes';
 import { useHousehold } from '../shell/store-context';
 import { createExportFile } from './create-export-file';
 import { CsvFields, FormatField, PdfFields, RangeFields } from './export-fields';
+import { ExportFooter } from './export-footer';
 import {
   createExportForm,
   createExportSchema,
@@ -73,16 +72,11 @@ function ExportFormScreen(): ReactElement {
   const submitForm = handleSubmit(exportValues);
 
   const footer = (
-    <>
-      {Object.keys(formState.errors).length > 0 && (
-        <Text tone="error">{t('form.checkFields')}</Text>
-      )}
-      <Button
-        label={t(`export.submit.${format}`)}
-        icon={FileOutput}
-        onPress={() => void submitForm()}
-      />
-    </>
+    <ExportFooter
+      label={t(`export.submit.${format}`)}
+      errors={formState.errors}
+      onSubmit={() => void submitForm()}
+    />
   );
   return (
     <Screen width="wide" title={t('export.title')} footer={footer}>

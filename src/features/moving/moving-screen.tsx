@@ -1,12 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
-import FileOutput from 'lucide-react-native/icons/file-output';
 import Truck from 'lucide-react-native/icons/truck';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listHandoverMeters } from '../../domain/moving/handover';
 import { planMoveOut } from '../../domain/moving/move-out';
-import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { useDiscardGuard } from '../../ui/form/use-discard-guard';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
@@ -15,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TwoColumns } from '../../ui/two-columns';
 import { useToday } from '../billing/use-today';
+import { ExportFooter } from '../export/export-footer';
 import { NoMetersState } from '../export/no-meters-state';
 import { useFileExport } from '../export/use-file-export';
 import { openDestination } from '../shell/navigation-bars';
@@ -69,10 +68,7 @@ export function MovingScreen(): ReactElement {
   });
 
   const footer = (
-    <>
-      {errors.date && <Text tone="error">{t('form.checkFields')}</Text>}
-      <Button label={t('moving.submit')} icon={FileOutput} onPress={() => void submitForm()} />
-    </>
+    <ExportFooter label={t('moving.submit')} errors={errors} onSubmit={() => void submitForm()} />
   );
   return (
     <Screen width="wide" title={t('moving.title')} footer={footer}>

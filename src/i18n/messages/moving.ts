@@ -30,7 +30,7 @@ export const moving = defineMessages({
         'These contracts will end here on {{date}}: {{names}}. You still need to give your suppliers notice.',
       later: 'These contracts begin after that day and stay as they are: {{names}}.',
       archived: 'These meters will be archived, and keep their readings: {{names}}.',
-      unread: 'Without a reading on that day, the last days’ use is not exact for: {{names}}.',
+      unread: 'Still without a reading for that day: {{names}}.',
     },
     results: {
       endAndArchive: 'Contracts ended, meters archived',
@@ -73,7 +73,7 @@ export const moving = defineMessages({
         'Diese Verträge enden hier am {{date}}: {{names}}. Bei deinen Versorgern musst du selbst kündigen.',
       later: 'Diese Verträge beginnen erst danach und bleiben, wie sie sind: {{names}}.',
       archived: 'Diese Zähler werden archiviert und behalten ihre Stände: {{names}}.',
-      unread: 'Ohne Stand an diesem Tag ist der letzte Verbrauch ungenau bei: {{names}}.',
+      unread: 'Noch ohne Stand für diesen Tag: {{names}}.',
     },
     results: {
       endAndArchive: 'Verträge beendet, Zähler archiviert',

@@ -48,6 +48,18 @@ function layOutBlock(fonts: EmbeddedFonts, block: PdfBlock): Iterable<FlowBox> {
   }
 }
 
+async function embedFont(
+  document: PDFDocument,
+  fontFile: Uint8Array,
+  control: JobControl,
+): Promise<EmbeddedFont> {
+  await reportProgress(control, 0);
+  const font = await EmbeddedFont.embed(document, fontFile);
+  // The first measurement parses the font's tables, which needs a time slice of its own.
+  font.measureText(' ', 1);
+  return font;
+}
+
 async function drawBlocks(
   flow: PageFlow,
   fonts: EmbeddedFonts,
@@ -92,8 +104,8 @@ export async function renderPdf(
   document.setTitle(content.title, { showInWindowTitleBar: true });
   document.setLanguage(content.locale);
   const fonts = {
-    regular: await EmbeddedFont.embed(document, fontFiles.regular),
-    semibold: await EmbeddedFont.embed(document, fontFiles.semibold),
+    regular: await embedFont(document, fontFiles.regular, control),
+    semibold: await embedFont(document, fontFiles.semibold, control),
   };
   const flow = new PageFlow(
     () => new PdfCanvas(document.addPage([PAGE.width, PAGE.height]), fonts),

@@ -53,14 +53,16 @@ function describeTariff({ t }: ReportContext, tariff: Tariff): string {
 
 function describeReadings(context: ReportContext, meter: Meter, entry: ReadingsEntry): RowTexts[] {
   const { t, formatter, scope } = context;
-  return entry.readings.map((reading) => {
+  return entry.readings.map((reading, index) => {
     const { takenAt, endsAt, delta, temperature } = reading;
     const tariff = describeTariff(context, reading.tariff);
     const value = formatter.formatReading(reading.valueMicros, meter);
+    // Both tariffs of one reading store the same note.
+    const repeatsNote = index > 0 && reading.note === entry.readings[0].note;
     const note = joinDetails([
       reading.rolloverDigits !== null && t('readings.rolledOver'),
       temperature !== null && formatter.formatDelta(toMicros(temperature.toFixed(1)), '°C'),
-      reading.note?.trim(),
+      !repeatsNote && reading.note?.trim(),
     ]);
     if (endsAt !== null) {
       const period = formatter.formatTimeRange({ start: takenAt, end: endsAt });

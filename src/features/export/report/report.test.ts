@@ -120,6 +120,14 @@ test('an exchange is listed with both counters, and Δ spans it', async () => {
   );
 });
 
+test('a note on both tariffs of a reading is printed once', async () => {
+  const readings = (['high', 'low'] as const).flatMap((tariff) =>
+    buildReadings(power, { '2025-01-01': 1 }, { tariff, note: 'New boiler' }),
+  );
+  const { text } = await readReport({ meters: [{ ...power, hasTariffs: true }], readings });
+  expect(text.match(/New boiler/g)).toHaveLength(1);
+});
+
 test('a range lists its opening and closing reading, and no use from before it', async () => {
   const range = { start: parseLocal('2025-02-01'), end: parseLocal('2025-02-02') };
   const { lines } = await readReport(dailyFixture, { range });

@@ -1,0 +1,35 @@
+import FileOutput from 'lucide-react-native/icons/file-output';
+import type { ReactElement } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../ui/button';
+import { Text } from '../../ui/text';
+import { useIsWide } from '../../ui/use-is-wide';
+
+interface ExportFooterProps {
+  label: string;
+  errors: FieldErrors;
+  onSubmit: () => void;
+}
+
+export function ExportFooter({ label, errors, onSubmit }: ExportFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  return (
+    <>
+      {Object.keys(errors).length > 0 && <Text tone="error">{t('form.checkFields')}</Text>}
+      <Button
+        label={label}
+        icon={FileOutput}
+        onPress={onSubmit}
+        style={isWide && styles.wideButton}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideButton: { alignSelf: 'flex-start', minWidth: 280 },
+});

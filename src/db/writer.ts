@@ -27,8 +27,13 @@ export class Writer {
   constructor(
     /** For reads that must see this transaction's writes. */
     readonly database: Database,
-    private readonly now: Instant,
+    private now: Instant,
   ) {}
+
+  /** Gives the following writes the lowest stamps, so that any edit from another device wins. */
+  backdateWrites(): void {
+    this.now = 0;
+  }
 
   /** Inserts or replaces. Validates first, so that every stored record can be restored. */
   async saveRecords<Name extends CollectionName>(

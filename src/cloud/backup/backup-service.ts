@@ -7,6 +7,7 @@ import { isHouseholdEmpty, type HouseholdData } from '../../domain/backup/househ
 import type { JobControl } from '../../domain/job-control';
 import { createStageControl } from '../../domain/job-stage';
 import { DAY_MS } from '../../domain/time/time-range';
+import { SYNC_CURSOR } from '../sync/sync-settings';
 import type { BackupEnvironment } from './backup-environment';
 import type { BackupKind } from './backup-header';
 import { AUTOMATIC_BACKUPS, LAST_BACKUP } from './backup-settings';
@@ -82,10 +83,11 @@ export class BackupService {
   /** Replaces all household data in one transaction. Returns the safety copy, if there was data. */
   restoreData(data: HouseholdData, control: JobControl = {}): Promise<BackupEntry | null> {
     const { store } = this.environment;
-    return this.writeAfterSafetyCopy(
-      (writer, writeControl) => replaceHousehold(writer, store.getHousehold(), data, writeControl),
-      control,
-    );
+    return this.writeAfterSafetyCopy((writer, writeControl) => {
+      // A database that has not yet read the log must not undo the newer edits in it.
+      if (store.getDeviceSetting(SYNC_CURSOR) === null) writer.backdateWrites();
+      return replaceHousehold(writer, store.getHousehold(), data, writeControl);
+    }, control);
   }
 
   /** Runs `operation` on exactly the data that the returned safety copy holds. */

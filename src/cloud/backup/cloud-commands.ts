@@ -4,7 +4,7 @@ import { ignoreRevokedToken } from '../cloud-error';
 import { CLOUD_MODE } from '../cloud-mode';
 import type { CloudServices } from '../cloud-services';
 import type { HouseholdKeys } from '../keys/household-keys';
-import { LAST_SYNC } from '../sync/sync-settings';
+import { ABANDONED_KEY_ID, LAST_SYNC } from '../sync/sync-settings';
 import type { BackupService, WriteJob } from './backup-service';
 import { SAVED_CODE_ID, UPLOAD_STATE } from './backup-settings';
 import { recordErasure } from './upload-queue';
@@ -25,7 +25,9 @@ export class CloudCommands {
 
   /** Needs a connection only after an erasure. */
   async turnCloudOn(): Promise<void> {
-    const { store } = this.backups.environment;
+    const { store, keyStore } = this.backups.environment;
+    if (store.getDeviceSetting(ABANDONED_KEY_ID) === (await keyStore.getKeys()).id)
+      return this.startNewHousehold();
     if (store.getDeviceSetting(CLOUD_MODE) === 'erased')
       await this.cloud.households.reactivate(await this.getToken()).catch(ignoreRevokedToken);
     await store.write((writer) => writer.setDeviceSetting(CLOUD_MODE, 'on'));
@@ -84,12 +86,15 @@ export class CloudCommands {
     writeData: WriteJob,
     control: JobControl = {},
   ): Promise<void> {
-    const { store } = this.backups.environment;
+    const { store, keyStore } = this.backups.environment;
     return this.backups.uploads.runExclusively(async () => {
+      const previousKeys = await keyStore.getKeys();
       await this.backups.writeAfterSafetyCopy(async (writer, writeControl) => {
         await writeData(writer, writeControl);
         // If the app stops before the keys are switched, the new data must not reach the old log.
         await writer.setDeviceSetting(CLOUD_MODE, 'off');
+        if (previousKeys.id !== keys.id)
+          await writer.setDeviceSetting(ABANDONED_KEY_ID, previousKeys.id);
       }, control);
       await this.switchKeys(keys, lastBackupAt);
       // The user has just entered this code.

@@ -1,6 +1,6 @@
 import { buildHourlyReadings, power, water } from '../../../test/support/backup-fixtures';
 import { buildExchange, buildReadings, parseLocal } from '../../../test/support/household-fixture';
-import { syncDevices, type SyncDevice } from '../../../test/support/sync-device';
+import { createSyncDevice, syncDevices, type SyncDevice } from '../../../test/support/sync-device';
 import { createSyncPair } from '../../../test/support/sync-pair';
 import { resolveConflict } from '../../db/sync/conflict-writes';
 import {
@@ -183,6 +183,20 @@ test('a restore reaches the other devices', async () => {
   await syncDevices(phone, laptop);
 
   expect(await laptop.dumpRows()).toEqual(expectedRows);
+});
+
+test('a restore into a new database that has not synced yet undoes no later edit', async () => {
+  const { cloud, phone, laptop } = await createSyncPair();
+  const backupBytes = await laptop.createFileBytes();
+  await phone.deleteMeter(water.id);
+  const { openDirectory, secretStore } = laptop.storage;
+  const repairedLaptop = await createSyncDevice(cloud, {}, { openDirectory, secretStore });
+  repairedLaptop.clock.now += MINUTE_MS;
+
+  await repairedLaptop.restoreFile(backupBytes);
+  await syncDevices(phone, repairedLaptop);
+
+  expect(repairedLaptop.store.getHousehold().meters).toEqual([power]);
 });
 
 test('two devices that back up in the same minute keep both backups', async () => {

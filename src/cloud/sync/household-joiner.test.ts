@@ -208,6 +208,19 @@ test('a device that joins from a backup does not undo edits that another uploads
   expect(await tablet.dumpRows()).toEqual(expectedRows);
 });
 
+test('after a join that could not store the keys, the data never reaches the previous household', async () => {
+  const { cloud, keys } = await createSyncPair();
+  const tablet = await createSyncDevice(cloud, GAS_DATA);
+  const previousKeys = await tablet.keyStore.getKeys();
+  jest.spyOn(tablet.storage.secretStore, 'setSecret').mockRejectedValueOnce(new Error('Locked'));
+  await expect(tablet.joinHousehold(keys.secret)).rejects.toThrow('Locked');
+
+  await tablet.commands.turnCloudOn();
+  await syncDevices(tablet);
+
+  expect((await cloud.syncLog.pull(previousKeys.token, null)).batches).toEqual([]);
+});
+
 test('a device that leaves keeps its data, and syncs it with a household of its own', async () => {
   const { cloud, phone, laptop } = await createSyncPair();
   await laptop.commands.startNewHousehold();

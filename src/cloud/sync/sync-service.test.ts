@@ -1,9 +1,10 @@
 import { buildHourlyReadings, power, water } from '../../../test/support/backup-fixtures';
 import { buildReadings } from '../../../test/support/household-fixture';
-import { createSyncDevice, syncDevices } from '../../../test/support/sync-device';
+import { createSyncDevice, syncDevices, type SyncDevice } from '../../../test/support/sync-device';
 import { createSyncPair } from '../../../test/support/sync-pair';
 import { MAX_NOTE_LENGTH } from '../../domain/field-schemas';
 import { DAY_MS } from '../../domain/time/time-range';
+import { CloudError } from '../cloud-error';
 import { CLOUD_MODE } from '../cloud-mode';
 import { encryptBatch } from './batch-encryption';
 import { SYNC_CURSOR } from './sync-settings';
@@ -102,17 +103,33 @@ describe('snapshots', () => {
     expect(push).not.toHaveBeenCalled();
   });
 
-  test('a log of mostly superseded rows is replaced by a snapshot', async () => {
-    const { phone, listBatches } = await createSyncPair();
+  async function fillLogWithSupersededRows(device: SyncDevice) {
     const readings = buildHourlyReadings(power.id, 50).map((reading, index) => ({
       ...reading,
       note: String(index).padEnd(MAX_NOTE_LENGTH),
     }));
-    for (let saveCount = 0; saveCount < 4; saveCount++) {
-      await phone.saveData({ readings });
-      await phone.runSync();
+    for (let saveCount = 0; saveCount < 3; saveCount++) {
+      await device.saveData({ readings });
+      await device.runSync();
     }
+  }
+
+  test('a log of mostly superseded rows is replaced by a snapshot', async () => {
+    const { phone, listBatches } = await createSyncPair();
+    await fillLogWithSupersededRows(phone);
+    await phone.runSync();
     expect(await listBatches()).toHaveLength(2);
+  });
+
+  test('an optional snapshot that fails is neither reported nor repeated', async () => {
+    const { phone } = await createSyncPair();
+    await fillLogWithSupersededRows(phone);
+    const pushSnapshotPart = jest
+      .spyOn(phone.syncLog, 'pushSnapshotPart')
+      .mockRejectedValue(new CloudError('unreachable', 'Timeout'));
+
+    expect([await phone.runSync(), await phone.runSync()]).toEqual([null, null]);
+    expect(pushSnapshotPart).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -37,6 +37,8 @@ export class SyncService {
   private readonly listeners = new Set<() => void>();
   private failure: SyncFailure | null = null;
   private queuedRun: Promise<void> | null = null;
+  /** Defers the next attempt to the next launch, because a snapshot is a large upload. */
+  private hasCompactionFailed = false;
 
   constructor(
     private readonly backups: BackupService,
@@ -107,9 +109,20 @@ export class SyncService {
       if (revision === null) continue;
       const lastSync = { completedAt: getCurrentTime(), revision };
       await store.write((writer) => writer.setDeviceSetting(LAST_SYNC, lastSync));
-      if (isSnapshotDue(logSize, store.getHousehold())) await pushSnapshot(session);
+      if (isSnapshotDue(logSize, store.getHousehold())) await this.compactLog(session);
       return;
     }
     throw new CloudError('rateLimited', `The log's head moved in ${MAX_PUSH_ATTEMPTS} attempts`);
+  }
+
+  /** All rows are synced by now, so a failed upload is no failure of the run. */
+  private async compactLog(session: SyncSession): Promise<void> {
+    if (this.hasCompactionFailed) return;
+    try {
+      await pushSnapshot(session);
+    } catch (error) {
+      if (!(error instanceof CloudError)) throw error;
+      this.hasCompactionFailed = true;
+    }
   }
 }

@@ -27,3 +27,9 @@ export interface LastSync {
 }
 
 export const LAST_SYNC: DeviceSetting<LastSync | null> = { key: 'lastSync', defaultValue: null };
+
+/** The `HouseholdKeys.id` before the last join. If it is still current, that join was interrupted. */
+export const ABANDONED_KEY_ID: DeviceSetting<string | null> = {
+  key: 'abandonedKeyId',
+  defaultValue: null,
+};

@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 
 import { findMeter, type Household } from '../domain/household';
 import { toReading, type ImportPlan } from '../domain/import/plan/plan-import';
+import { isPurchaseKind } from '../domain/import/series/import-series';
 import { reportProgress, type JobControl } from '../domain/job-control';
 import type { Reading } from '../domain/readings/reading';
 import { deleteMeter } from './meter-writes';
@@ -15,9 +16,10 @@ async function processReadings(
   control: JobControl,
   processBatch: (readings: Reading[]) => Promise<void>,
 ): Promise<void> {
-  const totalCount = sum(plan.counters, ({ entries }) => entries.length);
+  const counters = plan.counters.filter(({ seriesKind }) => !isPurchaseKind(seriesKind));
+  const totalCount = sum(counters, ({ entries }) => entries.length);
   let processedCount = 0;
-  for (const counter of plan.counters) {
+  for (const counter of counters) {
     for (let start = 0; start < counter.entries.length; start += BATCH_SIZE) {
       const entries = counter.entries.slice(start, start + BATCH_SIZE);
       await processBatch(entries.map((entry) => toReading(counter, entry)));
@@ -35,6 +37,8 @@ export async function writeImport(
 ): Promise<void> {
   await writer.saveRecords('meters', plan.meters);
   await writer.saveRecords('exchanges', plan.exchanges);
+  await writer.saveRecords('deliveries', plan.deliveries);
+  await writer.saveRecords('fillUps', plan.fillUps);
   await processReadings(plan, control, (readings) => writer.saveReadings(readings));
 }
 
@@ -47,6 +51,11 @@ export async function undoImport(
 ): Promise<void> {
   const { beforeImport, current } = households;
   await processReadings(plan, control, (readings) => writer.deleteReadings(readings));
+  for (const name of ['deliveries', 'fillUps'] as const)
+    await writer.deleteRecords(
+      name,
+      plan[name].map(({ id }) => id),
+    );
   for (const { id } of plan.exchanges) {
     const previous = beforeImport.exchanges.find((exchange) => exchange.id === id);
     await (previous

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { groups, sort, sum } from 'd3-array';
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 
@@ -31,6 +31,32 @@ function summarizeSeries(
   return { name, unit, kind, count: entries.length, first, last, sum: total };
 }
 
+/** Reports fill-ups as their two measured columns: the table's odometer, and each tank's amounts. */
+function splitFillUps(allSeries: readonly ImportSeries[]): ImportSeries[] {
+  const fillUpSeries = allSeries.filter(({ kind }) => kind === 'fillUp');
+  const odometers = groups(
+    fillUpSeries,
+    ({ tableIndex, meterName }) => `${tableIndex}/${meterName}`,
+  ).map(([, tanks]): ImportSeries => {
+    const entries = sort(
+      tanks.flatMap((tank) => tank.entries),
+      ({ takenAt }) => takenAt,
+    ).map((entry) => ({ ...entry, valueMicros: entry.purchase?.odometerMicros ?? NaN }));
+    return {
+      ...tanks[0],
+      name: 'Odometer',
+      kind: 'cumulative',
+      unit: tanks[0].distanceUnit ?? null,
+      entries,
+      statedTimes: [entries[0].takenAt, entries[entries.length - 1].takenAt],
+    };
+  });
+  const values = allSeries.map((series): ImportSeries =>
+    series.kind === 'fillUp' ? { ...series, kind: 'interval' } : series,
+  );
+  return [...odometers, ...values];
+}
+
 /** Answers with what the import screen proposes before the user touches anything. */
 export async function answerRequest({
   file,
@@ -52,7 +78,9 @@ export async function answerRequest({
     );
     if (series.length === 0) throw new ImportRefusal('noReadings');
     return {
-      series: series.map((item) => summarizeSeries(item, household.settings.timeZone)),
+      series: splitFillUps(series).map((item) =>
+        summarizeSeries(item, household.settings.timeZone),
+      ),
       questions: questions.map((question) => describeQuestion(t, question, series)),
       skipped: plan.skippedRows.map(({ rowNumber, reason }) => ({ row: rowNumber, reason })),
     };

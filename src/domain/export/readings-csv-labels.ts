@@ -18,7 +18,12 @@ export const READINGS_CSV_COLUMNS = [
   'utcOffset',
 ] as const;
 
-export type ReadingsCsvColumn = (typeof READINGS_CSV_COLUMNS)[number];
+/** These follow the other columns if the file holds a tank or a vehicle. */
+export const PURCHASE_CSV_COLUMNS = ['amount', 'cost', 'odometer', 'distanceUnit'] as const;
+
+export type ReadingsCsvColumn = (typeof READINGS_CSV_COLUMNS | typeof PURCHASE_CSV_COLUMNS)[number];
+
+export type FuelEvent = 'level' | 'delivery' | 'fullFillUp' | 'partialFillUp' | 'followsMissed';
 
 export const COUNTER_EVENTS = ['oldFinal', 'newStart', 'rollover', 'backwards'] as const;
 export type CounterEvent = (typeof COUNTER_EVENTS)[number];
@@ -28,6 +33,8 @@ export interface ReadingsCsvLabels {
   tariffs: { high: string; low: string };
   /** The `rollover` label is followed by the value that the counter passed. */
   events: Record<CounterEvent, string>;
+  /** The `followsMissed` label is appended to that of a fill-up. */
+  fuelEvents: Record<FuelEvent, string>;
   kinds: Record<MeterKind, string>;
 }
 
@@ -49,6 +56,10 @@ export const READINGS_CSV_LABELS: Record<CsvLanguage, ReadingsCsvLabels> = {
       serial: 'Serial number',
       meterKind: 'Kind',
       utcOffset: 'Time zone',
+      amount: 'Amount bought',
+      cost: 'Total price',
+      odometer: 'Odometer',
+      distanceUnit: 'Odometer unit',
     },
     tariffs: { high: 'High', low: 'Low' },
     events: {
@@ -56,6 +67,13 @@ export const READINGS_CSV_LABELS: Record<CsvLanguage, ReadingsCsvLabels> = {
       newStart: 'Exchange: new meter',
       rollover: 'Rolled over at',
       backwards: 'Ran backwards',
+    },
+    fuelEvents: {
+      level: 'Tank level',
+      delivery: 'Delivery',
+      fullFillUp: 'Full fill-up',
+      partialFillUp: 'Partial fill-up',
+      followsMissed: 'after a missed one',
     },
     kinds: {
       electricity: 'Electricity',
@@ -81,6 +99,10 @@ export const READINGS_CSV_LABELS: Record<CsvLanguage, ReadingsCsvLabels> = {
       serial: 'Zählernummer',
       meterKind: 'Art',
       utcOffset: 'Zeitzone',
+      amount: 'Gekaufte Menge',
+      cost: 'Gesamtpreis',
+      odometer: 'Tachostand',
+      distanceUnit: 'Tachoeinheit',
     },
     tariffs: { high: 'HT', low: 'NT' },
     events: {
@@ -88,6 +110,13 @@ export const READINGS_CSV_LABELS: Record<CsvLanguage, ReadingsCsvLabels> = {
       newStart: 'Wechsel: neuer Zähler',
       rollover: 'Überlauf bei',
       backwards: 'Rückwärts gelaufen',
+    },
+    fuelEvents: {
+      level: 'Füllstand',
+      delivery: 'Lieferung',
+      fullFillUp: 'Vollgetankt',
+      partialFillUp: 'Teilbetankung',
+      followsMissed: 'nach einer Lücke',
     },
     kinds: {
       electricity: 'Strom',

@@ -1,6 +1,6 @@
 import { getCounterLog } from '../curve/meter-curve';
 import { listExchanges, type Household } from '../household';
-import { listTariffs, type Meter } from '../meters/meter';
+import { hasPurchases, listTariffs, type Meter } from '../meters/meter';
 import { toUnits } from '../numbers/micros';
 import {
   findReadingIndex,
@@ -10,17 +10,19 @@ import {
 } from '../readings/counter-log';
 import type { Exchange } from '../readings/exchange';
 import type { Reading, Tariff } from '../readings/reading';
+import { toAmountMicros } from '../tanks/tank-settings';
 import { getWallClockTime } from '../time/local-date';
 import type { Instant, TimeRange } from '../time/time-range';
 import { getUtcOffsetMs, toWallClock } from '../time/time-zone';
 import type { CsvCell } from './csv-writer';
 import { ALL_TIME, getReadingRange } from './export-scope';
+import { listPurchaseRows, type CsvRow } from './purchase-rows';
 import {
+  PURCHASE_CSV_COLUMNS,
   READINGS_CSV_COLUMNS,
   READINGS_CSV_LABELS,
   type CounterEvent,
   type CsvLanguage,
-  type ReadingsCsvColumn,
   type ReadingsCsvLabels,
 } from './readings-csv-labels';
 
@@ -109,31 +111,21 @@ function formatEvent({ event, reading }: LogRow, labels: ReadingsCsvLabels): str
   return event && labels.events[event];
 }
 
-function formatRow(
-  row: LogRow,
-  meter: Meter,
-  labels: ReadingsCsvLabels,
-  timeZone: string,
-): CsvCell[] {
+function formatRow(row: LogRow, meter: Meter, labels: ReadingsCsvLabels, timeZone: string): CsvRow {
   const { takenAt, tariff, reading } = row;
   const endsAt = reading?.endsAt ?? null;
-  const value = toUnits(row.valueMicros);
-  const cells: Record<ReadingsCsvColumn, CsvCell> = {
-    meter: meter.name,
-    date: formatLocalTime(takenAt, timeZone),
+  const value = toUnits(toAmountMicros(meter, row.valueMicros));
+  const cells = {
     endDate: endsAt === null ? null : formatLocalTime(endsAt, timeZone),
     tariff: tariff === 'single' ? null : labels.tariffs[tariff],
     reading: endsAt === null ? value : null,
     use: endsAt === null ? null : value,
-    unit: meter.unit,
     temperature: reading?.temperature ?? null,
     note: reading?.note ?? null,
-    event: formatEvent(row, labels),
+    event: meter.mode === 'tank' ? labels.fuelEvents.level : formatEvent(row, labels),
     serial: row.serial,
-    meterKind: labels.kinds[meter.kind],
-    utcOffset: formatOffsets([takenAt, endsAt ?? takenAt], timeZone),
   };
-  return READINGS_CSV_COLUMNS.map((column) => cells[column]);
+  return { takenAt, endsAt, cells };
 }
 
 /** The name identifies a meter in the file, so equal names get a number. */
@@ -159,17 +151,32 @@ export function* generateReadingsCsvRows(
 ): Generator<CsvCell[]> {
   const labels = READINGS_CSV_LABELS[language];
   const namedMeters = assignUniqueNames(meters);
+  const { timeZone } = household.settings;
+  const columns = [
+    ...READINGS_CSV_COLUMNS,
+    ...(meters.some(hasPurchases) ? PURCHASE_CSV_COLUMNS : []),
+  ];
 
-  yield READINGS_CSV_COLUMNS.map((column) => labels.columns[column]);
+  yield columns.map((column) => labels.columns[column]);
   for (const [index, meter] of meters.entries()) {
     const { start, end } = getReadingRange(meter, range);
     const listReadings = (tariff: Tariff): Reading[] =>
       readings.filter((reading) => reading.meterId === meter.id && reading.tariff === tariff);
     const rows = listTariffs(meter)
       .flatMap((tariff) => listCounterRows(household, meter, tariff, listReadings(tariff)))
+      .map((row) => formatRow(row, meter, labels, timeZone))
+      .concat(listPurchaseRows({ household, range }, meter, labels))
       .filter(({ takenAt }) => takenAt >= start && takenAt < end)
       .sort((first, second) => first.takenAt - second.takenAt);
-    for (const row of rows)
-      yield formatRow(row, namedMeters[index], labels, household.settings.timeZone);
+    for (const { takenAt, endsAt, cells } of rows) {
+      const sharedCells: CsvRow['cells'] = {
+        meter: namedMeters[index].name,
+        date: formatLocalTime(takenAt, timeZone),
+        unit: meter.unit,
+        meterKind: labels.kinds[meter.kind],
+        utcOffset: formatOffsets([takenAt, endsAt ?? takenAt], timeZone),
+      };
+      yield columns.map((column) => sharedCells[column] ?? cells[column] ?? null);
+    }
   }
 }

@@ -11,7 +11,7 @@ import {
   ImportRefusal,
 } from '../../domain/import/refusal';
 import type { ImportSeries } from '../../domain/import/series/import-series';
-import type { MeterKind } from '../../domain/meters/meter';
+import type { MeterKind, MeterMode } from '../../domain/meters/meter';
 import { getRootCauseMessage } from '../../i18n/describe-failure';
 import type { Formatter } from '../../i18n/formatter';
 
@@ -60,6 +60,7 @@ export function describeQuestion(
   });
 }
 
-export function getDefaultMeterName(t: TFunction, kind: MeterKind): string {
+export function getDefaultMeterName(t: TFunction, kind: MeterKind, mode?: MeterMode): string {
+  if (mode === 'tank' || mode === 'vehicle') return t(`purchases.modes.${mode}`);
   return kind === 'other' ? t('import.roles.meter') : t(`meterEditor.kinds.${kind}`);
 }

@@ -4,10 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getConversionFactor } from '../../domain/import/cells/units';
 import type { Assignment, PlannedCounter } from '../../domain/import/plan/plan-import';
-import type { ImportSeries } from '../../domain/import/series/import-series';
+import { getValueFactor } from '../../domain/import/plan/targets';
+import { isPurchaseKind, type ImportSeries } from '../../domain/import/series/import-series';
 import { KIND_DEFAULTS } from '../../domain/meters/meter';
+import { getReadingUnit } from '../../domain/tanks/tank-settings';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card } from '../../ui/card';
 import { SwitchRow } from '../../ui/form/switch-field';
@@ -15,7 +16,6 @@ import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { MeterAvatar } from '../../ui/meter-avatar';
-import { Notice } from '../../ui/notice';
 import { spacing } from '../../ui/theme';
 import { formatCount, getColumnTitle } from './describe-import';
 import { FindingList } from './finding-list';
@@ -50,12 +50,6 @@ export function SeriesCard({
       />
       <Column gap="md" style={styles.section}>
         <SeriesChart series={series} color={color} />
-        {assignment && !counter && (
-          <>
-            <Notice severity="warning" message={t('importProblems.levelSeries')} />
-            <SeriesKindField draft={draft} series={series} />
-          </>
-        )}
         {counter?.seriesIds[0] === series.id && <FindingList draft={draft} counter={counter} />}
       </Column>
       {assignment && counter && (
@@ -75,6 +69,7 @@ function TargetSection({ draft, assignment, counter }: TargetSectionProps): Reac
   const { t } = useTranslation();
   const { series, target } = assignment;
   const { meter, tariff } = counter;
+  const storedUnit = series.kind === 'level' ? getReadingUnit(meter) : meter.unit;
   // A file that names neither kind nor unit leaves both for the user to fill in.
   const [isOpen, setIsOpen] = useState(
     target.meterId === null && !series.meterKind && !series.unit,
@@ -82,9 +77,9 @@ function TargetSection({ draft, assignment, counter }: TargetSectionProps): Reac
   const facts = [
     t(target.meterId === null ? 'import.target.newMeter' : 'import.target.existingMeter'),
     tariff !== 'single' && t(`readings.tariff.${tariff}`),
-    (getConversionFactor(series.unit, meter.unit) ?? 1) === 1
-      ? meter.unit
-      : t('import.target.converted', { from: series.unit, to: meter.unit }),
+    (getValueFactor(series, meter) ?? 1) === 1
+      ? storedUnit
+      : t('import.target.converted', { from: series.unit, to: storedUnit }),
   ];
   return (
     <>
@@ -99,7 +94,7 @@ function TargetSection({ draft, assignment, counter }: TargetSectionProps): Reac
       {isOpen && (
         <Column gap="md" style={styles.section}>
           <TargetFields draft={draft} assignment={assignment} />
-          <SeriesKindField draft={draft} series={series} />
+          {!isPurchaseKind(series.kind) && <SeriesKindField draft={draft} series={series} />}
         </Column>
       )}
     </>

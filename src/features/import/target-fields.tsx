@@ -4,9 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../domain/field-schemas';
 import { findMeter } from '../../domain/household';
 import type { Assignment } from '../../domain/import/plan/plan-import';
-import { listCompatibleMeters, type ImportTarget } from '../../domain/import/plan/targets';
+import {
+  listCompatibleMeters,
+  MODE_BY_SERIES_KIND,
+  type ImportTarget,
+} from '../../domain/import/plan/targets';
 import { SERIES_KINDS, type ImportSeries } from '../../domain/import/series/import-series';
-import { KIND_DEFAULTS, listTariffs, METER_KINDS, type MeterKind } from '../../domain/meters/meter';
+import {
+  hasPurchases,
+  KIND_DEFAULTS,
+  listTariffs,
+  METER_KINDS,
+  type MeterKind,
+} from '../../domain/meters/meter';
 import { TARIFFS, type Tariff } from '../../domain/readings/reading';
 import { sortRecords } from '../../domain/records';
 import { toMeterOption } from '../../ui/form/meter-option';
@@ -94,7 +104,7 @@ export function TargetFields({
           />
         </>
       )}
-      {tariffs.length > 1 && (
+      {tariffs.length > 1 && !hasPurchases({ mode: MODE_BY_SERIES_KIND[series.kind] }) && (
         <SelectField
           label={t('import.roles.tariff')}
           hint={

@@ -89,7 +89,11 @@ export function useImportDraft(
   const { assignments, plan } = useMemo(() => {
     const assignments = listAssignments(
       analysis,
-      { household, preferredMeterId, getKindName: (kind) => getDefaultMeterName(t, kind) },
+      {
+        household,
+        preferredMeterId,
+        getKindName: (kind, mode) => getDefaultMeterName(t, kind, mode),
+      },
       choices,
     );
     return {

@@ -31,8 +31,6 @@ export const importProblems = defineMessages({
     shareFailure: 'The file could not be saved ({{cause}}).',
     noSeries:
       'No readings were recognised. Under “Columns”, choose which column holds the date and which the value.',
-    levelSeries:
-      'These look like a tank’s levels, which a meter can’t hold. If they are something else, change it below.',
     questions: {
       dateOrder: 'Which date is “{{text}}”?',
       decimalMark: 'Which number is “{{text}}” in “{{name}}”?',
@@ -62,6 +60,10 @@ export const importProblems = defineMessages({
         title: 'Doubtful value on {{date}}',
         message: '{{previous}} is higher than the {{next}} after it.',
       },
+      strayLevel: {
+        title: 'Doubtful level on {{date}}',
+        message: '{{next}} fits neither the {{previous}} before it nor the level after it.',
+      },
       unusuallyHigh: {
         title: 'Unusually high value on {{date}}',
         message: 'From {{previous}} to {{next}} is far more than usual.',
@@ -78,6 +80,7 @@ export const importProblems = defineMessages({
       badDate: { title: 'Bad date', message: 'The date is missing, unreadable or doesn’t exist.' },
       badValue: { title: 'Bad value', message: 'The value is not a number, or is too large.' },
       noValue: { title: 'No value', message: 'The row has a date but no value.' },
+      noOdometer: { title: 'No odometer', message: 'A fill-up needs the odometer’s value.' },
       splitNumber: {
         title: 'Number split by a comma',
         message: 'The comma also separates the columns. Save the file with semicolons.',
@@ -128,8 +131,6 @@ export const importProblems = defineMessages({
     shareFailure: 'Die Datei ließ sich nicht speichern ({{cause}}).',
     noSeries:
       'Es wurden keine Werte erkannt. Wähle unter „Spalten“, wo das Datum und wo der Wert steht.',
-    levelSeries:
-      'Das sieht nach Füllständen eines Tanks aus, die kein Zähler aufnehmen kann. Ist es etwas anderes, ändere es unten.',
     questions: {
       dateOrder: 'Welches Datum ist „{{text}}“?',
       decimalMark: 'Welche Zahl ist „{{text}}“ in „{{name}}“?',
@@ -159,6 +160,10 @@ export const importProblems = defineMessages({
         title: 'Zweifelhafter Wert am {{date}}',
         message: '{{previous}} ist mehr als die {{next}} danach.',
       },
+      strayLevel: {
+        title: 'Fraglicher Füllstand am {{date}}',
+        message: '{{next}} passt weder zu {{previous}} davor noch zum Füllstand danach.',
+      },
       unusuallyHigh: {
         title: 'Ungewöhnlich hoher Wert am {{date}}',
         message: 'Von {{previous}} auf {{next}} ist weit mehr als üblich.',
@@ -178,6 +183,7 @@ export const importProblems = defineMessages({
       },
       badValue: { title: 'Ungültiger Wert', message: 'Der Wert ist keine Zahl oder zu groß.' },
       noValue: { title: 'Kein Wert', message: 'Die Zeile hat ein Datum, aber keinen Wert.' },
+      noOdometer: { title: 'Kein Tachostand', message: 'Ein Tankvorgang braucht den Tachostand.' },
       splitNumber: {
         title: 'Zahl am Komma zerteilt',
         message: 'Das Komma trennt auch die Spalten. Speichere die Datei mit Semikolons.',

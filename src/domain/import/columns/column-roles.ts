@@ -17,6 +17,7 @@ import {
   type ColumnProfile,
   type ColumnRole,
 } from './column';
+import { assignFuelLogRoles } from './fuel-log-roles';
 import { labelsOneCounter, separatesMeters } from './meter-column';
 import { isOwnFormat, OWN_COLUMN_ROLES } from './own-format';
 
@@ -147,6 +148,7 @@ export function detectColumnRoles(table: Table, profiles: readonly ColumnProfile
     const isUnassigned = ['ignored', 'serial', 'value'].includes(column.role);
     if (isLabel && isUnassigned && separatesMeters(table, columns, column)) column.role = 'meter';
   }
+  assignFuelLogRoles(columns);
   if (!findColumn(columns, 'note')) {
     const unnamedText = listColumns(columns, 'ignored').findLast(
       ({ header, content }) => header === '' && content === 'text',

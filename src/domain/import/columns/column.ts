@@ -22,9 +22,23 @@ export const ASSIGNABLE_ROLES = [
   'day',
   'month',
   'year',
+  'odometer',
+  'cost',
+  'unitPrice',
+  'fullTank',
+  'partialFill',
 ] as const;
 
-export type ColumnRole = (typeof ASSIGNABLE_ROLES)[number] | 'event' | 'meterKind' | 'utcOffset';
+export type ColumnRole =
+  | (typeof ASSIGNABLE_ROLES)[number]
+  | 'event'
+  | 'meterKind'
+  | 'utcOffset'
+  | 'fillType'
+  | 'missedFillUp'
+  | 'tripDistance'
+  | 'distanceUnit'
+  | 'currency';
 
 export interface ColumnProfile {
   index: number;

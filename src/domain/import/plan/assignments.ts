@@ -1,7 +1,9 @@
+import { hasPurchases } from '../../meters/meter';
 import type { ImportAnalysis } from '../analyze-import';
 import type { Assignment } from './plan-import';
 import {
   listCompatibleMeters,
+  MODE_BY_SERIES_KIND,
   proposeTargets,
   type ImportTarget,
   type TargetContext,
@@ -32,6 +34,8 @@ export function listAssignments(
       chosen &&
       (chosen.meterId === null ||
         listCompatibleMeters(context.household, series).some(({ id }) => id === chosen.meterId));
-    return { series, target: fits ? chosen : proposals[index] };
+    const target = fits ? chosen : proposals[index];
+    const hasOneTariff = hasPurchases({ mode: MODE_BY_SERIES_KIND[series.kind] });
+    return { series, target: hasOneTariff ? { ...target, tariff: 'single' } : target };
   });
 }

@@ -1,5 +1,6 @@
 import type { Meter } from '../../meters/meter';
 import type { Instant } from '../../time/time-range';
+import { getDistanceUnit } from '../../vehicles/distance-unit';
 import { getConversionFactor } from '../cells/units';
 import {
   createSkippedRow,
@@ -11,6 +12,7 @@ import {
 import { isValidTime, isValidValue } from '../series/row-rules';
 import type { SkipEntry } from './counter-points';
 import { planCounter, type CounterInput, type CounterOutcome } from './plan-counter';
+import { getValueFactor } from './targets';
 
 interface SeriesCheck extends Pick<CounterInput, 'household' | 'meter' | 'tariff' | 'choices'> {
   /** The series that go to one counter. */
@@ -36,13 +38,19 @@ function prepareEntries(
   now: Instant,
   skipEntry: SkipEntry,
 ): ImportEntry[] {
-  const factor = getConversionFactor(series.unit, meter.unit) ?? 1;
+  const factor = getValueFactor(series, meter) ?? 1;
+  const distanceFactor =
+    getConversionFactor(series.distanceUnit ?? null, getDistanceUnit(meter)) ?? 1;
   const entries =
-    factor === 1
+    factor === 1 && distanceFactor === 1
       ? series.entries
       : series.entries.map((entry) => ({
           ...entry,
           valueMicros: Math.round(entry.valueMicros * factor),
+          purchase: entry.purchase && {
+            ...entry.purchase,
+            odometerMicros: Math.round(entry.purchase.odometerMicros * distanceFactor),
+          },
         }));
   // The entries are sorted, so the last one tells whether any unconverted reading breaks a rule.
   if (factor === 1 && meter.mode !== 'usage' && entries[entries.length - 1].takenAt <= now)
@@ -59,13 +67,20 @@ function prepareEntries(
 }
 
 function runCheck({ allSeries, now, ...counter }: SeriesCheck): CheckedSeries {
-  const [{ id: seriesId, name, statesEvents }] = allSeries;
+  const [{ id: seriesId, name, statesEvents, kind: seriesKind }] = allSeries;
   const skippedRows: SkippedRow[] = [];
   const skipEntry: SkipEntry = (entry, reason) =>
     skippedRows.push(createSkippedRow(entry, reason, name));
   const parts = allSeries.map((series) => prepareEntries(series, counter.meter, now, skipEntry));
   const entries = parts.length === 1 ? parts[0] : sortEntries(parts.flat());
-  const outcome = planCounter({ ...counter, seriesId, statesEvents, entries, skipEntry });
+  const outcome = planCounter({
+    ...counter,
+    seriesId,
+    seriesKind,
+    statesEvents,
+    entries,
+    skipEntry,
+  });
   return { outcome, skippedRows };
 }
 

@@ -2,11 +2,13 @@ import { getCounterLog } from '../../curve/meter-curve';
 import { getSeries, type Household } from '../../household';
 import type { Meter } from '../../meters/meter';
 import type { Tariff } from '../../readings/reading';
-import type { ImportEntry } from '../series/import-series';
+import type { ImportEntry, SeriesKind } from '../series/import-series';
 import { measureSteps } from '../series/series-kind';
 import type { SkipEntry } from './counter-points';
 import type { PlannedExchange } from './counter-review';
 import type { Finding, Resolution } from './finding';
+import { planLevels } from './plan-levels';
+import { planPurchases } from './plan-purchases';
 import { reviewEntries } from './review-entries';
 
 /** A meter that runs backwards falls about as fast as it rises. */
@@ -28,6 +30,7 @@ export interface CounterInput {
   tariff: Tariff;
   /** The first of the series that go to this counter. */
   seriesId: string;
+  seriesKind: SeriesKind;
   statesEvents: boolean;
   /** Sorted, and in the meter's unit. */
   entries: readonly ImportEntry[];
@@ -44,6 +47,14 @@ export interface CounterOutcome {
   appearsToRunBackwards: boolean;
   hasNegativeUse: boolean;
 }
+
+const EMPTY_OUTCOME: CounterOutcome = {
+  entries: [],
+  exchanges: [],
+  findings: [],
+  appearsToRunBackwards: false,
+  hasNegativeUse: false,
+};
 
 /** A stray value causes one fall. Several in a row, more than once, are real. */
 function fallsRepeatedly(entries: readonly ImportEntry[]): boolean {
@@ -104,16 +115,20 @@ function planUsageEntries({
       previous = entry;
     }
   }
-  return {
-    entries: accepted,
-    exchanges: [],
-    findings: [],
-    appearsToRunBackwards: false,
-    hasNegativeUse: false,
-  };
+  return { ...EMPTY_OUTCOME, entries: accepted };
 }
 
 /** Checks the entries for one counter against each other and against its stored values. */
 export function planCounter(input: CounterInput): CounterOutcome {
-  return input.meter.mode === 'usage' ? planUsageEntries(input) : planCounterValues(input);
+  switch (input.seriesKind) {
+    case 'cumulative':
+      return planCounterValues(input);
+    case 'interval':
+      return planUsageEntries(input);
+    case 'level':
+      return { ...EMPTY_OUTCOME, ...planLevels(input) };
+    case 'delivery':
+    case 'fillUp':
+      return { ...EMPTY_OUTCOME, entries: planPurchases(input) };
+  }
 }

@@ -1,19 +1,23 @@
-import { groups, sum } from 'd3-array';
+import { flatGroup, groups, sum } from 'd3-array';
 
 import { MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../../field-schemas';
 import { findMeter, type Household } from '../../household';
 import { createMeter, type Meter } from '../../meters/meter';
 import { MICROS_PER_UNIT } from '../../numbers/micros';
+import type { Purchase } from '../../purchases/purchase';
 import { createExchange, type Exchange } from '../../readings/exchange';
 import type { Reading, Tariff } from '../../readings/reading';
 import { getNextSortIndex } from '../../records';
+import { DEFAULT_TANK_SETTINGS, PERCENT_UNIT } from '../../tanks/tank-settings';
 import type { Instant } from '../../time/time-range';
+import type { FillUp } from '../../vehicles/fill-up';
 import type { ImportAnalysis } from '../analyze-import';
 import { takeSample } from '../cells/cell';
 import { getConversionFactor } from '../cells/units';
-import type { ImportEntry, ImportSeries, SkippedRow } from '../series/import-series';
+import type { ImportEntry, ImportSeries, SeriesKind, SkippedRow } from '../series/import-series';
 import { checkSeries } from './check-series';
 import type { CounterOutcome, PlanChoices } from './plan-counter';
+import { createPurchases } from './plan-purchases';
 import { MODE_BY_SERIES_KIND, type ImportTarget } from './targets';
 
 const MAX_SHOWN_DECIMALS = 3;
@@ -36,6 +40,7 @@ export interface PlannedCounter extends CounterOutcome {
   meter: Meter;
   tariff: Tariff;
   seriesIds: string[];
+  seriesKind: SeriesKind;
 }
 
 /** Everything that an import writes and leaves out. Making a plan changes nothing. */
@@ -44,10 +49,21 @@ export interface ImportPlan {
   /** New meters, and stored ones that may now run backwards. */
   meters: Meter[];
   exchanges: Exchange[];
-  /** The values that become a reading or a part of an exchange. */
+  deliveries: Purchase[];
+  fillUps: FillUp[];
+  /** The values that become a reading, a purchase or a part of an exchange. */
   importedCount: number;
   /** In row order. */
   skippedRows: SkippedRow[];
+}
+
+function getModeFields(series: ImportSeries, unit: string): Partial<Meter> {
+  const mode = MODE_BY_SERIES_KIND[series.kind];
+  if (mode === 'tank')
+    return { mode, tank: { ...DEFAULT_TANK_SETTINGS, isGaugeInPercent: unit === PERCENT_UNIT } };
+  if (mode === 'vehicle')
+    return { mode, distanceUnit: series.distanceUnit ?? (series.unit === 'gal' ? 'mi' : 'km') };
+  return { mode };
 }
 
 function createTargetMeter(
@@ -67,7 +83,7 @@ function createTargetMeter(
     name: name.trim().slice(0, MAX_NAME_LENGTH),
     kind,
     unit: unit.trim().slice(0, MAX_UNIT_LENGTH),
-    mode: MODE_BY_SERIES_KIND[series.kind] ?? 'counter',
+    ...getModeFields(series, unit.trim()),
     decimals: [0, 1, 2].find(isExactWith) ?? MAX_SHOWN_DECIMALS,
     hasTariffs: target.tariff !== 'single',
     serial: series.entries[0].serial,
@@ -100,7 +116,12 @@ function getMeterKey({ series, target }: Assignment): string {
   const { name, unit } = target.newMeter;
   return (
     target.meterId ??
-    JSON.stringify([name.trim(), unit.trim(), series.kind, target.tariff === 'single'])
+    JSON.stringify([
+      name.trim(),
+      unit.trim(),
+      MODE_BY_SERIES_KIND[series.kind],
+      target.tariff === 'single',
+    ])
   );
 }
 
@@ -111,12 +132,11 @@ export function planImport(
   context: PlanContext,
 ): ImportPlan {
   const { household, now, choices } = context;
-  const storable = assignments.filter(({ series }) => MODE_BY_SERIES_KIND[series.kind] !== null);
   let skippedEntries: SkippedRow[] = [];
   const counters: PlannedCounter[] = [];
   const meters: Meter[] = [];
 
-  for (const [, meterAssignments] of groups(storable, getMeterKey)) {
+  for (const [, meterAssignments] of groups(assignments, getMeterKey)) {
     const storedMeter = findMeter(household, meterAssignments[0].target.meterId ?? '');
     const meter =
       storedMeter ??
@@ -125,21 +145,23 @@ export function planImport(
         getNextSortIndex([...household.meters, ...meters]),
         context,
       );
-    const meterCounters = groups(meterAssignments, ({ target }) => target.tariff).map(
-      ([tariff, counterAssignments]) => {
-        const allSeries = counterAssignments.map(({ series }) => series);
-        const { outcome, skippedRows } = checkSeries({
-          allSeries,
-          household,
-          meter,
-          tariff,
-          choices,
-          now,
-        });
-        skippedEntries = skippedEntries.concat(skippedRows);
-        return { ...outcome, meter, tariff, seriesIds: allSeries.map(({ id }) => id) };
-      },
-    );
+    const meterCounters = flatGroup(
+      meterAssignments,
+      ({ target }) => target.tariff,
+      ({ series }) => series.kind,
+    ).map(([tariff, seriesKind, counterAssignments]) => {
+      const allSeries = counterAssignments.map(({ series }) => series);
+      const { outcome, skippedRows } = checkSeries({
+        allSeries,
+        household,
+        meter,
+        tariff,
+        choices,
+        now,
+      });
+      skippedEntries = skippedEntries.concat(skippedRows);
+      return { ...outcome, meter, tariff, seriesKind, seriesIds: allSeries.map(({ id }) => id) };
+    });
     const mayRunBackwards =
       meter.mayRunBackwards || meterCounters.some(({ hasNegativeUse }) => hasNegativeUse);
     const receivesValues = meterCounters.some(
@@ -150,17 +172,23 @@ export function planImport(
     counters.push(...meterCounters);
   }
 
-  const tableIndexes = new Set(storable.map(({ series }) => series.tableIndex));
+  const listPlannedPurchases = (kind: SeriesKind): (Purchase | FillUp)[] =>
+    counters
+      .filter(({ seriesKind }) => seriesKind === kind)
+      .flatMap(({ meter, entries }) => createPurchases(household, meter, entries));
+  const tableIndexes = new Set(assignments.map(({ series }) => series.tableIndex));
   const skippedRows = [
     [...tableIndexes].flatMap((tableIndex) => analysis.unusableRows[tableIndex]),
-    storable.flatMap(({ series }) => series.skippedRows),
+    assignments.flatMap(({ series }) => series.skippedRows),
     skippedEntries,
   ].flat();
   return {
     counters,
     meters,
     exchanges: collectExchanges(household, counters),
-    importedCount: sum(storable, ({ series }) => series.entries.length) - skippedEntries.length,
+    deliveries: listPlannedPurchases('delivery'),
+    fillUps: listPlannedPurchases('fillUp').filter((purchase) => 'odometerMicros' in purchase),
+    importedCount: sum(assignments, ({ series }) => series.entries.length) - skippedEntries.length,
     skippedRows: skippedRows.sort((first, second) => first.rowNumber - second.rowNumber),
   };
 }

@@ -1,6 +1,6 @@
-import { bisectLeft } from 'd3-array';
+import { bisectLeft, sort } from 'd3-array';
 
-import { getSeries, type Household } from '../../household';
+import { getSeries, listPurchases, type Household } from '../../household';
 import {
   KIND_DEFAULTS,
   listTariffs,
@@ -8,11 +8,18 @@ import {
   type MeterKind,
   type MeterMode,
 } from '../../meters/meter';
+import { toUnits } from '../../numbers/micros';
 import type { Tariff } from '../../readings/reading';
+import {
+  getReadingFactor,
+  getReadingUnit,
+  getTankSettings,
+  PERCENT_UNIT,
+} from '../../tanks/tank-settings';
 import { getShare, takeSample } from '../cells/cell';
 import { getConversionFactor } from '../cells/units';
 import { findMeterKind } from '../cells/vocabulary';
-import type { ImportSeries, SeriesKind } from '../series/import-series';
+import { isPurchaseKind, type ImportSeries, type SeriesKind } from '../series/import-series';
 
 /** The counter that a series goes to. */
 export interface ImportTarget {
@@ -27,24 +34,49 @@ export interface TargetContext {
   /** The meter from whose screen the import was started. */
   preferredMeterId?: string;
   /** Names a new meter that the file does not name. */
-  getKindName: (kind: MeterKind) => string;
+  getKindName: (kind: MeterKind, mode: MeterMode) => string;
 }
 
-/** Null if no meter can hold that kind of series. */
-export const MODE_BY_SERIES_KIND: Record<SeriesKind, MeterMode | null> = {
+export const MODE_BY_SERIES_KIND: Record<SeriesKind, MeterMode> = {
   cumulative: 'counter',
   interval: 'usage',
-  level: null,
+  level: 'tank',
+  delivery: 'tank',
+  fillUp: 'vehicle',
 };
+
+/** Returns the factor from the values of `series` to stored ones, or null if the units do not fit. */
+export function getValueFactor({ kind, unit }: ImportSeries, meter: Meter): number | null {
+  const factor = getConversionFactor(unit, meter.unit);
+  if (kind !== 'level') return factor;
+  if (!unit || unit === getReadingUnit(meter)) return 1;
+  const { capacityMicros } = getTankSettings(meter);
+  if (unit === PERCENT_UNIT) return capacityMicros === null ? null : toUnits(capacityMicros) / 100;
+  return factor === null ? null : factor / getReadingFactor(meter);
+}
 
 const SAMPLE_SIZE = 20;
 
 export function listCompatibleMeters(household: Household, series: ImportSeries): Meter[] {
   return household.meters.filter(
     (meter) =>
-      meter.mode === MODE_BY_SERIES_KIND[series.kind] &&
-      getConversionFactor(series.unit, meter.unit) !== null,
+      meter.mode === MODE_BY_SERIES_KIND[series.kind] && getValueFactor(series, meter) !== null,
   );
+}
+
+/** Returns the times and values that the entries of `series` are compared with, oldest first. */
+function getStoredValues(
+  household: Household,
+  meter: Meter,
+  tariff: Tariff,
+  { kind }: ImportSeries,
+): Record<'takenAt' | 'valueMicros', ArrayLike<number>> {
+  if (!isPurchaseKind(kind)) return getSeries(household, meter.id, tariff);
+  const purchases = sort(listPurchases(household, meter), ({ purchasedAt }) => purchasedAt);
+  return {
+    takenAt: purchases.map(({ purchasedAt }) => purchasedAt),
+    valueMicros: purchases.map(({ amountMicros }) => amountMicros),
+  };
 }
 
 /** Recognizes an earlier import of `series`, whatever the meter is called now. */
@@ -54,8 +86,8 @@ function holdsEntries(
   tariff: Tariff,
   series: ImportSeries,
 ): boolean {
-  const stored = getSeries(household, meter.id, tariff);
-  const factor = getConversionFactor(series.unit, meter.unit) ?? 1;
+  const stored = getStoredValues(household, meter, tariff, series);
+  const factor = getValueFactor(series, meter) ?? 1;
   const sample = takeSample(series.entries, SAMPLE_SIZE).filter(
     ({ valueMicros }) => valueMicros !== 0,
   );
@@ -78,10 +110,12 @@ function proposeNewMeters(
   { getKindName }: TargetContext,
 ): ImportTarget['newMeter'][] {
   const useCounts = new Map<string, number>();
-  return allSeries.map(({ meterKind, meterName, unit, tariff, tableIndex, statesEvents }) => {
+  return allSeries.map((series) => {
+    const { meterKind, meterName, unit, tariff, tableIndex, statesEvents } = series;
     const kind = meterKind ?? 'other';
-    const name = meterName || getKindName(kind);
-    const key = [tableIndex, name, tariff].join('/');
+    const name = meterName || getKindName(kind, MODE_BY_SERIES_KIND[series.kind]);
+    // A tank's deliveries go to the same meter as its levels.
+    const key = [tableIndex, name, tariff, series.kind === 'delivery'].join('/');
     const useCount = (useCounts.get(key) ?? 0) + 1;
     useCounts.set(key, useCount);
     return {
@@ -123,10 +157,11 @@ export function proposeTargets(
   ];
 
   const counters = new Map<ImportSeries, StoredCounter>();
-  const isTaken = (candidate: StoredCounter, { tableIndex }: ImportSeries): boolean =>
+  const isTaken = (candidate: StoredCounter, { tableIndex, kind }: ImportSeries): boolean =>
     [...counters].some(
       ([other, { meterId, tariff }]) =>
         other.tableIndex === tableIndex &&
+        other.kind === kind &&
         meterId === candidate.meterId &&
         tariff === candidate.tariff,
     );

@@ -1,15 +1,17 @@
+import type { MeterKind } from '../../meters/meter';
 import { HOUR_MS } from '../../time/time-range';
 import { getConversionFactor, getDimension } from '../cells/units';
 import { hasWord } from '../cells/vocabulary';
 import { processRows, type Checkpoint } from '../checkpoint';
-import { findColumn, listColumns } from '../columns/column';
-import { isOwnFormat, OWN_USE_COLUMN_INDEX } from '../columns/own-format';
+import { findColumn, listColumns, type Column } from '../columns/column';
+import { getOwnSeriesKind, isOwnFormat } from '../columns/own-format';
 import { ImportRefusal, MAX_SERIES_COUNT } from '../refusal';
 import { describeSeries, toMeterName } from './describe-series';
 import { createPeriodGetter, getReadingTime, type TimeContext } from './entry-times';
-import { sortEntries, type ImportSeries, type SeriesKind } from './import-series';
+import { isPurchaseKind, sortEntries, type ImportSeries, type SeriesKind } from './import-series';
+import { addPurchaseDetails } from './purchase-series';
 import { readEntries, type ParsedTable } from './read-entries';
-import { groupRows } from './row-groups';
+import { groupRows, type RowGroup } from './row-groups';
 import { detectSeriesKind } from './series-kind';
 
 export interface SeriesSettings {
@@ -70,6 +72,20 @@ function dropUnpairedTariffs(allSeries: readonly ImportSeries[]): ImportSeries[]
   });
 }
 
+function findStatedKind(
+  { table, columns }: ParsedTable,
+  column: Column,
+  group: RowGroup,
+): SeriesKind | null {
+  if (isOwnFormat(table)) return getOwnSeriesKind(table.rows[group.rowIndexes[0]], column.index);
+  return findColumn(columns, 'odometer') ? 'fillUp' : null;
+}
+
+/** A tank for heating or of liquid gas holds fuel. */
+function getTankKind({ meterKind }: ImportSeries): MeterKind {
+  return meterKind === 'water' || meterKind === 'electricity' ? meterKind : 'fuel';
+}
+
 /** The fourth stage: one series for each value column and each meter that the rows name. */
 export async function buildSeries(
   parsed: ParsedTable,
@@ -98,15 +114,14 @@ export async function buildSeries(
       if (entries.length === 0) continue;
       const id = `${tableIndex}/${column.index}/${group.key}`;
       const description = describeSeries(parsed, column, group, settings.fileName);
-      const ownKind = column.index === OWN_USE_COLUMN_INDEX ? 'interval' : 'cumulative';
-      const statedKind = settings.seriesKinds[id] ?? (statesEvents ? ownKind : null);
+      const statedKind = settings.seriesKinds[id] ?? findStatedKind(parsed, column, group);
       const evidence = {
         label: `${column.header} ${group.meterLabel}`,
         unit: description.unit,
         precision: starts.precision,
         hasEndColumn: ends !== null,
       };
-      const series: ImportSeries = {
+      let series: ImportSeries = {
         ...description,
         ...(statedKind
           ? { kind: statedKind, isKindCertain: true }
@@ -120,7 +135,11 @@ export async function buildSeries(
         statedTimes: [entries[0].takenAt, entries[entries.length - 1].takenAt],
         skippedRows: skippedRows.map((row) => ({ ...row, seriesName: description.name })),
       };
-      if (series.kind !== 'interval') {
+      if (isPurchaseKind(series.kind)) {
+        series = addPurchaseDetails(series, parsed, group);
+        if (series.entries.length === 0) continue;
+      } else if (series.kind !== 'interval') {
+        if (series.kind === 'level' && !statesEvents) series.meterKind = getTankKind(series);
         if (ends || settings.isEndOfDay) await assignReadingTimes(series, context, checkpoint);
       } else if (!statesEvents || entries.some(({ endsAt }) => endsAt === null)) {
         await assignPeriods(series, context, checkpoint);

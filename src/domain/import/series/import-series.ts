@@ -2,10 +2,20 @@ import type { CounterEvent } from '../../export/readings-csv-labels';
 import type { MeterKind } from '../../meters/meter';
 import type { Reading, Tariff } from '../../readings/reading';
 import type { Instant } from '../../time/time-range';
+import type { DistanceUnit } from '../../vehicles/distance-unit';
+import type { FillUp } from '../../vehicles/fill-up';
 
 /** Counter values, use per period, or a tank's level. */
 export const SERIES_KINDS = ['cumulative', 'interval', 'level'] as const;
-export type SeriesKind = (typeof SERIES_KINDS)[number];
+/** Deliveries and fill-ups follow from the columns, so the user does not choose them. */
+export type SeriesKind = (typeof SERIES_KINDS)[number] | 'delivery' | 'fillUp';
+
+export function isPurchaseKind(kind: SeriesKind): boolean {
+  return kind === 'delivery' || kind === 'fillUp';
+}
+
+/** Only `cost` applies to a delivery. */
+export type PurchaseDetails = Pick<FillUp, 'cost' | 'odometerMicros' | 'isFull' | 'followsMissed'>;
 
 export interface RowLocation {
   /** Empty if the file has one table. */
@@ -19,12 +29,15 @@ export interface ImportEntry extends RowLocation, Omit<Reading, 'meterId' | 'tar
   hasTime: boolean;
   event: CounterEvent | null;
   serial: string | null;
+  /** Set for a delivery or a fill-up, whose value is its amount. */
+  purchase?: PurchaseDetails;
 }
 
 export type SkipReason =
   | 'badDate'
   | 'badValue'
   | 'noValue'
+  | 'noOdometer'
   | 'splitNumber'
   | 'future'
   | 'duplicate'
@@ -62,6 +75,8 @@ export interface ImportSeries extends SeriesDescription {
   /** Identifies the rows that the meter, tariff and unit columns put together. */
   groupKey: string;
   kind: SeriesKind;
+  /** The unit of the fill-ups' odometer, if the file states it. */
+  distanceUnit?: DistanceUnit;
   /** False if neither the words nor the values settle `kind`. */
   isKindCertain: boolean;
   /** True if the file marks its exchanges and rollovers, as the app's own export does. */

@@ -77,6 +77,7 @@ function hasMeterWords({ name, tariff }: Pick<ImportSeries, 'name' | 'tariff'>):
 
 /** `columns` are the series that share their rows, from left to right. */
 function selectColumns(columns: ImportSeries[]): ImportSeries[] {
+  if (columns[0].statesEvents) return columns;
   let selected = columns;
   /** Applies a rule unless it would leave nothing. */
   const keepOnly = (predicate: (series: ImportSeries, index: number) => boolean): void => {
@@ -124,13 +125,14 @@ function selectColumns(columns: ImportSeries[]): ImportSeries[] {
 function isCoveredBy(series: ImportSeries, other: ImportSeries): boolean {
   const [start, end] = series.statedTimes;
   const overlapMs = Math.min(end, other.statedTimes[1]) - Math.max(start, other.statedTimes[0]);
+  const repeatsOdometer = other.kind === 'fillUp' && series.meterKind === 'other';
   const isSummary =
     series.kind === 'interval' &&
     other.kind !== 'interval' &&
     [null, other.meterKind].includes(series.meterKind);
   return (
     overlapMs > Math.min(end - start, other.statedTimes[1] - other.statedTimes[0]) / 4 &&
-    (series.meterName === other.meterName || isSummary)
+    (series.meterName === other.meterName || isSummary || repeatsOdometer)
   );
 }
 

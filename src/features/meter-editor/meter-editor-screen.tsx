@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { saveEditedFields } from '../../db/record-writes';
 import { listContracts } from '../../domain/billing/contract-queries';
 import { MAX_NAME_LENGTH } from '../../domain/field-schemas';
 import { countReadings, listExchanges } from '../../domain/household';
@@ -62,6 +63,8 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
   const household = useHousehold();
   const formatter = useFormatter();
   const { currency } = household.settings;
+  // `meter` follows a sync, whereas the form keeps the values that it opened with.
+  const [originalMeter] = useState(meter);
   const form = useValidatedForm(
     createMeterFormSchema(t, household, meter),
     toMeterFormValues(meter, formatter, currency),
@@ -77,8 +80,10 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
   const submission = useFormSubmit(form, async (values) => {
     const saved = toMeter(values, suggestedName, currency);
     await store.write(async (writer) => {
-      await writer.saveRecords('meters', [saved.meter]);
-      await writer.saveRecords('contracts', listRedirectedContracts(household, saved.meter));
+      await saveEditedFields(writer, 'meters', originalMeter, saved.meter);
+      if (saved.meter.flow !== originalMeter.flow) {
+        await writer.saveRecords('contracts', listRedirectedContracts(household, saved.meter));
+      }
       await writer.saveReadings(saved.startReadings);
     });
     return navigateBack;

@@ -169,3 +169,11 @@ export function changeKind(form: MeterForm, kind: MeterKind, { keepsUnit = false
   }
   form.setValue('kind', kind);
 }
+
+export function adoptKindAndUnit(
+  form: MeterForm,
+  { kind, unit }: Pick<Meter, 'kind' | 'unit'>,
+): void {
+  changeKind(form, kind);
+  form.setValue('unit', unit);
+}

@@ -22,7 +22,7 @@ import { ListRow } from '../../ui/list-row';
 import { MenuSheet } from '../../ui/overlay/menu-button';
 import { createTariffInputs } from '../readings/tariff-inputs';
 import { useHousehold } from '../shell/store-context';
-import { changeKind, type MeterForm } from './meter-form';
+import { adoptKindAndUnit, type MeterForm, type MeterFormValues } from './meter-form';
 import { createPresetSources, toSourceValues } from './source-form';
 
 const PRESET_ICONS: Record<VirtualPresetName, IconSource> = {
@@ -34,11 +34,20 @@ const PRESET_ICONS: Record<VirtualPresetName, IconSource> = {
   custom: Sigma,
 };
 
+function getRealMeterValues(
+  form: MeterForm,
+): Pick<MeterFormValues, 'kind' | 'unit' | 'mode' | 'startValues'> {
+  const { kind, unit, mode, startValues } = form.getValues();
+  return { kind, unit, mode, startValues: { ...startValues } };
+}
+
 export function PresetPicker({ form }: { form: MeterForm }): ReactElement {
   const { t } = useTranslation();
   const household = useHousehold();
   const formatter = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
+  // The form as it was before the first preset, for "A real meter after all".
+  const [realMeterValues, setRealMeterValues] = useState(() => getRealMeterValues(form));
   const isVirtual = useWatch({ control: form.control, name: 'mode' }) === 'virtual';
 
   const getMeterName = (presetName: VirtualPresetName): string =>
@@ -51,13 +60,11 @@ export function PresetPicker({ form }: { form: MeterForm }): ReactElement {
   };
 
   const applyPreset = (presetName: VirtualPresetName): void => {
+    if (!isVirtual) setRealMeterValues(getRealMeterValues(form));
     const preset = VIRTUAL_PRESETS[presetName];
     const sources = createPresetSources(t, preset, listActiveMeters(household));
     const result = preset.result ?? findMeter(household, sources[0].meterId);
-    if (result) {
-      changeKind(form, result.kind);
-      form.setValue('unit', result.unit);
-    }
+    if (result) adoptKindAndUnit(form, result);
     proposeName(getMeterName(presetName));
     form.setValue('startValues', createTariffInputs([], formatter));
     form.setValue(
@@ -65,12 +72,16 @@ export function PresetPicker({ form }: { form: MeterForm }): ReactElement {
       sources.map((source) => toSourceValues(source, formatter)),
     );
     form.setValue('mode', 'virtual');
+    form.clearErrors(['sources', 'startValues']);
   };
 
   const revertToCounter = (): void => {
     proposeName('');
     form.setValue('sources', []);
-    form.setValue('mode', 'counter');
+    adoptKindAndUnit(form, realMeterValues);
+    form.setValue('startValues', realMeterValues.startValues);
+    form.setValue('mode', realMeterValues.mode);
+    form.clearErrors('sources');
   };
 
   const presetItems = VIRTUAL_PRESET_NAMES.map((name) => ({

@@ -18,7 +18,7 @@ import { SelectField } from '../../ui/form/select-field';
 import { Column, Row } from '../../ui/layout';
 import { useHousehold } from '../shell/store-context';
 import { FactorFields } from './factor-fields';
-import { changeKind, type MeterForm } from './meter-form';
+import { adoptKindAndUnit, type MeterForm } from './meter-form';
 import { toSourceValues } from './source-form';
 
 export function SourceFields({ form }: { form: MeterForm }): ReactElement {
@@ -73,8 +73,7 @@ function SourceCard({ form, index, isOnlySource, onRemove }: SourceCardProps): R
     const meter = findMeter(household, newMeterId);
     const keepsUnit = form.getValues(`${path}.factors`).length > 0;
     if (!meter || index > 0 || keepsUnit) return;
-    changeKind(form, meter.kind);
-    form.setValue('unit', meter.unit);
+    adoptKindAndUnit(form, meter);
   };
 
   const signOptions = [

@@ -4,6 +4,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { saveEditedFields } from '../../db/record-writes';
 import { listCurrencies } from '../../domain/currencies';
 import type { HouseholdSettings } from '../../domain/household-settings';
 import { listTimeZones } from '../../domain/time/time-zone';
@@ -30,7 +31,9 @@ export function RegionSettings(): ReactElement {
   const language = useDeviceSetting(LANGUAGE_SETTING);
   const write = useWrite();
   const updateSettings = (changes: Partial<HouseholdSettings>): void => {
-    void write((writer) => writer.saveRecords('householdSettings', [{ ...settings, ...changes }]));
+    void write((writer) =>
+      saveEditedFields(writer, 'householdSettings', settings, { ...settings, ...changes }),
+    );
   };
   return (
     <Section title={t('settings.region')}>

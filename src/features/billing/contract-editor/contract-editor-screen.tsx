@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { saveEditedFields } from '../../../db/record-writes';
 import { createContract, createPrices, type Contract } from '../../../domain/billing/contract';
 import {
   countsGasVolume,
@@ -86,7 +87,9 @@ function ContractEditor({ meter, contract, isNew }: ContractEditorProps): ReactE
   const fieldProps = { form, meter, priceUnit };
 
   const submission = useFormSubmit(form, async (values) => {
-    await store.write((writer) => writer.saveRecords('contracts', [toContract(values, priceUnit)]));
+    await store.write((writer) =>
+      saveEditedFields(writer, 'contracts', contract, toContract(values, priceUnit)),
+    );
     return isNew ? () => router.replace(`/contracts/${contract.id}`) : navigateBack;
   });
 

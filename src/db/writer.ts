@@ -30,9 +30,9 @@ export class Writer {
     private now: Instant,
   ) {}
 
-  /** Gives the following writes the lowest stamps, so that any edit from another device wins. */
-  backdateWrites(): void {
-    this.now = 0;
+  /** Stamps the following writes as made at `instant`, so that later edits from other devices win. */
+  backdateWrites(instant: Instant): void {
+    this.now = Math.min(this.now, instant);
   }
 
   /** Inserts or replaces. Validates first, so that every stored record can be restored. */

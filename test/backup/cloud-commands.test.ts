@@ -116,6 +116,12 @@ test('nothing is uploaded while the cloud is off', async () => {
   expect(await device.listCloudBackups()).toHaveLength(1);
 });
 
+test('entering the own household’s code does not turn the cloud on', async () => {
+  await device.commands.turnCloudOff();
+  await device.commands.adoptNewCode(await device.keyStore.getKeys());
+  expect(device.store.getDeviceSetting(CLOUD_MODE)).toBe('off');
+});
+
 describe('erased cloud data', () => {
   test('stays erased when another device backs up', async () => {
     await restoreWithCode(otherDevice, await getRecoveryCode(device));

@@ -3,7 +3,7 @@ import limitConcurrency from 'p-limit';
 import { HOUSEHOLD_REVISION } from '../../db/household-revision';
 import { replaceHousehold } from '../../db/replace-household';
 import type { Writer } from '../../db/writer';
-import { isHouseholdEmpty, type HouseholdData } from '../../domain/backup/household-data';
+import { isHouseholdEmpty } from '../../domain/backup/household-data';
 import type { JobControl } from '../../domain/job-control';
 import { createStageControl } from '../../domain/job-stage';
 import { DAY_MS } from '../../domain/time/time-range';
@@ -13,6 +13,7 @@ import type { BackupKind } from './backup-header';
 import { AUTOMATIC_BACKUPS, LAST_BACKUP } from './backup-settings';
 import { createBackupFile, type BackupFile } from './create-backup-file';
 import { LocalBackups, type BackupEntry } from './local-backups';
+import type { ParsedBackup } from './parse-backup-file';
 import { UploadQueue } from './upload-queue';
 
 export const BACKUP_DIRECTORY = 'backups';
@@ -81,12 +82,13 @@ export class BackupService {
   }
 
   /** Replaces all household data in one transaction. Returns the safety copy, if there was data. */
-  restoreData(data: HouseholdData, control: JobControl = {}): Promise<BackupEntry | null> {
+  restoreData(backup: ParsedBackup, control: JobControl = {}): Promise<BackupEntry | null> {
     const { store } = this.environment;
     return this.writeAfterSafetyCopy((writer, writeControl) => {
       // A database that has not yet read the log must not undo the newer edits in it.
-      if (store.getDeviceSetting(SYNC_CURSOR) === null) writer.backdateWrites();
-      return replaceHousehold(writer, store.getHousehold(), data, writeControl);
+      if (store.getDeviceSetting(SYNC_CURSOR) === null)
+        writer.backdateWrites(backup.header.createdAt);
+      return replaceHousehold(writer, store.getHousehold(), backup, writeControl);
     }, control);
   }
 

@@ -62,10 +62,7 @@ export class CloudCommands {
     const { store, keyStore } = this.backups.environment;
     return this.backups.uploads.runExclusively(async () => {
       await keyStore.adoptKeys(keys);
-      await store.write(async (writer) => {
-        await writer.setDeviceSetting(SAVED_CODE_ID, keys.id);
-        await writer.setDeviceSetting(CLOUD_MODE, 'on');
-      });
+      await store.write((writer) => writer.setDeviceSetting(SAVED_CODE_ID, keys.id));
     });
   }
 

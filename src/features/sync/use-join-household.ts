@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CLOUD_MODE } from '../../cloud/cloud-mode';
 import type { DownloadedLog } from '../../cloud/sync/download-log';
 import type {
   FoundHousehold,
@@ -37,7 +38,8 @@ export function useJoinHousehold(joiner: HouseholdJoiner): JoinFlow {
 
   const finishJoin = (): void => {
     void backups.uploads.uploadPending();
-    showSnackbar(t('sync.join.done'));
+    const isCloudOn = store.getDeviceSetting(CLOUD_MODE) === 'on';
+    showSnackbar(t(isCloudOn ? 'sync.join.done' : 'sync.state.off'));
     router.dismissTo('/');
   };
   const joinLog = async (

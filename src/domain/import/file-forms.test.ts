@@ -8,11 +8,9 @@ import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { instantSchema, microsSchema } from '../field-schemas';
 import { meterSchema } from '../meters/meter';
 import { toUnits } from '../numbers/micros';
-
 import { toLocalDate } from '../time/local-date';
 import { createCheckpoint } from './checkpoint';
 import { readImportSource } from './import-source';
-
 import { ImportRefusal, MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from './refusal';
 import { writeSampleCsv } from './sample-csv';
 
@@ -84,6 +82,13 @@ test.each<[string, string | Uint8Array]>([
 test.each(['utf8', 'latin1', 'utf16le'] as const)('a header in %s is decoded', async (encoding) => {
   const { series } = await previewFile(Buffer.from(GERMAN_CSV, encoding));
   expect(series).toMatchObject([{ meterName: 'Küche', unit: 'm³' }]);
+});
+
+test('spaces group thousands in free text if a group starts with 0', async () => {
+  const { series } = await previewFile('15.01.2025 12 611\n15.02.2025 13 020');
+  expect(series[0].entries.map(({ valueMicros }) => toUnits(valueMicros))).toEqual([
+    12_611, 13_020,
+  ]);
 });
 
 test('UTF-8 with a single multi-byte character is decoded', async () => {

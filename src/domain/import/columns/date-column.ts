@@ -106,7 +106,7 @@ function createQuestion(
 }
 
 /** Returns NaN for a day near a clock change. */
-function getSteadyOffsetMs(day: WallClock, timeZone: string): number {
+function getConstantOffsetMs(day: WallClock, timeZone: string): number {
   if (Number.isNaN(day)) return NaN;
   const offsetMs = getUtcOffsetMs(day - DAY_MS, timeZone);
   return offsetMs === getUtcOffsetMs(day + 2 * DAY_MS, timeZone) ? offsetMs : NaN;
@@ -122,7 +122,7 @@ export async function parseDateColumn(
   const { dates, dateIndexes, times } = await splitColumn(rowCount, getText, checkpoint);
   const orders = dateOrder ? [dateOrder] : listPlausibleOrders(dates);
   const days = dates.map((date) => resolveDate(date, orders[0]));
-  const steadyOffsets = days.map((day) => getSteadyOffsetMs(day, timeZone));
+  const constantOffsets = days.map((day) => getConstantOffsetMs(day, timeZone));
   const instants = new Float64Array(rowCount).fill(NaN);
   const hasTime = new Uint8Array(rowCount);
   const repeatedInstants = new Map<number, Instant>();
@@ -132,7 +132,7 @@ export async function parseDateColumn(
     if (dateIndex < 0 || Number.isNaN(days[dateIndex])) return;
     const time = times[rowIndex];
     const wallClock = days[dateIndex] + (time?.elapsedMs ?? 0);
-    const offsetMs = time?.utcOffsetMs ?? steadyOffsets[dateIndex];
+    const offsetMs = time?.utcOffsetMs ?? constantOffsets[dateIndex];
     hasTime[rowIndex] = time ? 1 : 0;
     instants[rowIndex] = wallClock - offsetMs;
     if (!Number.isNaN(offsetMs)) return;

@@ -6,7 +6,7 @@ import { DATE_ORDERS, resolveDate, type DateFields, type DateOrder } from '../ce
 /** An order stays plausible if its penalty is less than this above the lowest. */
 const DECISIVE_PENALTY = 2;
 
-/** The longest pause between dates, as a multiple of the usual one, that still counts as regular. */
+/** The longest interval between dates, as a multiple of the usual one, that still counts as regular. */
 const IRREGULAR_GAP_FACTOR = 100;
 
 const SAMPLE_SIZE = 200;
@@ -36,27 +36,27 @@ function measureOrder(
 
 /**
  * Returns the plausible orders of a column, the likeliest first. `dates` are its distinct dates in
- * file order. Invalid dates, dates out of sequence and an erratic rhythm count against an order.
+ * file order. Invalid dates, dates out of sequence and irregular spacing count against an order.
  */
 export function listPlausibleOrders(dates: readonly DateFields[]): DateOrder[] {
-  const openDates = dates.filter(({ order }) => order === null);
-  if (openDates.length === 0) return ['ymd'];
+  const ambiguousDates = dates.filter(({ order }) => order === null);
+  if (ambiguousDates.length === 0) return ['ymd'];
 
   const candidates = DATE_ORDERS.map((order) => ({
     order,
-    ...measureOrder(openDates, order),
-  })).filter(({ invalidCount }) => invalidCount < openDates.length);
+    ...measureOrder(ambiguousDates, order),
+  })).filter(({ invalidCount }) => invalidCount < ambiguousDates.length);
   if (candidates.length === 0) return ['dmy'];
   const fewestInvalid = Math.min(...candidates.map(({ invalidCount }) => invalidCount));
   const isSorted = candidates.some(
     ({ invalidCount, reversalCount }) =>
-      invalidCount === fewestInvalid && reversalCount <= openDates.length / 10,
+      invalidCount === fewestInvalid && reversalCount <= ambiguousDates.length / 10,
   );
   const ranking = candidates
     .map(({ order, invalidCount, reversalCount, isIrregular }) => ({
       order,
       penalty:
-        getPriorPenalty(order, openDates[0].text) +
+        getPriorPenalty(order, ambiguousDates[0].text) +
         2 * DECISIVE_PENALTY * invalidCount +
         (isSorted ? reversalCount + (isIrregular ? DECISIVE_PENALTY : 0) : 0),
     }))
@@ -64,9 +64,11 @@ export function listPlausibleOrders(dates: readonly DateFields[]): DateOrder[] {
 
   const [best, ...others] = ranking;
   const differsFromBest = (order: DateOrder): boolean =>
-    openDates.some((date) => !Object.is(resolveDate(date, order), resolveDate(date, best.order)));
-  const rivals = others.filter(
+    ambiguousDates.some(
+      (date) => !Object.is(resolveDate(date, order), resolveDate(date, best.order)),
+    );
+  const alternatives = others.filter(
     ({ order, penalty }) => penalty < best.penalty + DECISIVE_PENALTY && differsFromBest(order),
   );
-  return [best, ...rivals].map(({ order }) => order);
+  return [best, ...alternatives].map(({ order }) => order);
 }

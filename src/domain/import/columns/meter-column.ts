@@ -2,7 +2,6 @@ import { groups, pairs, sum } from 'd3-array';
 
 import { getCellText, getShare, type Row } from '../cells/cell';
 import { parseNumberCell } from '../cells/number-cell';
-
 import type { Table } from '../table/find-tables';
 import { findColumn, type Column, type ColumnRole } from './column';
 

@@ -102,18 +102,19 @@ export async function readText(
     fastMode: splitLine ? true : undefined,
   };
 
-  let rowNumber = 0;
+  let parsedRowCount = 0;
   await parseInChunks(text, config, checkpoint, ({ data, errors }) => {
     // An error past the last row belongs to a row that the next chunk completes.
     const errorIndex = errors.at(0)?.row ?? Infinity;
     if (errorIndex < data.length)
-      throw new ImportRefusal('unclosedQuote', rowNumber + errorIndex + 1);
-    for (const row of data) {
-      rowNumber++;
+      throw new ImportRefusal('unclosedQuote', parsedRowCount + errorIndex + 1);
+    for (let index = 0; index < data.length; index++) {
+      const row = data[index];
       if (!row.some(isFilledCell)) continue;
       sheet.rows.push(splitLine ? splitLine(row[0]) : row);
-      sheet.rowNumbers.push(rowNumber);
+      sheet.rowNumbers.push(parsedRowCount + index + 1);
     }
+    parsedRowCount += data.length;
     if (sheet.rows.length > MAX_SHEET_ROW_COUNT) throw new ImportRefusal('tooManyRows');
   });
   if (sheet.rows.length === 0) throw new ImportRefusal('emptyFile');

@@ -35,13 +35,30 @@ function splitTokens(text: string): string[] {
   return tokens;
 }
 
-function extractDate(line: string): { date: string; tokens: string[] } | null {
+/** Only a group with a leading zero, as in `13 020`, proves that spaces group thousands. */
+function groupsThousands(lines: readonly string[]): boolean {
+  const remainders = lines.flatMap((line) => extractDate(line, false)?.tokens.join(' ') ?? []);
+  return (
+    remainders.every((text) => /^[1-9]\d{0,2} \d{3}\b/.test(text)) &&
+    remainders.some((text) => /^\d+ 0/.test(text))
+  );
+}
+
+function extractDate(
+  line: string,
+  joinsThousands: boolean,
+): { date: string; tokens: string[] } | null {
   const text = line.trim().slice(0, MAX_LINE_LENGTH);
   const date = DATE_PATTERN.exec(text)?.[0];
   if (!date || !(isDateCell(date) || isNumericDateCell(date))) return null;
   // Text that was copied from a web page can have no space between its cells.
   const remainder = text.replace(date, ' ').replace(/([a-z]{2})(\d[\d.,]{2,20})$/i, '$1 $2');
-  return { date, tokens: splitTokens(remainder) };
+  return {
+    date,
+    tokens: splitTokens(
+      joinsThousands ? remainder.replace(/( \d{1,3}) (\d{3})\b/g, '$1$2') : remainder,
+    ),
+  };
 }
 
 /**
@@ -49,13 +66,14 @@ function extractDate(line: string): { date: string; tokens: string[] } | null {
  * have, and the remaining words as one cell.
  */
 export function createLineSplitter(sampleLines: readonly string[]): (line: string) => string[] {
+  const joinsThousands = groupsThousands(sampleLines);
   const numberCounts = sampleLines.flatMap(
-    (line) => extractDate(line)?.tokens.filter(isNumberCell).length ?? [],
+    (line) => extractDate(line, joinsThousands)?.tokens.filter(isNumberCell).length ?? [],
   );
   const numberCount = numberCounts.length > 0 ? mode(numberCounts) : 0;
 
   return (line) => {
-    const parts = extractDate(line);
+    const parts = extractDate(line, joinsThousands);
     if (!parts) {
       // A date and its time share one cell, so their headers must too.
       return splitTokens(

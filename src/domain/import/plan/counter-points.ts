@@ -38,7 +38,7 @@ function getStoredPoint(log: CounterLog, index: number): StoredPoint {
 }
 
 /** A minute holds at most one reading and one exchange. A second, far lower value may start an exchange. */
-function settleMinute(
+function mergeMinute(
   storedPoints: readonly StoredPoint[],
   entries: readonly ImportEntry[],
   skipEntry: SkipEntry,
@@ -53,17 +53,17 @@ function settleMinute(
       isExchangeValue(statedEntry) && !statesExchange
         ? { ...statedEntry, event: null }
         : statedEntry;
-    const rivals = points.filter((point) =>
+    const conflictingPoints = points.filter((point) =>
       isExchangeValue(entry) ? point.event === entry.event : !isExchangeValue(point),
     );
-    const mayBeExchange = points.length === 1 && rivals.length === 1 && !statesExchange;
+    const mayBeExchange = points.length === 1 && conflictingPoints.length === 1 && !statesExchange;
     if (
-      (statesExchange ? rivals : points).some(
+      (statesExchange ? conflictingPoints : points).some(
         ({ valueMicros }) => valueMicros === entry.valueMicros,
       )
     ) {
       skipEntry(entry, 'duplicate');
-    } else if (rivals.length === 0 || (mayBeExchange && isSteepDrop(points[0], entry))) {
+    } else if (conflictingPoints.length === 0 || (mayBeExchange && isSteepDrop(points[0], entry))) {
       points.push(entry);
     } else if (mayBeExchange && isImported(points[0]) && isSteepDrop(entry, points[0])) {
       points.unshift(entry);
@@ -121,7 +121,7 @@ export function mergePoints(
       const storedPoints: StoredPoint[] = [];
       while (storedTimes[storedIndex] === takenAt)
         storedPoints.push(getStoredPoint(log, storedIndex++));
-      const minutePoints = settleMinute(
+      const minutePoints = mergeMinute(
         storedPoints,
         entries.slice(entryIndex, endIndex),
         skipEntry,

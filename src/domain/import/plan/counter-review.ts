@@ -32,7 +32,7 @@ export interface ReviewSettings {
   skipEntry: SkipEntry;
 }
 
-/** Walks through a counter's stored and imported values, and settles each drop between them. */
+/** Walks through a counter's stored and imported values, and resolves each drop between them. */
 export class CounterReview {
   readonly entries: ImportEntry[] = [];
   readonly exchanges: PlannedExchange[] = [];
@@ -56,7 +56,7 @@ export class CounterReview {
         accepted.push(point);
         index++;
       } else {
-        index += this.settleDrop(index);
+        index += this.resolveDrop(index);
       }
     }
     if (settings.checksRate) this.checkLastValue();
@@ -78,7 +78,7 @@ export class CounterReview {
   }
 
   /** Returns the number of points that it has consumed. */
-  private settleDrop(index: number): number {
+  private resolveDrop(index: number): number {
     const { accepted, points, settings } = this;
     const previous = accepted[accepted.length - 1];
     const point = points[index];
@@ -113,8 +113,8 @@ export class CounterReview {
 
     const drop = { accepted, points, index };
     const explanation = explainDrop(drop, settings.wholeDigits);
-    const isSingleStray = 'count' in explanation && explanation.count === 1;
-    if (settings.maxBackwardsMicros > 0 && !isSingleStray && !isSteepDrop(previous, point)) {
+    const isSingleOutlier = 'count' in explanation && explanation.count === 1;
+    if (settings.maxBackwardsMicros > 0 && !isSingleOutlier && !isSteepDrop(previous, point)) {
       return this.acceptBackwards(point);
     }
     switch (this.addFinding(explanation.type, previous, point, listChoices(explanation, drop))) {

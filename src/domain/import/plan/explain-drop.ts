@@ -27,7 +27,7 @@ export interface Drop {
 interface Run {
   count: number;
   /** The value beyond the run, if it is in order with the other side of the drop. */
-  anchor: Point | null;
+  boundary: Point | null;
   /** False if a stored value or an exchange ends the run too early. */
   isRemovable: boolean;
 }
@@ -38,15 +38,16 @@ function measureRun(
 ): Run {
   for (let count = 0; ; count++) {
     const point = getPoint(count);
-    if (!point || !isOutOfOrder(point)) return { count, anchor: point ?? null, isRemovable: true };
+    if (!point || !isOutOfOrder(point))
+      return { count, boundary: point ?? null, isRemovable: true };
     if (count === MAX_RUN_LENGTH || !isImported(point) || isExchangeValue(point)) {
-      return { count, anchor: null, isRemovable: false };
+      return { count, boundary: null, isRemovable: false };
     }
   }
 }
 
-/** Of two neighbors that contradict each other, the stray one is further from their surroundings' trend. */
-function isHighValueStray({ accepted, points, index }: Drop): boolean {
+/** Of two neighbors that contradict each other, the outlier is further from their surroundings' trend. */
+function isHighValueOutlier({ accepted, points, index }: Drop): boolean {
   const before = accepted.at(-2);
   const after = points.at(index + 1);
   const [first, second] = before
@@ -84,7 +85,7 @@ function findRolloverDigits(
   return isPlausibleUse(accepted, useMicros, point.takenAt) === false ? null : digits;
 }
 
-/** Finds the explanation that gives up the fewest values. */
+/** Finds the explanation that discards the fewest values. */
 export function explainDrop(drop: Drop, wholeDigits: number | null): DropExplanation {
   const { accepted, points, index } = drop;
   const previous = accepted[accepted.length - 1];
@@ -100,30 +101,30 @@ export function explainDrop(drop: Drop, wholeDigits: number | null): DropExplana
   const isSteep = isSteepDrop(previous, point);
 
   // A new counter reaches the old one's value gradually. A fault ends with a jump back to it.
-  const jumpsBack = low.anchor !== null && isSteepDrop(previous, points[index + low.count - 1]);
+  const jumpsBack = low.boundary !== null && isSteepDrop(previous, points[index + low.count - 1]);
   if (!jumpsBack && mentionsExchange(previous, point)) return { type: 'exchange' };
 
-  const isStray = ({ count, anchor, isRemovable }: Run): boolean =>
-    isRemovable && (count === 1 || (anchor !== null && !isSteep));
+  const isOutlier = ({ count, boundary, isRemovable }: Run): boolean =>
+    isRemovable && (count === 1 || (boundary !== null && !isSteep));
   const isSpike =
-    high.anchor !== null &&
+    high.boundary !== null &&
     high.count <= MAX_SPIKE_LENGTH &&
-    !isSteepDrop(point, high.anchor) &&
+    !isSteepDrop(point, high.boundary) &&
     point.valueMicros > 0;
   const isAllZero =
     low.isRemovable &&
     points.slice(index, index + low.count).every(({ valueMicros }) => valueMicros <= 0);
-  const lowCost = isStray(low) || jumpsBack || isAllZero ? low.count : Infinity;
-  const highCost = (isStray(high) || isSpike) && !isAllZero ? high.count : Infinity;
+  const lowCost = isOutlier(low) || jumpsBack || isAllZero ? low.count : Infinity;
+  const highCost = (isOutlier(high) || isSpike) && !isAllZero ? high.count : Infinity;
 
   const continuesEarlierValue = point.valueMicros >= (accepted.at(-2)?.valueMicros ?? Infinity);
-  const isBracketed = (lowCost < Infinity && low.anchor !== null) || continuesEarlierValue;
+  const isBracketed = (lowCost < Infinity && low.boundary !== null) || continuesEarlierValue;
   const rolloverDigits = isBracketed || isAllZero ? null : findRolloverDigits(drop, wholeDigits);
   if (rolloverDigits !== null) return { type: 'rollover', rolloverDigits };
   if (lowCost === Infinity && highCost === Infinity) return { type: 'exchange' };
-  const isHighStray =
-    lowCost === highCost ? lowCost === 1 && isHighValueStray(drop) : highCost < lowCost;
-  return isHighStray
+  const isHighOutlier =
+    lowCost === highCost ? lowCost === 1 && isHighValueOutlier(drop) : highCost < lowCost;
+  return isHighOutlier
     ? { type: 'tooHigh', count: high.count }
     : { type: 'tooLow', count: low.count };
 }

@@ -28,7 +28,7 @@ type PeriodGetter = (entry: ImportEntry) => TimeRange;
 
 const SAMPLE_SIZE = 500;
 
-/** A pause of this many usual periods means that a bill is missing. */
+/** An interval of this many usual periods means that a bill is missing. */
 const GAP_FACTOR = 1.6;
 
 /** This many equal steps in a row are a change of resolution, not a series of gaps. */
@@ -48,7 +48,7 @@ export function getReadingTime(
   return context.isEndOfDay && !hasTime ? getEndOfDate(instant, context) : instant;
 }
 
-interface Rhythm {
+interface TimeSpacing {
   /** Distinct and ascending. */
   times: Instant[];
   steps: number[];
@@ -56,7 +56,7 @@ interface Rhythm {
   isRegular: boolean;
 }
 
-function measureRhythm(entries: readonly ImportEntry[]): Rhythm {
+function measureSpacing(entries: readonly ImportEntry[]): TimeSpacing {
   const times = entries
     .map(({ takenAt }) => takenAt)
     .filter((time, index, all) => time !== all[index + 1]);
@@ -84,7 +84,7 @@ function measureRhythm(entries: readonly ImportEntry[]): Rhythm {
 /** A last day is included, unless the next period starts on it. */
 function createStatedPeriodGetter(
   entries: readonly ImportEntry[],
-  rhythm: Rhythm,
+  spacing: TimeSpacing,
   context: TimeContext,
 ): PeriodGetter {
   const isEndShared = entries.some(
@@ -92,7 +92,7 @@ function createStatedPeriodGetter(
       entry.endsAt === entries.at(index + 1)?.takenAt && entry.endsAt !== entry.takenAt,
   );
   return ({ takenAt, endsAt, hasTime }) => {
-    const usualEnd = takenAt + rhythm.usualStepMs;
+    const usualEnd = takenAt + spacing.usualStepMs;
     if (endsAt === null) return { start: takenAt, end: usualEnd };
     const end = hasTime || isEndShared ? endsAt : getEndOfDate(endsAt, context);
     // An end such as 00:14 or 23:59 names the period's last minute.
@@ -103,7 +103,7 @@ function createStatedPeriodGetter(
 }
 
 function findCalendarUnit(
-  { times, usualStepMs }: Rhythm,
+  { times, usualStepMs }: TimeSpacing,
   { precision, timeZone, statedEdge }: TimeContext,
 ): 'day' | 'month' | 'year' | null {
   if (precision === 'month' || precision === 'year') return precision;
@@ -119,7 +119,7 @@ function findCalendarUnit(
 
 /** A bill's date ends its period. So does a logger's time, if the log starts one step after midnight. */
 function findEdge(
-  { times, usualStepMs }: Rhythm,
+  { times, usualStepMs }: TimeSpacing,
   { statedEdge, timeZone, precision }: TimeContext,
 ): 'start' | 'end' {
   if (statedEdge) return statedEdge;
@@ -129,9 +129,9 @@ function findEdge(
 }
 
 /** Each period reaches to the neighboring time, unless the distance shows a gap. */
-function createInferredPeriodGetter(rhythm: Rhythm, context: TimeContext): PeriodGetter {
-  const { times, steps, usualStepMs, isRegular } = rhythm;
-  const direction = findEdge(rhythm, context) === 'start' ? 1 : -1;
+function createInferredPeriodGetter(spacing: TimeSpacing, context: TimeContext): PeriodGetter {
+  const { times, steps, usualStepMs, isRegular } = spacing;
+  const direction = findEdge(spacing, context) === 'start' ? 1 : -1;
   const isSubDaily = usualStepMs < DAY_MS;
   const maxStepMs = isSubDaily ? usualStepMs : GAP_FACTOR * usualStepMs;
   const isInEqualRun = (stepIndex: number): boolean =>
@@ -169,11 +169,11 @@ export function createPeriodGetter(
   entries: readonly ImportEntry[],
   context: TimeContext,
 ): PeriodGetter {
-  const rhythm = measureRhythm(entries);
+  const spacing = measureSpacing(entries);
   if (entries.some(({ endsAt }) => endsAt !== null))
-    return createStatedPeriodGetter(entries, rhythm, context);
-  const unit = findCalendarUnit(rhythm, context);
+    return createStatedPeriodGetter(entries, spacing, context);
+  const unit = findCalendarUnit(spacing, context);
   return unit
     ? ({ takenAt }) => getPeriod(takenAt, unit, context.timeZone)
-    : createInferredPeriodGetter(rhythm, context);
+    : createInferredPeriodGetter(spacing, context);
 }

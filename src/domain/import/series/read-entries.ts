@@ -104,6 +104,7 @@ export async function readEntries(
   const { mark } = parsed.marks[columnIndex];
   const readDetails = createDetailReader(parsed.columns);
   const instants = resolveRepeatedHours(starts, rowIndexes);
+  const mayHaveSplitNumbers = table.columnCount > table.headers.length;
   const entries: ImportEntry[] = [];
   const skippedRows: SkippedRow[] = [];
 
@@ -119,7 +120,7 @@ export async function readEntries(
       }
       return;
     }
-    if (hasSplitNumber(parsed, row)) return;
+    if (mayHaveSplitNumbers && hasSplitNumber(parsed, row)) return;
 
     const entry: ImportEntry = {
       tableName,

@@ -7,7 +7,7 @@ import { hasWord } from '../cells/vocabulary';
 import type { ImportEntry, SeriesKind } from './import-series';
 
 /** With fewer changes, use per period can rise or fall throughout by chance. */
-const MIN_TELLING_CHANGE_COUNT = 8;
+const MIN_SIGNIFICANT_CHANGE_COUNT = 8;
 const SAMPLE_SIZE = 200;
 
 /** A counter changes by a small part of its value, even one that runs both ways. */
@@ -50,7 +50,10 @@ export function detectSeriesKind(
   entries: readonly ImportEntry[],
   { label, unit, precision, hasEndColumn }: KindEvidence,
 ): { kind: SeriesKind; isKindCertain: boolean } {
-  const decide = (kind: SeriesKind, isKindCertain = true): ReturnType<typeof detectSeriesKind> => ({
+  const toDecision = (
+    kind: SeriesKind,
+    isKindCertain = true,
+  ): ReturnType<typeof detectSeriesKind> => ({
     kind,
     isKindCertain,
   });
@@ -65,30 +68,30 @@ export function detectSeriesKind(
   const isPower = getDimension(unit) === 'power';
 
   if (fallCount >= riseCount && (unit === '%' || hasWord(label, 'level')) && !namesUsage)
-    return decide('level');
-  if (namesUsage && hasEndColumn) return decide('interval');
-  if (changeCount >= MIN_TELLING_CHANGE_COUNT) {
-    if (fallShare <= 0.15) return decide('cumulative', !namesUsage || fallShare <= 0.05);
-    if (fallShare >= 0.8 && !namesUsage && !namesCounter) return decide('level', false);
-    if (namesUsage || isPower) return decide('interval');
-    if (hasSmallSteps || (namesCounter && fallShare <= 0.3)) return decide('cumulative');
-    return decide(
+    return toDecision('level');
+  if (namesUsage && hasEndColumn) return toDecision('interval');
+  if (changeCount >= MIN_SIGNIFICANT_CHANGE_COUNT) {
+    if (fallShare <= 0.15) return toDecision('cumulative', !namesUsage || fallShare <= 0.05);
+    if (fallShare >= 0.8 && !namesUsage && !namesCounter) return toDecision('level', false);
+    if (namesUsage || isPower) return toDecision('interval');
+    if (hasSmallSteps || (namesCounter && fallShare <= 0.3)) return toDecision('cumulative');
+    return toDecision(
       'interval',
       !namesCounter || hasEndColumn || usualStepMicros > 0.1 * usualValueMicros,
     );
   }
-  if (namesCounter) return decide('cumulative');
-  if (isPower || usualValueMicros === 0) return decide('interval');
+  if (namesCounter) return toDecision('cumulative');
+  if (isPower || usualValueMicros === 0) return toDecision('interval');
   if (namesUsage) {
     // People also head a column of counter values with "consumption".
     const risesSteadily =
       riseCount > 2 * fallCount && usualStepMicros < MAX_STEADY_RISE_RATIO * usualValueMicros;
     return risesSteadily
-      ? decide('cumulative', hasSmallSteps && riseCount > 2)
-      : decide('interval');
+      ? toDecision('cumulative', hasSmallSteps && riseCount > 2)
+      : toDecision('interval');
   }
-  if (hasEndColumn) return decide('interval', fallCount > 0);
-  if (riseCount >= 3 * fallCount) return decide('cumulative');
-  if (precision === 'month' || precision === 'year') return decide('interval');
-  return decide(riseCount > fallCount ? 'cumulative' : 'interval', false);
+  if (hasEndColumn) return toDecision('interval', fallCount > 0);
+  if (riseCount >= 3 * fallCount) return toDecision('cumulative');
+  if (precision === 'month' || precision === 'year') return toDecision('interval');
+  return toDecision(riseCount > fallCount ? 'cumulative' : 'interval', false);
 }

@@ -41,12 +41,12 @@ function isUnitRow(row: Row): boolean {
 
 /** Most rows of a sheet that was prepared for years to come hold only their date. */
 function sampleRowsWithNumbers(rows: readonly Row[]): Row[] {
-  const sampleFrom = (candidates: readonly Row[]): Row[] =>
+  const sampleRows = (candidates: readonly Row[]): Row[] =>
     takeSample(candidates, SAMPLE_ROW_COUNT).filter((row) => row.some(isNumberCell));
-  const sample = sampleFrom(rows);
+  const sample = sampleRows(rows);
   return sample.length > SAMPLE_ROW_COUNT / 4
     ? sample
-    : sampleFrom(rows.filter((row) => row.filter(isFilledCell).length > 1));
+    : sampleRows(rows.filter((row) => row.filter(isFilledCell).length > 1));
 }
 
 /** Returns -1 if dates are plain numbers or are spread over several columns. */

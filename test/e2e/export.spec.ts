@@ -27,7 +27,7 @@ test('check 12: a PDF with the readings and charts is downloaded', async ({ app 
 test('the analysis of chosen dates is downloaded as CSV', async ({ app }) => {
   await app.open('/settings', buildYearFixture(3650));
   await app.pressControl(/^Export/);
-  await app.pressControl('CSV', 'radio');
+  await app.getControl('CSV', 'radio').press('Space');
   await app.pressControl(/^Contents/);
   await app.pressControl(/^Analysis/, 'radio');
   await app.pressControl(/^Period/);

@@ -1,6 +1,7 @@
 import type { SharedFile } from '../../device/files/file-types';
 import { toFileName } from '../../domain/file-name';
 import { waitUnlessCancelled } from '../../domain/job-stage';
+import { loadPdfRenderer } from '../../ui/pdf/load-pdf-renderer';
 import { PDF_MIME_TYPE, type PdfBlock, type PdfContent } from '../../ui/pdf/pdf-content';
 import { MISSING_GLYPH } from '../../ui/pdf/pdf-style';
 import type { ExportJob } from './export-job';
@@ -25,7 +26,7 @@ export async function createPdfFile(
   };
   const [{ renderPdf }, fontFiles] = await waitUnlessCancelled(
     control,
-    Promise.all([import('../../ui/pdf/render-pdf'), loadPdfFonts()]),
+    Promise.all([loadPdfRenderer(), loadPdfFonts()]),
   );
   const bytes = await renderPdf(content, fontFiles, control);
   return { name: toFileName(title, 'pdf'), mimeType: PDF_MIME_TYPE, bytes };

@@ -13,6 +13,11 @@ import type { Device } from '../../device/device';
 import type { SharedFile } from '../../device/files/file-types';
 import { HOUR_MS } from '../../domain/time/time-range';
 
+// Jest's phone presets leave `import()` to Metro, so the real renderer is required instead.
+jest.mock('../../ui/pdf/load-pdf-renderer', () => ({
+  loadPdfRenderer: async () => jest.requireActual('../../ui/pdf/render-pdf'),
+}));
+
 const power = buildMeter('Power', { serial: 'A-1' });
 const water = buildMeter('Water', { kind: 'water' });
 const FIXTURE = {

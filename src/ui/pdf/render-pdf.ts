@@ -94,7 +94,7 @@ function drawFooters(pages: readonly PdfCanvas[], fonts: EmbeddedFonts, content:
   });
 }
 
-/** Load this module with `import()`, because the PDF library is large. */
+/** Load this module with `loadPdfRenderer`, because the PDF library is large. */
 export async function renderPdf(
   content: PdfContent,
   fontFiles: FontFiles,

@@ -35,7 +35,7 @@ export function listBillBlocks(
   { t, formatter }: ReportContext,
   { subject, period }: ReportedBill,
 ): PdfBlock[] {
-  const { meter, contract } = subject;
+  const { contract } = subject;
   const statement = getStatement(subject, period);
   const finalSettlement = statement.projection?.isFinal ? statement.projection : null;
   const settlement = finalSettlement ?? statement.toDate;

@@ -4,7 +4,7 @@ import { DAY_MS, type Instant } from '../time/time-range';
 const WINDOW_MS = 30 * DAY_MS;
 const WINDOW_COUNT = 13;
 
-/** Four times the busiest recent month tolerates a first cold month and still catches typos. */
+/** Four times the peak monthly rate tolerates a first cold month and still catches typos. */
 const IMPLAUSIBLE_RATE_FACTOR = 4;
 
 /** Returns the highest use per millisecond of any month in the year of data before `instant`. */

@@ -11,7 +11,7 @@ import { addDays, getStartOfDate, toLocalDate, type LocalDate } from '../../doma
 import type { TimeRange } from '../../domain/time/time-range';
 import { describeDuration } from '../../i18n/describe-time';
 import { useFormatter } from '../../i18n/formatter-context';
-import { createDateSchema } from '../../ui/form/date-schema';
+import { createDayRangeSchemas } from '../../ui/form/date-schema';
 import { DateTimeField } from '../../ui/form/date-time-field';
 import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
@@ -32,23 +32,20 @@ import {
 } from './tariff-inputs';
 
 function createUsageEntrySchema(t: TFunction, meter: Meter, today: LocalDate): AnyObjectSchema {
-  const pastDate = createDateSchema(t, { isRequired: true }).test(
-    'past',
-    t('form.dateInFuture'),
-    (date) => date <= today,
-  );
+  const { firstDay, lastDay } = createDayRangeSchemas(t);
+  const pastTest = {
+    name: 'past',
+    message: t('form.dateInFuture'),
+    test: (date: LocalDate) => date <= today,
+  };
   return object({
     values: createTariffInputsSchema(
       t,
       listTariffs(meter),
       meter.mayRunBackwards ? 'any' : 'nonNegative',
     ),
-    firstDay: pastDate,
-    lastDay: pastDate.test(
-      'order',
-      t('form.endBeforeStart'),
-      (date, { parent }) => date >= (parent as { firstDay: string }).firstDay,
-    ),
+    firstDay: firstDay.test(pastTest),
+    lastDay: lastDay.test(pastTest),
   });
 }
 

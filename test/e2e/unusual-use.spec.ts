@@ -10,7 +10,7 @@ test('a high water reading brings a leak hint, which stays dismissed after a rel
   const water = buildMeter('Water', { kind: 'water', pricePerUnit: '4' });
   await app.open('/', buildMonthlyFixture(water, '2024-06-01', Array(12).fill(10)));
   await app.pressControl('Add reading for Water');
-  await app.submitForm({ Reading: '140' });
+  await app.submitForm({ 'Meter reading': '140' });
 
   await expect(app.getText(/about €4\d\d more a year\.\s+Look for a leak/)).toBeVisible();
   await app.pressControl('Dismiss unusual use: Water');

@@ -5,6 +5,7 @@ import { buildRegularReadings } from '../../../test/support/chart-fixture';
 import {
   buildHousehold,
   buildMeter,
+  buildReadings,
   buildVirtualMeter,
   type HouseholdFixture,
 } from '../../../test/support/household-fixture';
@@ -77,6 +78,18 @@ test('a doubled January projects a doubled year, not twelve Januaries', () => {
 
 test('a meter without a price has no annual cost', () => {
   expect(assessMeter(buildHeating([3400]))?.annualCost).toBeNull();
+});
+
+test('a tank that empties twice as fast as the winter predicts is reported at its price', () => {
+  const tank = buildMeter('Oil', { kind: 'fuel', mode: 'tank', pricePerUnit: '1.5' });
+  const readings = buildReadings(tank, {
+    '2025-01-01': 3000,
+    '2025-02-01': 2660,
+    '2025-03-01': 2360,
+    '2025-04-01': 1840,
+  });
+  const { annualCost, annualExcess } = assessMeter({ meters: [tank], readings })!;
+  expect(annualCost).toBeCloseTo(annualExcess * 1.5, 1);
 });
 
 describe('gas that is billed through a virtual meter', () => {

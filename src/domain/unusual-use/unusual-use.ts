@@ -1,3 +1,4 @@
+import { getCostCurve } from '../billing/cost-curve';
 import { findBilledMeter } from '../billing/cost-meters';
 import { roundMoney, type Money } from '../billing/money';
 import { measureUnitPrice } from '../billing/price-schedule';
@@ -22,7 +23,7 @@ export interface UnusualUse extends Excess {
 }
 
 function isAssessed(household: Household, meter: Meter): boolean {
-  if (meter.archived || meter.mayRunBackwards) return false;
+  if (meter.archived || meter.mayRunBackwards || meter.mode === 'vehicle') return false;
   // Any other virtual meter would repeat the finding of its source.
   if (meter.mode === 'virtual') return resolveSolarSystem(household, meter) !== null;
   return getMeterFlow(household, meter) === 'consumption';
@@ -48,17 +49,27 @@ function measureMarginalPrice(household: Household, meter: Meter, range: TimeRan
   return (unitPrice * billedAmount) / suppliedAmount;
 }
 
+/** A tank has no base price, so its cost is proportional to its use. */
+function measureStockPrice(household: Household, meter: Meter, excess: Excess): number | null {
+  const cost = measureUse(getCostCurve(household, meter), excess.range);
+  return cost.coverage === 'complete' ? cost.amount / excess.amount : null;
+}
+
 /** Assesses the use up to the meter's last reading. Null if it overlaps a dismissed finding. */
 export function findUnusualUse(household: Household, meter: Meter): UnusualUse | null {
   if (!isAssessed(household, meter)) return null;
   const curve = getMeterCurve(household, meter);
-  const excess = detectExcess(curve, meter.kind, household.settings.timeZone);
+  const kind = meter.mode === 'tank' ? 'heat' : meter.kind;
+  const excess = detectExcess(curve, kind, household.settings.timeZone);
   if (!excess || isReplacedByHouseUse(household, meter, excess.range)) return null;
 
   const dismissal = { id: `${meter.id}/unusualUse`, meterId: meter.id, until: excess.range.end };
   if (getDismissedUntil(household.dismissals, dismissal.id) > excess.range.start) return null;
 
-  const unitPrice = measureMarginalPrice(household, meter, excess.range);
+  const unitPrice =
+    meter.mode === 'tank'
+      ? measureStockPrice(household, meter, excess)
+      : measureMarginalPrice(household, meter, excess.range);
   const annualCost = unitPrice === null ? null : roundMoney(excess.annualExcess * unitPrice);
   return { ...excess, annualCost, dismissal };
 }

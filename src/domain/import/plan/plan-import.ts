@@ -13,6 +13,7 @@ import type { Instant } from '../../time/time-range';
 import type { FillUp } from '../../vehicles/fill-up';
 import type { ImportAnalysis } from '../analyze-import';
 import { takeSample } from '../cells/cell';
+import { findNamedFlow } from '../cells/flow-words';
 import { getConversionFactor } from '../cells/units';
 import type { ImportEntry, ImportSeries, SeriesKind, SkippedRow } from '../series/import-series';
 import { checkSeries } from './check-series';
@@ -86,6 +87,7 @@ function createTargetMeter(
     ...getModeFields(series, unit.trim()),
     decimals: [0, 1, 2].find(isExactWith) ?? MAX_SHOWN_DECIMALS,
     hasTariffs: target.tariff !== 'single',
+    flow: kind === 'electricity' ? findNamedFlow(series.name) : undefined,
     serial: series.entries[0].serial,
     createdAt: context.now,
     sortIndex,

@@ -1,4 +1,11 @@
-import { buildCollections, type Collections } from '../records';
+import { group } from 'd3-array';
+
+import {
+  buildCollections,
+  COLLECTION_NAMES,
+  type CollectionName,
+  type Collections,
+} from '../records';
 import { isSameLabel, type MeterMatch } from './match-meters';
 
 interface AnyRecord {
@@ -26,9 +33,28 @@ function replaceIds(record: AnyRecord, newIds: ReadonlyMap<string, string>): Any
   return { ...result, id: result.id.replace(record.meterId, result.meterId) };
 }
 
+/** Pairs the ids of a meter's records that were entered on both sides. Each id is used once. */
+function matchDuplicates(
+  local: readonly AnyRecord[],
+  remote: readonly AnyRecord[],
+): [string, string][] {
+  const listUnshared = (
+    records: readonly AnyRecord[],
+    others: readonly AnyRecord[],
+  ): AnyRecord[] => {
+    const otherIds = new Set(others.map(({ id }) => id));
+    return records.filter(({ id, meterId }) => meterId && !otherIds.has(id));
+  };
+  const candidatesByContent = group(listUnshared(remote, local), getContentKey);
+  return listUnshared(local, remote).flatMap((record): [string, string][] => {
+    const duplicate = candidatesByContent.get(getContentKey(record))?.pop();
+    return duplicate ? [[record.id, duplicate.id]] : [];
+  });
+}
+
 /**
- * Returns the records that a joining device contributes. The meters in `matches` and groups of the
- * same name take the ids of `remote`, and a meter's records that `remote` also has are left out.
+ * Returns the records of a joining device. The meters in `matches`, groups of the same name and
+ * records of the same content take their ids in `remote`, and references to them follow.
  */
 export function adaptCollections(
   local: Collections,
@@ -36,17 +62,18 @@ export function adaptCollections(
   matches: readonly MeterMatch[],
 ): Collections {
   const newIds = new Map(matches.map((match) => [match.local.id, match.remote.id]));
-  for (const group of local.groups) {
-    const remoteGroup =
-      remote.groups.find(({ id }) => id === group.id) ??
-      remote.groups.find(({ name }) => isSameLabel(name, group.name));
-    if (remoteGroup) newIds.set(group.id, remoteGroup.id);
-  }
+  const adaptRecords = (name: CollectionName): AnyRecord[] =>
+    local[name].map((record) => replaceIds(record, newIds));
 
-  return buildCollections((name) => {
-    const remoteContentKeys = new Set(remote[name].map(getContentKey));
-    return local[name]
-      .map((record) => replaceIds(record, newIds))
-      .filter((record) => !record.meterId || !remoteContentKeys.has(getContentKey(record)));
-  });
+  for (const localGroup of local.groups) {
+    const remoteGroup =
+      remote.groups.find(({ id }) => id === localGroup.id) ??
+      remote.groups.find(({ name }) => isSameLabel(name, localGroup.name));
+    if (remoteGroup) newIds.set(localGroup.id, remoteGroup.id);
+  }
+  for (const name of COLLECTION_NAMES) {
+    for (const [localId, remoteId] of matchDuplicates(adaptRecords(name), remote[name]))
+      newIds.set(localId, remoteId);
+  }
+  return buildCollections(adaptRecords);
 }

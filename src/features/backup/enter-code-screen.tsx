@@ -5,6 +5,7 @@ import type { FoundHousehold, HouseholdJoiner } from '../../cloud/sync/household
 import { Section } from '../../ui/card';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { JoinOptions } from '../sync/join-options';
 import { useSyncServices } from '../sync/sync-context';
 import { useJoinHousehold } from '../sync/use-join-household';
@@ -41,6 +42,7 @@ function JoinSteps({ joiner }: { joiner: HouseholdJoiner }): ReactElement {
         />
       ) : (
         <Screen title={t('restore.enterCode')}>
+          <Text tone="muted">{t('sync.join.codeHint')}</Text>
           <RecoveryCodeForm
             isBusy={lookup.isPending}
             onEdit={lookup.reset}

@@ -34,7 +34,7 @@ export const sync = defineMessages({
     },
     add: {
       title: 'Add a device',
-      hint: 'Another phone, a tablet or a computer',
+      hint: 'A phone, tablet or computer',
       headline: 'Scan this on the other device',
       steps:
         'Open the app there and choose “Join a household”, on the first screen or under Sync in Settings. You can also type the code.',
@@ -52,6 +52,8 @@ export const sync = defineMessages({
     join: {
       action: 'Join a household',
       hint: 'With the code from another device',
+      codeHint:
+        'Use the code that you saved, or choose “Add a device” in Settings on another device.',
       searching: 'Looking for your household…',
       headline: 'This device already has data',
       localData: 'On this device: {{contents}}',
@@ -119,8 +121,8 @@ export const sync = defineMessages({
     },
     add: {
       title: 'Gerät hinzufügen',
-      hint: 'Ein weiteres Handy, Tablet oder ein Computer',
-      headline: 'Scanne das mit dem anderen Gerät',
+      hint: 'Handy, Tablet oder Computer',
+      headline: 'Am anderen Gerät scannen',
       steps:
         'Öffne dort die App und wähle „Haushalt beitreten“, auf der Startseite oder in den Einstellungen unter „Synchronisierung“. Du kannst den Code auch eintippen.',
       qrCode: 'QR-Code deines Wiederherstellungscodes',
@@ -139,6 +141,8 @@ export const sync = defineMessages({
     join: {
       action: 'Haushalt beitreten',
       hint: 'Mit dem Code eines anderen Geräts',
+      codeHint:
+        'Nimm deinen gespeicherten Code, oder wähle auf einem anderen Gerät in den Einstellungen „Gerät hinzufügen“.',
       searching: 'Dein Haushalt wird gesucht …',
       headline: 'Dieses Gerät hat schon Daten',
       localData: 'Auf diesem Gerät: {{contents}}',

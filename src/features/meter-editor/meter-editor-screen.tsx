@@ -71,7 +71,7 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
   );
   const [kind, mode] = useWatch({ control: form.control, name: ['kind', 'mode'] });
   const otherMeters = household.meters.filter(({ id }) => id !== meter.id);
-  const suggestedName = suggestMeterName(t, kind, otherMeters);
+  const suggestedName = suggestMeterName(t, kind, otherMeters, mode);
   const hasHistory =
     countReadings(household, meter) > 0 || listExchanges(household, meter.id).length > 0;
   const hasContracts = listContracts(household, meter.id).length > 0;

@@ -100,13 +100,16 @@ export function createMeterFormSchema(
   });
 }
 
-/** Names a meter after its kind, with a number if that name is taken. */
+/** Names a meter after its kind or mode, with a number if that name is taken. */
 export function suggestMeterName(
   t: TFunction,
   kind: MeterKind,
   otherMeters: readonly Meter[],
+  mode: MeterMode = 'counter',
 ): string {
-  const kindName = t(`meterEditor.kinds.${kind}`);
+  const kindName = t(
+    mode === 'tank' || mode === 'vehicle' ? `purchases.modes.${mode}` : `meterEditor.kinds.${kind}`,
+  );
   const takenNames = new Set(otherMeters.map((meter) => meter.name));
   let name = kindName;
   for (let number = 2; takenNames.has(name); number++) name = `${kindName} ${number}`;
@@ -143,13 +146,14 @@ export function toMeter(
   };
 }
 
-/** Changes the mode, and resets the settings that only a counter has. */
+/** Changes the mode, and resets the settings that depend on it. */
 export function changeMode(form: MeterForm, mode: MeterMode): void {
   const { kind, icon, mode: previousMode } = form.getValues();
   if (mode === previousMode) return;
   if (icon === getDefaultIcon(kind, previousMode))
     form.setValue('icon', getDefaultIcon(kind, mode));
   form.setValue('decimals', mode === 'tank' ? 0 : KIND_DEFAULTS[kind].decimals);
+  form.setValue('unit', KIND_DEFAULTS[kind].unit);
   form.setValue('hasTariffs', false);
   form.setValue('mayRunBackwards', false);
   for (const tariff of TARIFFS) form.setValue(`startValues.${tariff}`, EMPTY_NUMBER_INPUT);

@@ -147,3 +147,12 @@ test('savings potential names the month, the amount and the year compared with',
     await screen.findByLabelText('January 2025, €36.00, 2,100 kWh against 1,800 kWh in 2024'),
   ).toBeVisible();
 });
+
+test('the refund of a contract that has just ended stays on the Meters screen', async () => {
+  const fixture = buildBillingFixture(
+    { '2024-07-01': 0, '2025-07-01': 1400 },
+    { startsOn: '2024-07-01', endsOn: '2025-06-30' },
+  );
+  await renderApp({ fixture });
+  expect(await screen.findByText('About €60 refund due')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { DependencyCache } from '../dependency-cache';
+import { hasPurchases } from '../meters/meter';
 import type { PeriodUnit } from '../time/periods';
 import { computeBillingChart } from './billing-chart';
 import type { ChartContext } from './chart-context';
@@ -118,8 +119,9 @@ export function isChartData(result: ChartResult): result is ChartData {
   return typeof result !== 'string';
 }
 
-/** Only consumption has a savings potential. */
+/** Only consumption has a savings potential, and tanks and vehicles have no billing period. */
 export function isChartApplicable(context: ChartContext, chartId: ChartId): boolean {
+  if (chartId === 'billingPeriod') return !context.subject.meters.every(hasPurchases);
   return chartId !== 'savingsPotential' || context.flow === 'consumption';
 }
 

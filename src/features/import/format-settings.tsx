@@ -18,7 +18,9 @@ export function FormatSettings({ draft }: { draft: ImportDraft }): ReactElement 
   const { t } = useTranslation();
   const { analysis, options, changeOptions } = draft;
   const hasReadingsWithoutTime = draft.assignments.some(
-    ({ series }) => series.kind !== 'interval' && series.entries.some(({ hasTime }) => !hasTime),
+    ({ series }) =>
+      ['cumulative', 'level'].includes(series.kind) &&
+      series.entries.some(({ hasTime }) => !hasTime),
   );
   const usedRoles = new Set(
     analysis.columns

@@ -7,6 +7,8 @@ import { changeMode, type MeterForm } from './meter-form';
 
 const FUEL_MODES = ['counter', 'tank', 'vehicle'] as const;
 
+export type FuelUnit = 'l' | 'kWh' | 'kg' | 'gal';
+
 export function FuelModeField({ form }: { form: MeterForm }): ReactElement {
   const { t } = useTranslation();
   const currentMode = useWatch({ control: form.control, name: 'mode' });
@@ -23,12 +25,18 @@ export function FuelModeField({ form }: { form: MeterForm }): ReactElement {
 }
 
 /** Offers the usual `units`. Any other one can be typed under "More". */
-export function FuelUnitField({ form, units }: { form: MeterForm; units: string[] }): ReactElement {
+export function FuelUnitField({
+  form,
+  units,
+}: {
+  form: MeterForm;
+  units: FuelUnit[];
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <SegmentedField
       label={t('purchases.unit')}
-      options={units.map((value) => ({ value, label: value }))}
+      options={units.map((value) => ({ value, label: t(`purchases.units.${value}`) }))}
       value={useWatch({ control: form.control, name: 'unit' })}
       onChange={(unit) => form.setValue('unit', unit, { shouldDirty: true })}
     />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getMeterCurve } from '../../domain/curve/meter-curve';
 import { calculateTrend } from '../../domain/curve/trend';
-import type { Meter } from '../../domain/meters/meter';
+import { hasPurchases, type Meter } from '../../domain/meters/meter';
 import { getMeterFlow } from '../../domain/solar/meter-flow';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Icon } from '../../ui/icon';
@@ -38,12 +38,15 @@ export function TrendLabel({ meter }: { meter: Meter }): ReactElement {
   const isConsumption = getMeterFlow(household, meter) === 'consumption';
   const tone = TONES[isConsumption ? 'consumption' : 'generation'][trend.direction];
   const percent = trend.change === null ? '' : formatter.formatPercent(Math.abs(trend.change));
+  const change = t(`meters.trend.${trend.direction}`, { percent }).trim();
+  // Below a stock or a fuel economy, "more" alone would seem to describe that figure.
+  const namesUse = hasPurchases(meter) && trend.direction !== 'level';
   return (
     <Column gap="none">
       <Row gap="xs">
         <Icon source={ICON_BY_DIRECTION[trend.direction]} size={16} tone={tone} />
         <Text variant="titleSmall" tone={tone}>
-          {t(`meters.trend.${trend.direction}`, { percent }).trim()}
+          {namesUse ? t('purchases.trend', { change }) : change}
         </Text>
       </Row>
       <Text variant="bodySmall" tone="muted">

@@ -7,10 +7,10 @@ import { FormField } from '../../ui/form/form-field';
 import { NumberField } from '../../ui/form/number-field';
 import { SegmentedField } from '../../ui/form/segmented-field';
 import { SelectField } from '../../ui/form/select-field';
-import { FuelUnitField } from '../meter-editor/fuel-fields';
+import { FuelUnitField, type FuelUnit } from '../meter-editor/fuel-fields';
 import type { MeterForm } from '../meter-editor/meter-form';
 
-const TANK_UNITS = ['l', 'kg', 'gal'];
+const TANK_UNITS: FuelUnit[] = ['l', 'kg', 'gal'];
 const RESERVE_PERCENTS = [5, 10, 15, 20, 25, 30, 40, 50];
 const TYPICAL_CAPACITY = 3000;
 
@@ -26,7 +26,7 @@ export function TankFields({ form, hasHistory }: TankFieldsProps): ReactElement 
   const { control } = form;
   const unit = useWatch({ control, name: 'unit' });
   const gaugeOptions = [
-    { value: false, label: unit },
+    { value: false, label: t('purchases.amount') },
     { value: true, label: t('tanks.editor.percent') },
   ];
   const reserveOptions = RESERVE_PERCENTS.map((value) => ({

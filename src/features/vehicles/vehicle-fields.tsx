@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { DISTANCE_UNITS } from '../../domain/vehicles/distance-unit';
 import { FormField } from '../../ui/form/form-field';
 import { SegmentedField } from '../../ui/form/segmented-field';
-import { FuelUnitField } from '../meter-editor/fuel-fields';
+import { FuelUnitField, type FuelUnit } from '../meter-editor/fuel-fields';
 import type { MeterForm } from '../meter-editor/meter-form';
 
-const VEHICLE_UNITS = ['l', 'kWh', 'kg', 'gal'];
+const VEHICLE_UNITS: FuelUnit[] = ['l', 'kWh', 'kg', 'gal'];
 
 export function VehicleFields({ form }: { form: MeterForm }): ReactElement {
   const { t } = useTranslation();

@@ -128,7 +128,7 @@ export const tanks = defineMessages({
     missingDelivery:
       'Der Füllstand steigt bis zum {{date}} ohne Lieferung. Für die Zeit seit dem Stand davor fehlt deshalb der Verbrauch.',
     editor: {
-      gauge: 'Füllstandsanzeige in',
+      gauge: 'Die Anzeige am Tank zeigt',
       percent: 'Prozent',
       capacity: 'Fassungsvermögen',
       capacityRequired:

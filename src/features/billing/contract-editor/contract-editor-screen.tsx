@@ -10,7 +10,7 @@ import {
   ENERGY_UNIT,
   suggestStartDate,
 } from '../../../domain/billing/new-contract';
-import type { Meter } from '../../../domain/meters/meter';
+import { hasPurchases, type Meter } from '../../../domain/meters/meter';
 import { earnsIncome, getMeterFlow } from '../../../domain/solar/meter-flow';
 import { useFormatter } from '../../../i18n/formatter-context';
 import { Card } from '../../../ui/card';
@@ -47,7 +47,7 @@ export function NewContractScreen(): ReactElement {
   const meter = useRouteMeter();
   const today = useToday();
   const [id] = useState(useDevice().createId);
-  if (!meter) return <NotFoundScreen />;
+  if (!meter || hasPurchases(meter)) return <NotFoundScreen />;
   const startsOn = suggestStartDate(household, meter.id, today);
   const contract = createContract({
     id,

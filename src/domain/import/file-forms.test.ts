@@ -111,8 +111,8 @@ test('a title and header that repeat for each day are one table', async () => {
   const days = ['15', '16', '17'].map(
     (day) => `Data for 2025-01-${day}\nTime,Usage\n2025-01-${day} 00:00,5\n2025-01-${day} 12:00,3`,
   );
-  const { series } = await previewFile(days.join('\n'));
-  expect(series.map(({ entries }) => entries.length)).toEqual([6]);
+  const { series, plan } = await previewFile(days.join('\n'));
+  expect([series.map(({ entries }) => entries.length), plan.skippedRows]).toEqual([[6], []]);
 });
 
 test('a sheet for each meter gives meters that are named after the sheets', async () => {

@@ -81,14 +81,14 @@ function findMostDistinct(columns: Column[]): Column | undefined {
 }
 
 function assignDateRoles(columns: Column[]): void {
-  const withContent = (content: Column['content']): Column[] =>
+  const listByContent = (content: Column['content']): Column[] =>
     columns.filter((column) => column.content === content);
-  const numericDates = withContent('number').filter(
+  const numericDates = listByContent('number').filter(
     ({ header, sample }) =>
       (header === '' || hasWord(header, 'date', 'start', 'end')) &&
       getShare(sample, (cell) => isNumericDateCell(cell) || isDateCell(cell)) > 0.7,
   );
-  const textDates = withContent('date');
+  const textDates = listByContent('date');
   const namedNumericDates = numericDates.filter(({ header }) => header !== '');
   const candidates = [textDates, namedNumericDates, numericDates.slice(0, 1)].find(
     ({ length }) => length > 0,
@@ -99,13 +99,13 @@ function assignDateRoles(columns: Column[]): void {
     'date',
     'endDate',
   );
-  const numericTimes = withContent('number').filter(
+  const numericTimes = listByContent('number').filter(
     (column) =>
       hasWord(column.header, 'time') &&
       getTextShare(column, (text) => NUMERIC_TIME_PATTERN.test(text)) === 1,
   );
   assignStartAndEnd(
-    [...withContent('time'), ...numericTimes].filter(({ header }) => !hasWord(header, 'derived')),
+    [...listByContent('time'), ...numericTimes].filter(({ header }) => !hasWord(header, 'derived')),
     'time',
     'endTime',
   );

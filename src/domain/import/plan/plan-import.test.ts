@@ -110,6 +110,14 @@ test('a meter that was renamed is still recognized by its readings', async () =>
   expect(plan).toMatchObject({ importedCount: 1, meters: [] });
 });
 
+test('a renamed meter is recognized if all its readings are 0', async () => {
+  const renamed = buildMeter('Cellar');
+  const readings = buildReadings(renamed, { '2025-01-01': 0, '2025-01-08': 0 });
+  const household = buildHousehold({ meters: [renamed], readings });
+  const { plan } = await previewFile(writeWeeklyCsv([0, 0]), {}, household);
+  expect(plan).toMatchObject({ importedCount: 0, meters: [] });
+});
+
 describe('a second import of a file that created its meter', () => {
   const rows = [
     [1, 100],

@@ -19,7 +19,12 @@ import {
 import { getShare, takeSample } from '../cells/cell';
 import { getConversionFactor } from '../cells/units';
 import { findMeterKind } from '../cells/vocabulary';
-import { isPurchaseKind, type ImportSeries, type SeriesKind } from '../series/import-series';
+import {
+  isPurchaseKind,
+  type ImportEntry,
+  type ImportSeries,
+  type SeriesKind,
+} from '../series/import-series';
 
 /** The counter that a series goes to. */
 export interface ImportTarget {
@@ -80,7 +85,7 @@ function getStoredValues(
 }
 
 /** Recognizes an earlier import of `series`, whatever the meter is called now. */
-function holdsEntries(
+function containsEntries(
   household: Household,
   meter: Meter,
   tariff: Tariff,
@@ -88,17 +93,18 @@ function holdsEntries(
 ): boolean {
   const stored = getStoredValues(household, meter, tariff, series);
   const factor = getValueFactor(series, meter) ?? 1;
-  const sample = takeSample(series.entries, SAMPLE_SIZE).filter(
-    ({ valueMicros }) => valueMicros !== 0,
-  );
-  const storedShare = getShare(sample, ({ takenAt, valueMicros }) => {
+  const isStored = ({ takenAt, valueMicros }: ImportEntry): boolean => {
     const index = bisectLeft(stored.takenAt, takenAt);
     return (
       stored.takenAt[index] === takenAt &&
       stored.valueMicros[index] === Math.round(valueMicros * factor)
     );
-  });
-  return storedShare > 0.5;
+  };
+  // Other meters have zeros at the same times, so zeros count only if every entry is stored.
+  const sample = takeSample(series.entries, SAMPLE_SIZE).filter(
+    ({ valueMicros }) => valueMicros !== 0,
+  );
+  return sample.length > 0 ? getShare(sample, isStored) > 0.5 : series.entries.every(isStored);
 }
 
 type StoredCounter = Pick<ImportTarget, 'meterId' | 'tariff'>;
@@ -150,8 +156,8 @@ export function proposeTargets(
     (meter, tariff, series) =>
       tariff === series.tariff &&
       meter.name === getName(series) &&
-      holdsEntries(household, meter, tariff, series),
-    (meter, tariff, series) => holdsEntries(household, meter, tariff, series),
+      containsEntries(household, meter, tariff, series),
+    (meter, tariff, series) => containsEntries(household, meter, tariff, series),
     (meter, tariff, series) =>
       tariff === series.tariff && meter.name.toLowerCase() === getName(series).toLowerCase(),
   ];

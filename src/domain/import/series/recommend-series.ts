@@ -80,30 +80,30 @@ function selectColumns(columns: ImportSeries[]): ImportSeries[] {
   if (columns[0].statesEvents) return columns;
   let selected = columns;
   /** Applies a rule unless it would leave nothing. */
-  const keepOnly = (predicate: (series: ImportSeries, index: number) => boolean): void => {
+  const filterSelection = (predicate: (series: ImportSeries, index: number) => boolean): void => {
     const remaining = selected.length > 1 ? selected.filter(predicate) : selected;
     if (remaining.length > 0) selected = remaining;
   };
   const maxCount = Math.max(...columns.map(({ entries }) => entries.length));
 
-  keepOnly(({ name }) => name !== '');
-  keepOnly(({ entries }) => entries.length >= Math.min(5, maxCount / 10));
+  filterSelection(({ name }) => name !== '');
+  filterSelection(({ entries }) => entries.length >= Math.min(5, maxCount / 10));
   // The same header with far fewer values is the same meter at a coarser resolution.
-  keepOnly(
+  filterSelection(
     ({ name, entries }) =>
       !columns.some((other) => other.name === name && other.entries.length >= 2 * entries.length),
   );
-  keepOnly((series) => hasMeterWords(series) || !isCodeOrRowIndex(series));
-  keepOnly(
+  filterSelection((series) => hasMeterWords(series) || !isCodeOrRowIndex(series));
+  filterSelection(
     ({ kind, header, tariff }) => kind === 'cumulative' || hasMeterWords({ name: header, tariff }),
   );
-  keepOnly(({ kind, name }) => kind !== 'cumulative' || !hasWord(name, 'start'));
+  filterSelection(({ kind, name }) => kind !== 'cumulative' || !hasWord(name, 'start'));
 
   // Use beside a counter is derived from it, unless it is of another kind, as fuel beside an odometer is.
   const counterKinds = selected
     .filter(({ kind }) => kind !== 'interval')
     .map(({ name, tariff }) => (tariff === 'single' ? findMeterKind(name) : 'electricity'));
-  keepOnly(({ kind, name }) => {
+  filterSelection(({ kind, name }) => {
     if (kind !== 'interval' || counterKinds.length === 0) return true;
     const meterKind = findMeterKind(name);
     const isQuantity = hasWord(name, 'usage') || findUnit(name) !== null;
@@ -114,7 +114,7 @@ function selectColumns(columns: ImportSeries[]): ImportSeries[] {
       !counterKinds.includes(null)
     );
   });
-  keepOnly(
+  filterSelection(
     (series, index) =>
       series.tariff !== 'single' || !isCalculated(series, selected.slice(0, index)),
   );

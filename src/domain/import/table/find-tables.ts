@@ -46,12 +46,19 @@ function getDatedHeaderKey(titleRow: Row | undefined, headerRow: Row): string | 
   return [title.replace(/\d[\d./:-]{4,}|\b2[345]\b/g, ''), ...headerRow].join();
 }
 
+function removeRows(sheet: Sheet, indexes: ReadonlySet<number>): Sheet {
+  if (indexes.size === 0) return sheet;
+  const isKept = (_: unknown, index: number): boolean => !indexes.has(index);
+  return { ...sheet, rows: sheet.rows.filter(isKept), rowNumbers: sheet.rowNumbers.filter(isKept) };
+}
+
 /** Splits a sheet at each header that follows data. A title above that header goes with it. */
 async function splitSections(sheet: Sheet, checkpoint: Checkpoint): Promise<Sheet[]> {
   const { rows } = sheet;
   const startIndexes = [0];
   let dataRowCount = 0;
   let previousKey: string | null = null;
+  const repeatedIndexes = new Set<number>();
   await processRows(rows.length, checkpoint, (index) => {
     if (rows[index].length > MAX_COLUMN_COUNT) throw new ImportRefusal('tooManyColumns');
     if (!isLabelRow(rows[index])) {
@@ -62,6 +69,7 @@ async function splitSections(sheet: Sheet, checkpoint: Checkpoint): Promise<Shee
     const key = getDatedHeaderKey(rows[index - 1], rows[index]);
     const continuesTable = key !== null && key === previousKey;
     previousKey = key;
+    if (continuesTable) repeatedIndexes.add(index - 1).add(index);
     if (continuesTable || index <= startIndexes[startIndexes.length - 1] + 1) return;
     const previousRow = rows[index - 1];
     const isNewSection =
@@ -77,7 +85,7 @@ async function splitSections(sheet: Sheet, checkpoint: Checkpoint): Promise<Shee
     }
     dataRowCount = 0;
   });
-  if (startIndexes.length === 1) return [sheet];
+  if (startIndexes.length === 1) return [removeRows(sheet, repeatedIndexes)];
 
   return startIndexes.map((startIndex, sectionIndex) => {
     const endIndex = startIndexes.at(sectionIndex + 1);

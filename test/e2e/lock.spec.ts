@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { seedBrowserDatabase } from '../../dev/node/seed-browser';
 import { buildMeter } from '../support/household-fixture';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
@@ -85,4 +86,12 @@ test('changing the PIN asks for the current one and replaces it', async ({ app }
   await typePin(app, 'Enter your PIN', '13579135');
 
   await expect(app.getControl('Settings', 'heading')).toBeVisible();
+});
+
+test('the database that replaces a damaged one is locked too', async ({ app }) => {
+  await openAppWithPin(app);
+  await seedBrowserDatabase(app.page, app.url, Buffer.alloc(32_768, 'damaged'));
+  await app.open();
+  await app.pressControl('Continue with a new database');
+  await expect(app.getControl('Enter your PIN', 'heading')).toBeVisible();
 });

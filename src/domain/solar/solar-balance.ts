@@ -11,7 +11,7 @@ import { intersectRanges, type TimeRange } from '../time/time-range';
 import type { SolarSystem } from './solar-system';
 
 /** All figures cover the same time: that in which every meter of the system has data. */
-export interface SolarBalance {
+export interface EnergyBalance {
   /** From the first to the last instant of that time. */
   range: TimeRange;
   generation: number;
@@ -23,6 +23,9 @@ export interface SolarBalance {
   ownUseShare: number | null;
   /** `ownUse` ÷ `houseUse`. */
   selfSufficiency: number | null;
+}
+
+export interface SolarBalance extends EnergyBalance {
   /** An amount of money is null if a part of the time has no price. */
   importCost: Money | null;
   feedInIncome: Money | null;
@@ -64,26 +67,16 @@ function calculateShare(part: number, total: number): number | null {
   return total > 0 && part >= 0 && part <= total ? part / total : null;
 }
 
-/** Returns null if the system's meters have no time in common within `range`. */
-export function measureSolarBalance(
+function measureEnergy(
   household: Household,
   system: SolarSystem,
-  range: TimeRange,
-): SolarBalance | null {
-  const ranges = listCoveredRanges(getMeterCurve(household, system.houseUse), range);
-  if (ranges.length === 0) return null;
-
+  ranges: readonly TimeRange[],
+): EnergyBalance {
   const measureAmount = (meter: Meter): number =>
-    sum(ranges, (covered) => measureUse(getMeterCurve(household, meter), covered).amount);
+    sum(ranges, (range) => measureUse(getMeterCurve(household, meter), range).amount);
   const ownUse = measureAmount(system.ownUse);
   const exported = sum(system.exportMeters, measureAmount);
   const imported = sum(system.importMeters, measureAmount);
-
-  const earningMeters = [...system.exportMeters, ...system.generationMeters].filter((meter) =>
-    hasPrice(household, meter),
-  );
-  const importCost = measureCost(household, system.importMeters, ranges);
-  const feedInCost = measureCost(household, earningMeters, ranges);
   return {
     range: { start: ranges[0].start, end: ranges[ranges.length - 1].end },
     generation: ownUse + exported,
@@ -93,15 +86,35 @@ export function measureSolarBalance(
     houseUse: ownUse + imported,
     ownUseShare: calculateShare(ownUse, ownUse + exported),
     selfSufficiency: calculateShare(ownUse, ownUse + imported),
+  };
+}
+
+/** Returns null if the system's meters have no time in common within `range`. */
+export function measureSolarBalance(
+  household: Household,
+  system: SolarSystem,
+  range: TimeRange,
+): SolarBalance | null {
+  const ranges = listCoveredRanges(getMeterCurve(household, system.houseUse), range);
+  if (ranges.length === 0) return null;
+
+  const earningMeters = [...system.exportMeters, ...system.generationMeters].filter((meter) =>
+    hasPrice(household, meter),
+  );
+  const importCost = measureCost(household, system.importMeters, ranges);
+  const feedInCost = measureCost(household, earningMeters, ranges);
+  return {
+    ...measureEnergy(household, system, ranges),
     importCost,
     feedInIncome: feedInCost === null ? null : roundMoney(-feedInCost),
     netCost: importCost === null || feedInCost === null ? null : sumMoney([importCost, feedInCost]),
   };
 }
 
-/** Measures the year up to the last instant at which all of the system's meters have data. */
-export function measureLatestYear(household: Household, system: SolarSystem): SolarBalance | null {
-  const end = getMeterCurve(household, system.houseUse).times.at(-1);
-  if (end === undefined) return null;
-  return measureSolarBalance(household, system, { start: end - YEAR_MS, end });
+/** Measures the last year that the meters share. It builds no cost curve, since it runs at launch. */
+export function measureLatestYear(household: Household, system: SolarSystem): EnergyBalance | null {
+  const curve = getMeterCurve(household, system.houseUse);
+  const end = curve.times.at(-1) ?? 0;
+  const ranges = listCoveredRanges(curve, { start: end - YEAR_MS, end });
+  return ranges.length > 0 ? measureEnergy(household, system, ranges) : null;
 }

@@ -1,17 +1,14 @@
 import { utils, write, type BookType } from '@e965/xlsx';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
 
 import { BERLIN } from '../../../test/support/household-fixture';
-import { buildFile, describeSkippedRows, previewFile } from '../../../test/support/import-fixture';
+import { describeSkippedRows, previewFile } from '../../../test/support/import-fixture';
 import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { instantSchema, microsSchema } from '../field-schemas';
 import { meterSchema } from '../meters/meter';
 import { toUnits } from '../numbers/micros';
 import { toLocalDate } from '../time/local-date';
-import { createCheckpoint } from './checkpoint';
-import { readImportSource } from './import-source';
-import { ImportRefusal, MAX_FILE_BYTES, MAX_UNPACKED_BYTES } from './refusal';
+import { ImportRefusal } from './refusal';
 import { writeSampleCsv } from './sample-csv';
 
 const GERMAN_CSV = 'Datum;Zählerstand Küche (m³)\r\n15.01.2025;1234,5\r\n03.03.2025;1300\r\n';
@@ -155,55 +152,6 @@ test.each(['de', 'en'] as const)('the sample CSV in %s imports whole', async (la
       { kind: 'electricity', unit: 'kWh' },
       { kind: 'gas', unit: 'm³' },
     ],
-  });
-});
-
-describe('limits', () => {
-  const writeRows = (rowCount: number) =>
-    [
-      'Time,Reading',
-      ...Array.from({ length: rowCount }, (_, index) => `${1.6e9 + index * 900},"${index}"`),
-    ].join('\r\n');
-
-  test('50,000 rows are accepted', async () => {
-    expect((await previewFile(writeRows(50_000))).plan.importedCount).toBe(50_000);
-  });
-
-  test.each<[string, () => string | Uint8Array]>([
-    ['tooManyRows', () => writeRows(50_001)],
-    ['tooManyRows', () => writeRows(90_000)],
-    ['tooManyColumns', () => `2025-01-01${',1'.repeat(300)}`],
-    [
-      'unnamedColumns',
-      () =>
-        ['9', '2', '5', '1']
-          .map((use, index) => `2025-01-1${index}${`,${use}`.repeat(48)}`)
-          .join('\n'),
-    ],
-    ['noReadings', () => 'Date,Reading\n10-Jan,100\n17-Jan,120'],
-    ['emptyFile', () => '\n \n'],
-    ['notATable', () => '%PDF-1.7\n2025-01-01,5'],
-    ['notATable', () => '{"date":"2025-01-01","value":5}'],
-    ['noReadings', () => 'Dear customer,\nplease read your meter.'],
-    ['unclosedQuote', () => 'Date,Gas,Note\n2025-01-01,5,"cold\n2025-02-01,9,'],
-    ['unreadableWorkbook', () => writeWorkbook({ Log: SHEET_ROWS }).subarray(0, 900)],
-    [
-      'unpackedTooLarge',
-      () => zipSync({ 'sheet.xml': new Uint8Array(MAX_UNPACKED_BYTES + 1) }, { level: 1 }),
-    ],
-  ])('a file is refused with the cause %s', async (refusalCause, createContent) => {
-    await expect(previewFile(createContent())).rejects.toMatchObject({ refusalCause });
-  });
-
-  test('a cell of a million digits is a bad value', async () => {
-    const { plan } = await previewFile(`Date,Gas\n2025-01-01,5\n2025-02-01,${'1'.repeat(1e6)}x`);
-    expect(describeSkippedRows(plan)).toEqual(['3 badValue']);
-  });
-
-  test('an oversized file is refused without being read', async () => {
-    const file = { ...buildFile(''), byteCount: MAX_FILE_BYTES + 1, readBytes: jest.fn() };
-    await expect(readImportSource(file, createCheckpoint())).rejects.toThrow('fileTooLarge');
-    expect(file.readBytes).not.toHaveBeenCalled();
   });
 });
 

@@ -31,7 +31,7 @@ export function Notice({ severity = 'info', title, message, children }: NoticePr
   const backgroundColor = useAppTheme().colors[background];
   useAnnouncement(severity === 'error' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
-    <Column gap="xs" style={[styles.notice, { backgroundColor }]}>
+    <Column gap="sm" style={[styles.notice, { backgroundColor }]}>
       <Row accessible role={severity === 'error' ? 'alert' : 'status'} gap="md" align="flex-start">
         <Icon source={icon} size={20} tone={tone} />
         <Column gap="none" fill>

@@ -35,7 +35,7 @@ export function Touchable({ style, children, ...props }: TouchableProps): ReactE
             <View
               style={[
                 styles.stateLayer,
-                { backgroundColor: colors.outline, opacity: pressed ? 0.24 : 0.1 },
+                { backgroundColor: colors.outline, opacity: pressed ? 0.24 : 0.05 },
               ]}
             />
           )}

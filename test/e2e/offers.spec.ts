@@ -37,5 +37,5 @@ test('an approaching notice deadline shows on the Meters screen', async ({ app }
   await expect(app.getControl(/^Give notice by 31 Jan 2026/)).toBeVisible();
 
   await app.open('/');
-  await expect(app.getText('If you want to switch, you have 21 days left.')).toBeVisible();
+  await expect(app.getText('21 days left to compare offers')).toBeVisible();
 });

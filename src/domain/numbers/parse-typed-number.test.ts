@@ -1,4 +1,4 @@
-import { parseTypedNumber } from './parse-typed-number';
+import { isPlainNotation, parseTypedNumber } from './parse-typed-number';
 
 const GERMAN = { decimalMark: ',', expectedDecimals: 1 } as const;
 const ENGLISH = { decimalMark: '.', expectedDecimals: 1 } as const;
@@ -46,3 +46,17 @@ describe('one separator before three digits', () => {
     expect(parseTypedNumber('12.345', { ...ENGLISH, referenceValue: 12_300 })).toBe('12345');
   });
 });
+
+test.each(['0,95', '0,953', '24310,5', '1234,567', '12', '−3,5'])(
+  '%j is plain German notation',
+  (text) => {
+    expect(isPlainNotation(text, ',')).toBe(true);
+  },
+);
+
+test.each(['1,234', '1.234', '0.95', '1.234,5', '1,234,567', ' 12,345 '])(
+  '%j is not plain German notation',
+  (text) => {
+    expect(isPlainNotation(text, ',')).toBe(false);
+  },
+);

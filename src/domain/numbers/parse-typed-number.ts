@@ -20,6 +20,10 @@ const PATTERN_BY_DECIMAL_MARK: Record<DecimalMark, RegExp> = {
   ',': /^(-?)(\d*|\d{1,3}(?:\.\d{3})+)(?:,(\d*))?$/,
 };
 
+function normalizeInput(input: string): string {
+  return input.replace(/[\s'’]/g, '').replace(/^[−–]/, '-');
+}
+
 function parseWithDecimalMark(text: string, decimalMark: DecimalMark): DecimalString | null {
   const match = PATTERN_BY_DECIMAL_MARK[decimalMark].exec(text);
   if (!match || !/\d/.test(text)) return null;
@@ -42,10 +46,16 @@ function resolveAmbiguousNumber(text: string, hints: TypedNumberHints): DecimalS
 
 /** Parses a number in German or English notation. Returns null for empty or malformed input. */
 export function parseTypedNumber(input: string, hints: TypedNumberHints): DecimalString | null {
-  const text = input.replace(/[\s'’]/g, '').replace(/^[−–]/, '-');
+  const text = normalizeInput(input);
   if (AMBIGUOUS_PATTERN.test(text)) return resolveAmbiguousNumber(text, hints);
   const isCommaLast = text.lastIndexOf(',') > text.lastIndexOf('.');
   return isCommaLast
     ? (parseWithDecimalMark(text, ',') ?? parseWithDecimalMark(text, '.'))
     : (parseWithDecimalMark(text, '.') ?? parseWithDecimalMark(text, ','));
+}
+
+/** True if `input` has no separator but one `decimalMark`, which cannot be a group separator. */
+export function isPlainNotation(input: string, decimalMark: DecimalMark): boolean {
+  const text = normalizeInput(input);
+  return !AMBIGUOUS_PATTERN.test(text) && !/[.,]/.test(text.replace(decimalMark, ''));
 }

@@ -30,7 +30,7 @@ export function RestoreButton(): ReactElement {
   const { t } = useTranslation();
   return (
     <Button
-      variant="secondary"
+      variant="text"
       icon={ArchiveRestore}
       label={t('restore.title')}
       onPress={openRestoreScreen}

@@ -110,7 +110,7 @@ test('a mistyped recovery code is refused', async () => {
 
 test('the app asks to save the recovery code until the user has done so', async () => {
   await renderApp({ fixture: TWO_METERS, services: { cloud: createCloud() } });
-  await pressControl('Show code');
+  await pressControl(/^Save your recovery code/);
   await pressControl('I have saved it');
   expect(await screen.findByLabelText('84.125 m³')).toBeVisible();
   expect(screen.queryByText('Save your recovery code')).toBeNull();

@@ -8,8 +8,7 @@ import { CLOUD_MODE } from '../../cloud/cloud-mode';
 import type { DeviceSetting } from '../../db/device-settings';
 import { hasDataWorthKeeping } from '../../domain/backup/household-data';
 import { DAY_MS, type Instant } from '../../domain/time/time-range';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
+import { DismissibleCard } from '../../ui/dismissible-card';
 import { useServices } from '../shell/services';
 import { useDeviceSetting, useHousehold } from '../shell/store-context';
 import { useCurrentTime } from '../shell/use-current-time';
@@ -38,20 +37,15 @@ export function RecoveryCodeNotice(): ReactElement | null {
   const isCodeUnsaved = keys !== undefined && keys.id !== savedCodeId;
   if (!isCodeNeeded || !isCodeUnsaved || now < hiddenUntil) return null;
   return (
-    <Notice title={t('recoveryCode.promptTitle')} message={t('recoveryCode.promptMessage')}>
-      <Button
-        variant="text"
-        label={t('recoveryCode.later')}
-        onPress={() =>
-          void write((writer) => writer.setDeviceSetting(HIDDEN_UNTIL, now + HIDDEN_DURATION_MS))
-        }
-      />
-      <Button
-        variant="text"
-        icon={KeyRound}
-        label={t('recoveryCode.showCode')}
-        onPress={() => router.navigate('/backup/recovery-code')}
-      />
-    </Notice>
+    <DismissibleCard
+      icon={KeyRound}
+      title={t('recoveryCode.promptTitle')}
+      description={t('recoveryCode.promptMessage')}
+      onPress={() => router.navigate('/backup/recovery-code')}
+      dismissLabel={t('recoveryCode.later')}
+      onDismiss={() =>
+        void write((writer) => writer.setDeviceSetting(HIDDEN_UNTIL, now + HIDDEN_DURATION_MS))
+      }
+    />
   );
 }

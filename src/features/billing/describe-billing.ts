@@ -46,6 +46,23 @@ export function describeBalance(
   });
 }
 
+/** Returns null if both ends round to the same. An outcome that they share is named once. */
+export function describeLikelyRange(
+  t: TFunction,
+  formatter: Formatter,
+  contract: Contract,
+  projection: Pick<Projection, 'lowBalance' | 'highBalance' | 'isFinal' | 'advances'>,
+): string | null {
+  const [low, high] = [projection.lowBalance, projection.highBalance].map((balance) => ({
+    ...classifyOutcome(contract, { ...projection, balance }),
+    text: describeBalance(t, formatter, contract, { ...projection, balance }),
+  }));
+  if (low.text === high.text) return null;
+  if (low.type !== high.type) return t('billing.range', { low: low.text, high: high.text });
+  const [smaller, larger] = low.amount < high.amount ? [low, high] : [high, low];
+  return t('billing.range', { low: formatter.formatMoney(smaller.amount, 0), high: larger.text });
+}
+
 export function describeTerm(
   t: TFunction,
   formatter: Formatter,

@@ -10,7 +10,7 @@ import type { Projection, Settlement } from '../../domain/billing/statement';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card, Section } from '../../ui/card';
 import { createPaidRow, createRunningBalanceRow, getDirection } from './bill-rows';
-import { describeBalance } from './describe-billing';
+import { describeBalance, describeLikelyRange } from './describe-billing';
 import { FigureRow } from './figure-row';
 
 interface SettlementProps<Figures extends Settlement> {
@@ -34,11 +34,7 @@ export function ProjectionCard(props: SettlementProps<Projection>): ReactElement
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { subject, settlement } = props;
-  const [expected, low, high] = [
-    settlement.balance,
-    settlement.lowBalance,
-    settlement.highBalance,
-  ].map((balance) => describeBalance(t, formatter, subject.contract, { ...settlement, balance }));
+  const range = describeLikelyRange(t, formatter, subject.contract, settlement);
   return (
     <SettlementCard
       {...props}
@@ -51,8 +47,8 @@ export function ProjectionCard(props: SettlementProps<Projection>): ReactElement
       <FigureRow
         isTotal
         label={t('billing.balance')}
-        value={expected}
-        details={low === high ? [] : [t('billing.range', { low, high })]}
+        value={describeBalance(t, formatter, subject.contract, settlement)}
+        details={range ? [range] : []}
       />
     </SettlementCard>
   );

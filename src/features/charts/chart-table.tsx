@@ -2,13 +2,15 @@ import { range as listIntegers } from 'd3-array';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sumSeries, type ChartData } from '../../domain/charts/chart-data';
 import { IconButton } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
+import { describeWeekDates, getPositionName } from '../../ui/chart/chart-labels';
 import { estimateTextWidth } from '../../ui/chart/chart-shapes';
-import { describeValues } from '../../ui/chart/describe-chart';
+import { describeValues, type ValueRow } from '../../ui/chart/describe-chart';
 import { useChartLocale } from '../../ui/chart/use-chart-locale';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -54,11 +56,43 @@ function TableCell({ role, text, note, numericWidth }: TableCellProps): ReactEle
   );
 }
 
+interface TableRowProps extends ValueRow {
+  name: string;
+  weekDates: string | null;
+  columnWidths: number[];
+}
+
+/** `weekDates` is too long for the first column, so it spans the row beneath the cells. */
+function TableRow({ name, weekDates, note, cells, columnWidths }: TableRowProps): ReactElement {
+  const { t } = useTranslation();
+  const borderColor = useAppTheme().colors.outlineVariant;
+  return (
+    <View role="row" style={[styles.row, styles.bodyRow, { borderColor }]}>
+      <Row gap="xs">
+        <TableCell role="rowheader" text={name} note={weekDates ? null : note} />
+        {cells.map((cell, index) => (
+          <TableCell
+            key={index}
+            role="cell"
+            text={cell.text ?? t('charts.table.noData')}
+            note={cell.note}
+            numericWidth={columnWidths[index]}
+          />
+        ))}
+      </Row>
+      {weekDates && (
+        <Text role="rowheader" variant="bodySmall" tone="muted">
+          {note ? `${weekDates} · ${note}` : weekDates}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** Lists a chart's values from its first to its last, a page at a time. */
 export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }): ReactElement {
   const locale = useChartLocale();
   const { t, formatter } = locale;
-  const borderColor = useAppTheme().colors.outlineVariant;
   const { fontScale } = useWindowDimensions();
   const [page, setPage] = useState({ data, offset: 0 });
 
@@ -67,9 +101,11 @@ export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }
   const rowCount = totals.findLastIndex(Number.isFinite) - firstIndex + 1;
   const offset = page.data === data ? page.offset : 0;
   const endOffset = Math.min(offset + PAGE_SIZE, rowCount);
-  const rows = listIntegers(offset, endOffset).map((index) =>
-    describeValues(locale, data, firstIndex + index),
-  );
+  const rows = listIntegers(firstIndex + offset, firstIndex + endOffset).map((index) => ({
+    ...describeValues(locale, data, index),
+    name: getPositionName(locale, data.axis, index),
+    weekDates: describeWeekDates(locale, data.axis, index),
+  }));
   const columnWidths = rows[0].cells.map(({ label }, index) => {
     const labelWidths = label.split(' ').map((word) => estimateTextWidth(word, LABEL_FONT_SIZE));
     const valueWidths = rows.map(({ cells }) =>
@@ -117,24 +153,8 @@ export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }
                 />
               ))}
             </Row>
-            {rows.map(({ title, note, cells }, rowIndex) => (
-              <Row
-                key={rowIndex}
-                role="row"
-                gap="xs"
-                style={[styles.row, styles.bodyRow, { borderColor }]}
-              >
-                <TableCell role="rowheader" text={title} note={note} />
-                {cells.map((cell, index) => (
-                  <TableCell
-                    key={index}
-                    role="cell"
-                    text={cell.text ?? t('charts.table.noData')}
-                    note={cell.note}
-                    numericWidth={columnWidths[index]}
-                  />
-                ))}
-              </Row>
+            {rows.map((row, rowIndex) => (
+              <TableRow key={rowIndex} {...row} columnWidths={columnWidths} />
             ))}
           </View>
         </ScrollView>
@@ -146,7 +166,7 @@ export const ChartTable = memo(function ChartTable({ data }: { data: ChartData }
 const styles = StyleSheet.create({
   table: { flexGrow: 1 },
   row: { minHeight: 40, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  bodyRow: { borderTopWidth: StyleSheet.hairlineWidth },
+  bodyRow: { justifyContent: 'center', borderTopWidth: StyleSheet.hairlineWidth },
   periodCell: { width: 76, flexGrow: 2 },
   numericCell: { flexGrow: 1 },
   numericText: { textAlign: 'right' },

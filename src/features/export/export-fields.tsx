@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ANALYSIS_UNITS } from '../../domain/export/export-options';
 import { RANGE_PRESETS } from '../../domain/export/export-scope';
-import { Card, Section } from '../../ui/card';
+import { Card } from '../../ui/card';
 import { DateTimeField } from '../../ui/form/date-time-field';
 import { FormField } from '../../ui/form/form-field';
-import { SegmentedControl } from '../../ui/form/segmented-control';
+import { SegmentedField } from '../../ui/form/segmented-field';
 import { SelectField } from '../../ui/form/select-field';
 import { SwitchRow } from '../../ui/form/switch-field';
-import { Text } from '../../ui/text';
 import type { ExportForm } from './export-form';
 
 const FORMATS = ['pdf', 'csv'] as const;
@@ -29,14 +28,12 @@ export function FormatField({ control }: FieldsProps): ReactElement {
       control={control}
       name="format"
       render={(field) => (
-        <Section title={t('export.format')}>
-          <SegmentedControl
-            {...field}
-            label={t('export.format')}
-            options={FORMATS.map((value) => ({ value, label: value.toUpperCase() }))}
-          />
-          <Text tone="muted">{t(`export.formatHints.${field.value}`)}</Text>
-        </Section>
+        <SegmentedField
+          {...field}
+          label={t('export.format')}
+          hint={t(`export.formatHints.${field.value}`)}
+          options={FORMATS.map((value) => ({ value, label: value.toUpperCase() }))}
+        />
       )}
     />
   );

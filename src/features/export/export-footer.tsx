@@ -1,4 +1,4 @@
-import FileOutput from 'lucide-react-native/icons/file-output';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +20,7 @@ export function ExportFooter({ label, errors, onSubmit }: ExportFooterProps): Re
   return (
     <>
       {Object.keys(errors).length > 0 && <Text tone="error">{t('form.checkFields')}</Text>}
-      <Button
-        label={label}
-        icon={FileOutput}
-        onPress={onSubmit}
-        style={isWide && styles.wideButton}
-      />
+      <Button label={label} icon={Share} onPress={onSubmit} style={isWide && styles.wideButton} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import FileOutput from 'lucide-react-native/icons/file-output';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,7 +31,7 @@ export function ExportScreen(): ReactElement {
   if (useHousehold().meters.length > 0) return <ExportFormScreen />;
   return (
     <Screen title={t('export.title')}>
-      <NoMetersState icon={FileOutput} message={t('export.empty.message')} />
+      <NoMetersState icon={Share} message={t('export.empty.message')} />
     </Screen>
   );
 }

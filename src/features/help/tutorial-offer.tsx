@@ -1,15 +1,11 @@
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { DeviceSetting } from '../../db/device-settings';
-import { IconButton } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
-import { spacing } from '../../ui/theme';
+import { DismissibleCard } from '../../ui/dismissible-card';
 import { useDeviceSetting } from '../shell/store-context';
 import { useWrite } from '../shell/use-write';
 
@@ -33,28 +29,18 @@ export function TutorialOffer(): ReactElement | null {
     dismissOffer();
   };
   return (
-    <Card isList style={styles.card}>
-      <ListRow
-        icon={GraduationCap}
-        title={t('tutorial.offer')}
-        description={t('tutorial.hint')}
-        trailing={null}
-        onPress={openTutorial}
-        style={styles.row}
-      />
-      <IconButton label={t('tutorial.dismiss')} icon={X} onPress={dismissOffer} />
-    </Card>
+    <DismissibleCard
+      icon={GraduationCap}
+      title={t('tutorial.offer')}
+      description={t('tutorial.hint')}
+      onPress={openTutorial}
+      dismissLabel={t('tutorial.dismiss')}
+      onDismiss={dismissOffer}
+      style={styles.card}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 400,
-    paddingRight: spacing.xs,
-  },
-  row: { flex: 1, paddingRight: 0 },
+  card: { alignSelf: 'center', width: '100%', maxWidth: 400 },
 });

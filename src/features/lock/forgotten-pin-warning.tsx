@@ -12,7 +12,9 @@ export function ForgottenPinWarning(): ReactElement {
   const { cloud } = useServices();
   return (
     <>
-      <Text variant="bodyLarge">{t('lock.introduction')}</Text>
+      <Text variant="bodyLarge" tone="muted">
+        {t('lock.introduction')}
+      </Text>
       <Notice
         severity="warning"
         title={t('lock.warning.title')}

@@ -1,6 +1,7 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Divide from 'lucide-react-native/icons/divide';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -65,6 +66,7 @@ function FactorList({ path }: { path: FactorsPath }): ReactElement {
       ))}
       <Button
         variant="secondary"
+        icon={Plus}
         label={t('virtualMeters.addFactor')}
         onPress={() =>
           append({ name: '', value: EMPTY_NUMBER_INPUT, changes: [], isDivisor: false })

@@ -118,9 +118,9 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
       {mode === 'vehicle' && !hasHistory && <VehicleFields form={form} />}
       {mode === 'virtual' && <SourceFields form={form} />}
       {mode === 'virtual' && <UnitField form={form} />}
+      <MeterDetailFields form={form} hasHistory={hasHistory} />
       {isNew && otherMeters.length > 0 && !hasPurchases({ mode }) && <PresetPicker form={form} />}
       {isNew && kind === 'electricity' && mode !== 'virtual' && <SolarSetupLink />}
-      <MeterDetailFields form={form} hasHistory={hasHistory} />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import Share from 'lucide-react-native/icons/share';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
@@ -47,7 +47,7 @@ export function MeterActions({ meter }: { meter: Meter }): ReactElement {
         icon={ChartColumn}
         onPress={() => void openMeterCharts(meter.id)}
       />
-      <Action label={t('export.title')} icon={FileOutput} onPress={() => openExport(meter.id)} />
+      <Action label={t('export.title')} icon={Share} onPress={() => openExport(meter.id)} />
     </Card>
   );
 }

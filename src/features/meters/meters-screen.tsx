@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
@@ -70,17 +71,24 @@ export function MetersScreen(): ReactElement {
         />
       }
     >
-      <UpdateNotice />
       <SyncNotices />
       <DeadlineNotices />
-      <HouseholdBalanceCard onPress={() => router.navigate('/bills')} />
-      <HouseholdSolarLinks />
-      <DueRoundButton />
       <RecoveryCodeNotice />
+      <HouseholdBalanceCard onPress={() => router.navigate('/bills')} />
+      <DueRoundButton />
       {sections.map((section) => (
         <GroupSection key={section.group?.id ?? ''} {...section} />
       ))}
+      {sections.length === 0 && (
+        <EmptyState
+          icon={Archive}
+          title={t('meters.archive.empty.title')}
+          message={t('meters.archive.empty.message')}
+        />
+      )}
+      <HouseholdSolarLinks />
       {archivedMeters.length > 0 && <ArchivedMeters meters={archivedMeters} />}
+      <UpdateNotice />
     </Screen>
   );
 }

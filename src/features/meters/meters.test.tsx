@@ -63,6 +63,11 @@ test('deleting a meter names its readings and then removes it', async () => {
   expect(await screen.findByText('Add your first meter')).toBeVisible();
 });
 
+test('an empty state appears if every meter is archived', async () => {
+  await renderApp({ fixture: { meters: [{ ...gas, archived: true }] } });
+  expect(await screen.findByText('All your meters are archived')).toBeVisible();
+});
+
 test('an archived meter can be brought back', async () => {
   const app = await renderApp({ fixture: { meters: [{ ...gas, archived: true }] } });
   await pressControl('Archived (1)');
@@ -87,6 +92,15 @@ test('a group that moves up takes its meters along', async () => {
     'Wallbox',
     'Power',
   ]);
+});
+
+test.each([
+  [/^Currency/, /are not converted/],
+  [/^Time zone/, /where days and months begin/],
+])('the setting %s explains its effect before it is changed', async (row, explanation) => {
+  await renderApp({ url: '/settings' });
+  await pressControl(row);
+  expect(await screen.findByText(explanation)).toBeOnTheScreen();
 });
 
 test('choosing German translates the texts and the numbers', async () => {

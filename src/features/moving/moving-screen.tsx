@@ -75,7 +75,9 @@ export function MovingScreen(): ReactElement {
       <TwoColumns
         first={
           <>
-            <Text variant="bodyLarge">{t('moving.introduction')}</Text>
+            <Text variant="bodyLarge" tone="muted">
+              {t('moving.introduction')}
+            </Text>
             <HandoverFields control={form.control} groupOptions={groupOptions} />
           </>
         }

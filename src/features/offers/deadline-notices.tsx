@@ -1,11 +1,13 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Dismissal } from '../../domain/dismissal';
 import { listApproachingDeadlines } from '../../domain/offers/notice-deadlines';
 import { countDaysBetween } from '../../domain/time/local-date';
 import { useFormatter } from '../../i18n/formatter-context';
-import { Button } from '../../ui/button';
-import { Notice } from '../../ui/notice';
+import { DismissibleCard } from '../../ui/dismissible-card';
+import { useSnackbar } from '../../ui/overlay/snackbar';
 import { useToday } from '../billing/use-today';
 import { useHousehold } from '../shell/store-context';
 import { useWrite } from '../shell/use-write';
@@ -17,24 +19,31 @@ export function DeadlineNotices({ contractId }: { contractId?: string }): ReactE
   const { formatLocalDate } = useFormatter();
   const write = useWrite();
   const today = useToday();
+  const showSnackbar = useSnackbar();
+
+  const stopReminder = async (dismissal: Dismissal): Promise<void> => {
+    const isStored = await write((writer) => writer.saveRecords('dismissals', [dismissal]));
+    if (!isStored) return;
+    showSnackbar(t('offers.notice.reminderOff'), {
+      label: t('common.undo'),
+      onPress: () => void write((writer) => writer.deleteRecords('dismissals', [dismissal.id])),
+    });
+  };
   return listApproachingDeadlines(useHousehold(), today)
     .filter(({ contract }) => contractId === undefined || contract.id === contractId)
     .map(({ meter, contract, lastDay, dismissal }) => (
-      <Notice
+      <DismissibleCard
         key={contract.id}
-        severity="warning"
+        icon={CalendarClock}
+        tone="warning"
         title={t('offers.notice.approachingTitle', {
           name: meter.name,
           date: formatLocalDate(lastDay),
         })}
-        message={t('offers.notice.remainingDays', { count: countDaysBetween(today, lastDay) })}
-      >
-        <Button
-          variant="text"
-          label={t('offers.notice.stop')}
-          onPress={() => void write((writer) => writer.saveRecords('dismissals', [dismissal]))}
-        />
-        <Button label={t('offers.notice.compare')} onPress={() => openOfferForm(contract.id)} />
-      </Notice>
+        description={t('offers.notice.remainingDays', { count: countDaysBetween(today, lastDay) })}
+        onPress={() => openOfferForm(contract.id)}
+        dismissLabel={t('offers.notice.stop')}
+        onDismiss={() => void stopReminder(dismissal)}
+      />
     ));
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import FileInput from 'lucide-react-native/icons/file-input';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import Share from 'lucide-react-native/icons/share';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,7 @@ export function DataSettings(): ReactElement {
           onPress={() => openImport()}
         />
         <ListRow
-          icon={FileOutput}
+          icon={Share}
           title={t('export.title')}
           description={t('export.settingsHint')}
           onPress={() => openExport()}

@@ -50,6 +50,7 @@ export function RegionSettings(): ReactElement {
         <SelectRow
           icon={Coins}
           title={t('settings.currency')}
+          hint={t('settings.currencyHint')}
           options={listOptions(settings.currency, listCurrencies())}
           value={settings.currency}
           onChange={(currency) => updateSettings({ currency })}
@@ -57,6 +58,7 @@ export function RegionSettings(): ReactElement {
         <SelectRow
           icon={Globe}
           title={t('settings.timeZone')}
+          hint={t('settings.timeZoneHint')}
           options={listOptions(settings.timeZone, listTimeZones())}
           value={settings.timeZone}
           onChange={(timeZone) => updateSettings({ timeZone })}

@@ -134,7 +134,7 @@ function SourceCard({ control, sourceRole: role }: SourceCardProps): ReactElemen
             <PriceField
               {...field}
               label={t(`solar.setup.prices.${role}`)}
-              hint={t('form.optional')}
+              placeholder={t('form.optional')}
               priceUnit={getElectricityPriceUnit(household)}
             />
           )}

@@ -118,6 +118,13 @@ describe('a notice period', () => {
     expect(await readSchedule()).toEqual([]);
   });
 
+  test('is shown again after stopping its reminder is undone', async () => {
+    await renderApp(options);
+    await pressControl('Stop reminding me');
+    await pressControl('Undo');
+    expect(await screen.findByText('Power: give notice by 30 Nov 2026')).toBeVisible();
+  });
+
   test('is kept when its contract is edited', async () => {
     const app = await renderApp({ ...options, url: '/contracts/Power-contract/edit' });
     await fillField('Advance', '80');

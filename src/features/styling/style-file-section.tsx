@@ -1,5 +1,5 @@
 import FileInput from 'lucide-react-native/icons/file-input';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -62,7 +62,7 @@ export function StyleFileSection({ onOpen }: { onOpen: (file: StyleFile) => void
           onPress={() => void importStyles()}
         />
         <ListRow
-          icon={FileOutput}
+          icon={Share}
           title={t('styling.file.export')}
           description={t('styling.file.exportHint')}
           onPress={() => void exportStyles()}

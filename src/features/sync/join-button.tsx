@@ -13,7 +13,7 @@ export function JoinButton(): ReactElement | null {
   if (!useSyncServices()) return null;
   return (
     <Button
-      variant="secondary"
+      variant="text"
       icon={ScanQrCode}
       label={t('sync.join.action')}
       onPress={openJoinScreen}

@@ -74,6 +74,7 @@ export function FillUpForm({ meter, stored }: { meter: Meter; stored?: FillUp })
         render={(field) => (
           <NumberField
             {...field}
+            isLarge
             autoFocus={!stored}
             label={t('vehicles.odometer')}
             hint={previousHint}

@@ -42,6 +42,10 @@ export const meters = defineMessages({
       section: 'Archived ({{meterCount}})',
       notice: 'This meter is archived. Its readings are kept.',
       restore: 'Bring back',
+      empty: {
+        title: 'All your meters are archived',
+        message: 'Add a new meter, or open an archived one below to bring it back.',
+      },
     },
     deletion: {
       action: 'Delete meter',
@@ -97,6 +101,11 @@ export const meters = defineMessages({
       section: 'Archiviert ({{meterCount}})',
       notice: 'Dieser Zähler ist archiviert. Seine Stände bleiben erhalten.',
       restore: 'Zurückholen',
+      empty: {
+        title: 'Alle Zähler sind archiviert',
+        message:
+          'Lege einen neuen Zähler an, oder öffne unten einen archivierten und hole ihn zurück.',
+      },
     },
     deletion: {
       action: 'Zähler löschen',

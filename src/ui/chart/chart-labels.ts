@@ -99,11 +99,21 @@ export function getPositionName(locale: ChartLocale, axis: ChartAxis, index: num
   return t('chartTexts.week', { week: getIsoWeek(period.start, formatter.timeZone).week });
 }
 
+/** Returns null unless the position is a week, whose name does not tell its dates. */
+export function describeWeekDates(
+  locale: ChartLocale,
+  axis: ChartAxis,
+  index: number,
+): string | null {
+  if (axis.type !== 'periods' || axis.unit !== 'week') return null;
+  return describeRange(locale, getAxisPeriod(axis, index));
+}
+
 /** Like `getPositionName`, but a week also gets its dates. */
 export function describePosition(locale: ChartLocale, axis: ChartAxis, index: number): string {
   const name = getPositionName(locale, axis, index);
-  if (axis.type !== 'periods' || axis.unit !== 'week') return name;
-  return `${name}, ${describeRange(locale, getAxisPeriod(axis, index))}`;
+  const weekDates = describeWeekDates(locale, axis, index);
+  return weekDates ? `${name}, ${weekDates}` : name;
 }
 
 export function getSeriesLabel(t: TFunction, series: ChartSeries): string {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { parseTypedNumber } from '../../domain/numbers/parse-typed-number';
+import { isPlainNotation, parseTypedNumber } from '../../domain/numbers/parse-typed-number';
 import { useFormatter } from '../../i18n/formatter-context';
 import type { ValueFieldProps } from './field-frame';
 import type { NumberInput } from './number-input';
@@ -25,7 +25,7 @@ export interface NumberFieldProps
   isSigned?: boolean;
 }
 
-/** Accepts German and English notation, and shows how it read any text with a separator. */
+/** Accepts German and English notation, and shows how it parsed text that is not plain. */
 export function NumberField({
   value: input,
   onChange,
@@ -39,7 +39,7 @@ export function NumberField({
   const formatter = useFormatter();
   const hints = { decimalMark: formatter.decimalMark, expectedDecimals, referenceValue };
   const interpretation =
-    input.value !== null && /[.,]/.test(input.text)
+    input.value !== null && !isPlainNotation(input.text, formatter.decimalMark)
       ? t('form.numberReadAs', { number: formatter.formatUnambiguousNumber(input.value) })
       : undefined;
   return (

@@ -16,7 +16,8 @@ import { SegmentedControl } from './segmented-control';
 
 const PRICE_DECIMALS = 4;
 
-interface PriceFieldProps extends ValueFieldProps<PriceInput>, Pick<NumberFieldProps, 'ref'> {
+interface PriceFieldProps
+  extends ValueFieldProps<PriceInput>, Pick<NumberFieldProps, 'ref' | 'placeholder'> {
   priceUnit: PriceUnit;
 }
 

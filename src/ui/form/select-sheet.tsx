@@ -6,6 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Icon } from '../icon';
 import { ListRow } from '../list-row';
 import { Sheet } from '../overlay/sheet';
+import { Text } from '../text';
 import { spacing } from '../theme';
 import { OverlayTextField } from './overlay-text-field';
 
@@ -20,6 +21,8 @@ export interface Option<Value> {
 
 export interface SelectSheetProps<Value> {
   title: string;
+  /** Explains the effect of a change. */
+  hint?: string;
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -28,6 +31,7 @@ export interface SelectSheetProps<Value> {
 
 export function SelectSheet<Value>({
   title,
+  hint,
   options,
   value,
   onChange,
@@ -40,8 +44,13 @@ export function SelectSheet<Value>({
   );
   return (
     <Sheet title={title} onDismiss={onDismiss}>
+      {hint ? (
+        <Text tone="muted" style={styles.aboveList}>
+          {hint}
+        </Text>
+      ) : null}
       {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
-        <View style={styles.search}>
+        <View style={styles.aboveList}>
           <OverlayTextField
             label={t('common.search')}
             initialValue=""
@@ -78,5 +87,5 @@ export function SelectSheet<Value>({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  aboveList: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

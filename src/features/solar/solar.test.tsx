@@ -69,7 +69,7 @@ describe('solar', () => {
 test('the summary of a reading round reports unusual use', async () => {
   const water = buildMeter('Water', { kind: 'water' });
   const fixture = buildMonthlyFixture(water, '2024-06-25', Array(12).fill(10));
-  await renderApp({ url: '/round', fixture });
+  await renderApp({ url: '/round?scope=group', fixture });
   await fillField('Meter reading', '140');
   await pressControl(/^(Next|Done|Save)/);
   expect(await screen.findByText('Water: unusually high use')).toBeVisible();

@@ -82,8 +82,11 @@ export function createNumberFormatter(locale: string, currency: string): NumberF
       formatUse(valueMicros, { unit: getReadingUnit(meter), decimals: meter.decimals }),
     formatDelta: (useMicros, unit) =>
       appendUnit(formatNumber(toUnits(useMicros), MAX_DECIMALS), unit),
-    formatAmount: (amount, unit) =>
-      appendUnit(formatNumber(amount, getSignificantDecimals(amount)), unit),
+    formatAmount: (amount, unit) => {
+      // Floating-point error would let two sums of 2710.5 round in different directions.
+      const rounded = Number(amount.toFixed(MAX_DECIMALS));
+      return appendUnit(formatNumber(rounded, getSignificantDecimals(rounded)), unit);
+    },
     formatPercent: (ratio, maxDecimals = 0) => formatWithStyle('percent', ratio, maxDecimals, 0),
   };
 }

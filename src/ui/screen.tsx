@@ -69,7 +69,7 @@ export function Screen({
         <KeyboardStickyView offset={{ opened: bottomInset }} style={background}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[column, styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+            style={[styles.column, styles.footer, { paddingBottom: bottomInset + spacing.md }]}
           >
             {footer}
           </View>
@@ -88,6 +88,11 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center' },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    maxWidth: NARROW_CONTENT_WIDTH,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
   floatingButton: { position: 'absolute', margin: spacing.lg },
 });

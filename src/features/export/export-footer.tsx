@@ -2,11 +2,9 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
-import { useIsWide } from '../../ui/use-is-wide';
 
 interface ExportFooterProps {
   label: string;
@@ -16,15 +14,10 @@ interface ExportFooterProps {
 
 export function ExportFooter({ label, errors, onSubmit }: ExportFooterProps): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   return (
     <>
       {Object.keys(errors).length > 0 && <Text tone="error">{t('form.checkFields')}</Text>}
-      <Button label={label} icon={Share} onPress={onSubmit} style={isWide && styles.wideButton} />
+      <Button label={label} icon={Share} onPress={onSubmit} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  wideButton: { alignSelf: 'flex-start', minWidth: 280 },
-});

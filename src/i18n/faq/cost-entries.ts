@@ -42,7 +42,7 @@ export const listCostEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       question: 'Wie entstehen die Prognose und der empfohlene Abschlag?',
       answer: [
         'Die Prognose schreibt deinen Verbrauch bis zum Ende des Abrechnungszeitraums fort und berücksichtigt die Jahreszeiten. Ein Sommer ohne Heizung verspricht also keine Erstattung. Sie braucht Stände aus etwa zwei Monaten und wird mit früheren Jahren genauer.',
-        'Der empfohlene Abschlag sind die erwarteten Jahreskosten, geteilt durch die Zahl der Abschläge und aufgerundet. Was du wirklich zahlst, änderst du bei deinem Anbieter.',
+        'Der empfohlene Abschlag sind die erwarteten Jahreskosten, geteilt durch die Zahl der Abschläge und aufgerundet. Was du wirklich zahlst, änderst du bei deinem Versorger.',
       ],
       keywords: 'Hochrechnung Schätzung Vorhersage Vorauszahlung zu früh',
     },
@@ -58,12 +58,12 @@ export const listCostEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       keywords: 'increase rise switch provider tariff',
     },
     de: {
-      question: 'Mein Preis oder mein Anbieter hat sich geändert. Was tun?',
+      question: 'Mein Preis oder mein Versorger hat sich geändert. Was tun?',
       answer: [
         `Bei einem neuen Preis bearbeitest du den Vertrag, öffnest ${quoteLabel('common.more')} und wählst ${quoteLabel('contracts.addPriceChange')}. Früherer Verbrauch behält seinen alten Preis. Mit einem neuen Abschlag geht es genauso.`,
-        'Bei einem neuen Anbieter gibst du dem alten Vertrag seinen letzten Tag und legst einen Vertrag an, der am Tag danach beginnt.',
+        'Bei einem neuen Versorger gibst du dem alten Vertrag seinen letzten Tag und legst einen Vertrag an, der am Tag danach beginnt.',
       ],
-      keywords: 'Preiserhöhung Preisänderung Anbieterwechsel Tarifwechsel Versorger',
+      keywords: 'Preiserhöhung Preisänderung Anbieterwechsel Tarifwechsel Anbieter',
     },
   },
   {
@@ -105,7 +105,7 @@ export const listCostEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
           `Öffne unter ${quoteLabel('billing.title')} deinen Vertrag und wähle ${quoteLabel('offers.compare')}.`,
           'Gib Arbeitspreis, Grundpreis und Bonus des Angebots ein. Du siehst sofort, was die nächsten zwölf Monate damit und mit deinem Vertrag kosten würden, mit und ohne Bonus.',
         ],
-        `An derselben Stelle berechnet ${quoteLabel('offers.notice.add')} den letzten Tag zum Kündigen. Die App erinnert dich ab vier Wochen vorher, auf dem Handy auch per Mitteilung.`,
+        `An derselben Stelle berechnet ${quoteLabel('offers.notice.add')} den letzten Tag zum Kündigen. Die App erinnert dich ab vier Wochen vorher, auf dem Handy auch per Benachrichtigung.`,
       ],
       keywords: 'Tarifvergleich Angebot Anbieter Versorger Kündigungsfrist Laufzeit',
     },

@@ -25,7 +25,7 @@ export const listDataEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       question: 'Wie kommen meine Daten auf ein neues Handy?',
       answer: [
         [
-          `Öffne auf dem alten Handy in ${quoteLabel('settings.title')} den Bereich ${quoteLabel('backup.title')} und wähle ${quoteLabel('backup.backUpNow')}.`,
+          `Öffne auf dem alten Handy in den ${quoteLabel('settings.title')} den Bereich ${quoteLabel('backup.title')} und wähle ${quoteLabel('backup.backUpNow')}.`,
           `Notiere deinen Wiederherstellungscode, oder wähle ${quoteLabel('backup.saveFile')} und schicke die Datei ans neue Handy.`,
           `Wähle auf dem neuen Handy ${quoteLabel('restore.title')} und dann ${quoteLabel('restore.enterCode')} oder ${quoteLabel('restore.chooseFile')}.`,
         ],
@@ -103,7 +103,7 @@ export const listDataEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       question: 'Funktioniert die App offline und im Browser?',
       answer: [
         'Ja. Deine Daten liegen auf deinem Gerät, du brauchst im Keller also keinen Empfang. Ein Browser braucht nur beim ersten Besuch und beim ersten Scan eine Verbindung.',
-        `Wähle im Browser unter ${quoteLabel('settings.title')} die Punkte ${quoteLabel('browserApp.install.title')} und ${quoteLabel('browserApp.storage.request')}. Mit den Website-Daten löschst du dort auch deine Stände, bewahre also ein Backup auf.`,
+        `Wähle im Browser in den ${quoteLabel('settings.title')} die Punkte ${quoteLabel('browserApp.install.title')} und ${quoteLabel('browserApp.storage.request')}. Mit den Website-Daten löschst du dort auch deine Stände, bewahre also ein Backup auf.`,
       ],
       keywords: 'Internet WLAN Computer PC Laptop Web Startbildschirm Update',
     },

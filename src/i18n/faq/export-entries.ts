@@ -14,7 +14,7 @@ export const listExportEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
     de: {
       question: 'Wie schicke ich Stände an den Vermieter oder öffne sie in Excel?',
       answer: [
-        `Wähle ${quoteLabel('export.title')} bei einem Zähler oder in ${quoteLabel('settings.title')}. Das PDF ist ein Bericht mit Übersicht, Diagrammen, Abrechnung und Ständen. Schalte ${quoteLabel('export.includesCosts')} aus, wenn du deine Preise für dich behalten möchtest.`,
+        `Wähle ${quoteLabel('export.title')} bei einem Zähler oder in den ${quoteLabel('settings.title')}. Das PDF ist ein Bericht mit Übersicht, Diagrammen, Abrechnung und Ständen. Schalte ${quoteLabel('export.includesCosts')} aus, wenn du deine Preise für dich behalten möchtest.`,
         'Für eine Tabelle wählst du CSV. Sie enthält entweder jeden Stand oder Verbrauch und Kosten je Zeitraum.',
       ],
       keywords: 'exportieren drucken teilen herunterladen Versorger Hausverwaltung Nebenkosten',
@@ -38,7 +38,7 @@ export const listExportEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       question: 'Was mache ich bei einem Umzug?',
       answer: [
         [
-          `Öffne in ${quoteLabel('settings.title')} den Punkt ${quoteLabel('moving.title')} und trage Tag und Anschrift ein.`,
+          `Öffne in den ${quoteLabel('settings.title')} den Punkt ${quoteLabel('moving.title')} und trage Tag und Anschrift ein.`,
           'Lies an diesem Tag jeden Zähler ab. Ein Zähler ohne Stand bekommt eine Linie zum Ausfüllen, nie eine Schätzung.',
           `Wähle ${quoteLabel('moving.submit')} und lass beide Seiten unterschreiben.`,
         ],

@@ -125,7 +125,7 @@ export const listMeterEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       question: 'Wie gruppiere ich Zähler und ändere ihre Farben?',
       answer: [
         `Die Pfeile oben in ${quoteLabel('meters.title')} öffnen ${quoteLabel('meters.arrange.title')}. Lege dort eine Gruppe an und ziehe Zähler unter ihren Namen.`,
-        `Das Aussehen wählst du in ${quoteLabel('settings.title')} unter ${quoteLabel('styling.title')}. Dort kannst du die Stile auch exportieren und für gleichnamige Zähler importieren.`,
+        `Das Aussehen wählst du in den ${quoteLabel('settings.title')} unter ${quoteLabel('styling.title')}. Dort kannst du die Stile auch exportieren und für gleichnamige Zähler importieren.`,
       ],
       keywords: 'sortieren Reihenfolge Icon Hex Design',
     },

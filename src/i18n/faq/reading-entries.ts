@@ -47,11 +47,11 @@ export const listReadingEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       question: 'Wie importiere ich ältere Zählerstände aus einer CSV- oder Excel-Datei?',
       answer: [
         [
-          `Wähle unter ${quoteLabel('settings.title')} den Punkt ${quoteLabel('import.action')} und dann deine Datei.`,
+          `Wähle in den ${quoteLabel('settings.title')} den Punkt ${quoteLabel('import.action')} und dann deine Datei.`,
           `Prüfe die Vorschau. Wird ein Datum oder eine Zahl falsch gelesen, korrigiere das unter ${quoteLabel('import.format.title')}.`,
           'Wähle den Zähler, zu dem die Stände gehören, und importiere sie.',
         ],
-        'Jede Zeile braucht ein Datum und einen Wert. Unbrauchbare Zeilen werden mit Grund aufgelistet, und ein zweiter Import derselben Datei legt nichts doppelt an. Hast du noch keine Datei, findest du beim Import ein Beispiel zum Ausfüllen.',
+        'Jede Zeile braucht ein Datum und einen Wert. Unbrauchbare Zeilen werden mit Grund aufgelistet, und ein zweiter Import derselben Datei legt nichts doppelt an. Hast du noch keine Datei, findest du beim Import eine Vorlage zum Ausfüllen.',
       ],
       keywords: 'Tabelle xlsx ods Vorlage Anbieter Download andere App einlesen',
     },

@@ -23,7 +23,7 @@ export const listSyncEntries = (quoteLabel: QuoteLabel): FaqEntry[] => [
       answer: [
         'Ja, ganz ohne Konto. Ein Zählerstand, den du auf einem Gerät einträgst, erscheint auch auf den anderen.',
         [
-          `Wähle auf dem Gerät mit deinen Zählern in ${quoteLabel('settings.title')} den Punkt ${quoteLabel('sync.add.title')}.`,
+          `Wähle auf dem Gerät mit deinen Zählern in den ${quoteLabel('settings.title')} den Punkt ${quoteLabel('sync.add.title')}.`,
           `Wähle auf dem anderen ${quoteLabel('sync.join.action')} und scanne den Code oder tippe ihn ein.`,
         ],
         'Jedes Gerät funktioniert auch offline und gleicht sich später ab. Tragen zwei für dieselbe Ablesung verschiedene Werte ein, zeigt die App beide und lässt dich wählen.',

@@ -75,7 +75,8 @@ export const backup = defineMessages({
     created: 'Backup gespeichert',
     failed: 'Backup fehlgeschlagen',
     automatic: 'Automatische Backups',
-    automaticHint: 'Täglich und beim Verlassen der App. Sieben bleiben, bis etwa ein Jahr zurück.',
+    automaticHint:
+      'Täglich und beim Verlassen der App. Sie behält sieben, verteilt über etwa ein Jahr.',
     automaticFailed: 'Das letzte automatische Backup ist fehlgeschlagen',
     saveFile: 'Backup-Datei speichern',
     saveFileHint: 'Zum Aufbewahren. Wer die Datei hat, kann sie lesen.',
@@ -103,7 +104,7 @@ export const backup = defineMessages({
     },
     problem: {
       unreachable: 'Der Server ist nicht erreichbar. Prüfe deine Internetverbindung.',
-      server: 'Der Server hat gerade ein Problem. Versuche es später noch einmal.',
+      server: 'Der Server hat gerade ein Problem. Versuche es später erneut.',
       deviceError: 'Dieses Gerät konnte den Upload nicht vorbereiten. Prüfe, ob Speicher frei ist.',
       storageFull: 'Dein Cloud-Speicher ist voll.',
       tooLarge: 'Dieses Backup ist zu groß für die Cloud. Speichere stattdessen eine Backup-Datei.',

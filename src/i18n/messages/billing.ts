@@ -122,17 +122,18 @@ export const billing = defineMessages({
       description: 'Für den gerade beendeten Zeitraum',
     },
     household: {
-      refund: 'Etwa {{amount}} Erstattung erwartet',
-      extraPayment: 'Etwa {{amount}} Nachzahlung erwartet',
+      refund: 'Etwa {{amount}} Erstattung',
+      extraPayment: 'Etwa {{amount}} Nachzahlung',
       settled: 'Deine Abschläge passen zu den Kosten',
-      complete_one: 'Mit deiner nächsten Rechnung',
-      complete_other: 'Aus {{count}} Verträgen zusammen',
-      partial: 'Aus {{contractCount}} von {{totalCount}} Verträgen. Für den Rest ist es zu früh.',
+      complete_one: 'Prognose der nächsten Rechnung',
+      complete_other: 'Prognose für {{count}} Verträge',
+      partial:
+        'Prognose für {{contractCount}} von {{totalCount}} Verträgen. Für den Rest ist es zu früh.',
     },
     expectedOutlook: {
       refund: 'Im {{month}} bekommst du etwa {{amount}} zurück.',
       extraPayment: 'Im {{month}} musst du etwa {{amount}} nachzahlen.',
-      settled: 'Im {{month}} geht die Rechnung etwa auf null auf.',
+      settled: 'Im {{month}} kommst du etwa bei null heraus.',
       bill: 'Im {{month}} kommt eine Rechnung über etwa {{amount}}.',
       payout: 'Im {{month}} bekommst du etwa {{amount}} ausgezahlt.',
       repayment: 'Im {{month}} musst du etwa {{amount}} zurückzahlen.',
@@ -155,7 +156,7 @@ export const billing = defineMessages({
     },
     runningBalance: {
       refund: '{{amount}} Guthaben',
-      extraPayment: '{{amount}} im Minus',
+      extraPayment: '{{amount}} im Rückstand',
       settled: 'ausgeglichen',
     },
     supply: {
@@ -175,9 +176,9 @@ export const billing = defineMessages({
     tooEarly: 'Für eine Prognose ist es zu früh.',
     tooEarlyHint:
       'Trage weiter Stände ein. Eine Prognose braucht etwa zwei Monate, beim Heizen einige kalte Wochen.',
-    previousPeriod: 'Voriger Abrechnungszeitraum',
+    previousPeriod: 'Vorheriger Abrechnungszeitraum',
     nextPeriod: 'Nächster Abrechnungszeitraum',
-    previousBalance: 'Voriger Zeitraum: {{balance}}',
+    previousBalance: 'Vorheriger Zeitraum: {{balance}}',
     toDateTitle: 'Bis zum Stand vom {{date}}',
     forecastTitle: 'Prognose bis {{date}}',
     finalTitle: 'Der ganze Zeitraum',
@@ -208,7 +209,7 @@ export const billing = defineMessages({
       current: 'Dein Abschlag beträgt jetzt {{amount}}.',
       matches: 'Das ist dein Abschlag am {{date}}.',
       adopt: '{{amount}} ab {{date}} übernehmen',
-      adopted: 'Abschlag hier geändert. Gib auch deinem Anbieter Bescheid.',
+      adopted: 'Abschlag hier geändert. Gib auch deinem Versorger Bescheid.',
     },
   },
 });

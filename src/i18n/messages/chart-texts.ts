@@ -86,7 +86,7 @@ export const chartTexts = defineMessages({
       final: 'A refund of {{amount}}',
     },
     extraPayment: {
-      toDate: '{{amount}} short so far',
+      toDate: '{{amount}} behind so far',
       forecast: 'Expect to pay about {{amount}} extra',
       final: 'An extra payment of {{amount}}',
     },

@@ -60,7 +60,7 @@ export const common = defineMessages({
     inMinutes_other: 'in {{count}} Minuten',
     inHours_one: 'in 1 Stunde',
     inHours_other: 'in {{count}} Stunden',
-    inDays_one: 'an 1 Tag',
+    inDays_one: 'an einem Tag',
     inDays_other: 'in {{count}} Tagen',
   },
 });

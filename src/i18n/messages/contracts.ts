@@ -84,7 +84,7 @@ export const contracts = defineMessages({
     deleted: 'Vertrag gelöscht',
     term: '{{start}} bis {{end}}',
     openTerm: 'ab {{start}}',
-    nameExample: 'Optional, etwa der Anbieter',
+    nameExample: 'Optional, etwa der Versorger',
     firstDayHint: 'Der Vertragsbeginn oder der Tag nach dem Zeitraum der letzten Rechnung.',
     lastDayHint:
       'Lass ihn leer, wenn der Vertrag weiterläuft. Die Abrechnungsjahre wiederholen sich dann.',
@@ -132,7 +132,7 @@ export const contracts = defineMessages({
     feedInHint: 'Du wirst für jede Einheit bezahlt und erhältst die Abschläge.',
     errors: {
       overlap:
-        'Das überschneidet sich mit einem anderen Vertrag dieses Zählers ({{term}}). Ändere die Daten oder beende zuerst jenen Vertrag.',
+        'Das überschneidet sich mit einem anderen Vertrag dieses Zählers ({{term}}). Ändere den Zeitraum oder beende zuerst den anderen Vertrag.',
       changeBeforeStart: 'Eine Änderung darf nicht vor dem ersten Vertragstag liegen.',
       duplicateChange: 'An diesem Tag gibt es schon eine Änderung.',
       duplicateTier: 'Bei dieser Menge beginnt schon eine Stufe.',

@@ -102,7 +102,7 @@ export const exportMessages = defineMessages({
     creating: 'Datei wird erstellt …',
     failed: 'Nicht exportiert',
     failure:
-      'Prüfe, ob dieses Gerät freien Speicher und im Browser eine Verbindung hat. Versuche es dann noch einmal. ({{cause}})',
+      'Prüfe, ob dieses Gerät freien Speicher und im Browser eine Verbindung hat. Versuche es dann erneut. ({{cause}})',
     problems: {
       noMeters: { title: 'Kein Zähler gewählt', message: 'Wähle mindestens einen Zähler aus.' },
       noReadings: {

@@ -2,7 +2,7 @@ import { defineMessages } from '../define-messages';
 
 export const importProblems = defineMessages({
   en: {
-    refused: 'This file can’t be imported',
+    refused: 'This file cannot be imported',
     refusals: {
       emptyFile: 'The file is empty. Export or save it again.',
       fileTooLarge:
@@ -30,7 +30,7 @@ export const importProblems = defineMessages({
       'The file could not be read ({{cause}}). Save a copy on this device and try again.',
     shareFailure: 'The file could not be saved ({{cause}}).',
     noSeries:
-      'No readings were recognised. Under “Columns”, choose which column holds the date and which the value.',
+      'No readings were recognised. Under “$t(import.format.title)”, choose which column holds the date and which the value.',
     questions: {
       dateOrder: 'Which date is “{{text}}”?',
       decimalMark: 'Which number is “{{text}}” in “{{name}}”?',
@@ -85,7 +85,7 @@ export const importProblems = defineMessages({
         title: 'Number split by a comma',
         message: 'The comma also separates the columns. Save the file with semicolons.',
       },
-      future: { title: 'In the future', message: 'A reading can’t be later than now.' },
+      future: { title: 'In the future', message: 'A reading cannot be later than now.' },
       duplicate: { title: 'Duplicate', message: 'The same time and value is already there.' },
       conflict: {
         title: 'Conflict',
@@ -112,7 +112,7 @@ export const importProblems = defineMessages({
       tooManyRows:
         'Die Datei hat mehr als {{maxRows}} Zeilen. Teile sie auf, etwa nach Jahren, und importiere die Teile nacheinander.',
       tooManyColumns:
-        'Die Datei hat mehr als {{maxColumns}} Spalten. Lösche die überflüssigen und versuche es noch einmal.',
+        'Die Datei hat mehr als {{maxColumns}} Spalten. Lösche die überflüssigen und versuche es erneut.',
       tooManySeries:
         'Das ergäbe mehr als {{maxSeries}} Zähler. Behalte nur die Spalten und Zähler, die du brauchst.',
       unnamedColumns:
@@ -122,15 +122,15 @@ export const importProblems = defineMessages({
       unreadableWorkbook:
         'Die Datei ist beschädigt, mit einem Passwort geschützt oder ein Archiv. Entpacke sie, oder speichere sie in einer Tabellenkalkulation als CSV.',
       unclosedQuote:
-        'Ein Anführungszeichen in Zeile {{rowNumber}} wird nicht richtig geschlossen. Entferne es und versuche es noch einmal.',
+        'Ein Anführungszeichen in Zeile {{rowNumber}} wird nicht richtig geschlossen. Entferne es und versuche es erneut.',
       noReadings:
         'Keine Zeile enthält ein Datum und eine Zahl. Jeder Wert braucht ein Datum mit Jahr, wie in der Beispiel-CSV.',
     },
     readFailure:
-      'Die Datei ließ sich nicht lesen ({{cause}}). Speichere eine Kopie auf diesem Gerät und versuche es noch einmal.',
+      'Die Datei ließ sich nicht lesen ({{cause}}). Speichere eine Kopie auf diesem Gerät und versuche es erneut.',
     shareFailure: 'Die Datei ließ sich nicht speichern ({{cause}}).',
     noSeries:
-      'Es wurden keine Werte erkannt. Wähle unter „Spalten“, wo das Datum und wo der Wert steht.',
+      'Es wurden keine Werte erkannt. Wähle unter „$t(import.format.title)“, wo das Datum und wo der Wert steht.',
     questions: {
       dateOrder: 'Welches Datum ist „{{text}}“?',
       decimalMark: 'Welche Zahl ist „{{text}}“ in „{{name}}“?',
@@ -161,7 +161,7 @@ export const importProblems = defineMessages({
         message: '{{previous}} ist mehr als die {{next}} danach.',
       },
       strayLevel: {
-        title: 'Fraglicher Füllstand am {{date}}',
+        title: 'Zweifelhafter Füllstand am {{date}}',
         message: '{{next}} passt weder zu {{previous}} davor noch zum Füllstand danach.',
       },
       unusuallyHigh: {
@@ -190,7 +190,7 @@ export const importProblems = defineMessages({
       },
       future: {
         title: 'In der Zukunft',
-        message: 'Eine Ablesung kann nicht später als jetzt sein.',
+        message: 'Ein Stand darf nicht in der Zukunft liegen.',
       },
       duplicate: { title: 'Doppelt', message: 'Diesen Wert gibt es zu dieser Zeit schon.' },
       conflict: {

@@ -179,7 +179,7 @@ export const importMessages = defineMessages({
     },
     format: {
       title: 'Spalten und Formate',
-      endOfDay: 'Datum meint Tagesende',
+      endOfDay: 'Datum gilt als Tagesende',
       endOfDayHint: 'Ein Stand vom 31. März enthält dann den ganzen März.',
       automatic: 'Automatisch erkennen',
       dateOrder: 'Datumsformat',

@@ -54,7 +54,7 @@ export const meterEditor = defineMessages({
     unit: 'Einheit',
     unitHint: 'Eine andere Einheit rechnet deine Stände nicht um.',
     price: 'Preis',
-    priceHint: 'Gilt immer dann, wenn kein Vertrag gilt.',
+    priceHint: 'Gilt für Zeiten ohne Vertrag.',
     group: 'Gruppe',
     serial: 'Zählernummer',
     firstSerial: 'Zählernummer vor dem ersten Wechsel',

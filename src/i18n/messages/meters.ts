@@ -64,7 +64,7 @@ export const meters = defineMessages({
     title: 'Zähler',
     addReadingFor: 'Stand für {{name}} eintragen',
     noReadings: 'Keine Zählerstände',
-    noSourceReadings: 'Den Quellen fehlen noch Zählerstände',
+    noSourceReadings: 'Den Quellen fehlen Stände',
     lastRead: 'Abgelesen {{age}}',
     knownUntil: 'Bis {{date}}',
     serial: 'Nr. {{serial}}',
@@ -110,11 +110,11 @@ export const meters = defineMessages({
     deletion: {
       action: 'Zähler löschen',
       title: '„{{name}}“ löschen?',
-      message_zero: 'Seine Verträge und Erinnerungen werden mit gelöscht.',
+      message_zero: 'Seine Verträge und Erinnerungen werden mitgelöscht.',
       message_one:
-        'Sein Zählerstand wird mit gelöscht, ebenso Zählerwechsel, Verträge und Erinnerungen. Archivieren blendet den Zähler aus und behält alles.',
+        'Sein Zählerstand wird mitgelöscht, ebenso Zählerwechsel, Verträge und Erinnerungen. Archivieren blendet den Zähler aus und behält alles.',
       message_other:
-        'Seine {{count, number}} Zählerstände werden mit gelöscht, ebenso Zählerwechsel, Verträge und Erinnerungen. Archivieren blendet den Zähler aus und behält alles.',
+        'Seine {{count, number}} Zählerstände werden mitgelöscht, ebenso Zählerwechsel, Verträge und Erinnerungen. Archivieren blendet den Zähler aus und behält alles.',
       archiveInstead: 'Lieber archivieren',
       blockedTitle: '„{{name}}“ wird noch gebraucht',
       blockedMessage: 'Er ist eine Quelle von: {{names}}. Entferne ihn dort, bevor du ihn löschst.',

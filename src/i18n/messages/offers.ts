@@ -39,7 +39,7 @@ export const offers = defineMessages({
       deadline: 'Give notice by {{date}}',
       phoneDelivery: 'You get a notification four weeks, a week and a day before.',
       browserDelivery:
-        'From four weeks before, the app shows a reminder when you open it. A browser can’t send notifications.',
+        'From four weeks before, the app shows a reminder when you open it. A browser cannot send notifications.',
       reminderOn: 'The reminder starts four weeks before',
       reminderOff: 'No more reminders',
       passed: 'The last day to give notice was {{date}}',
@@ -75,7 +75,7 @@ export const offers = defineMessages({
     same: 'Etwa gleichauf mit deinem Vertrag',
     withoutBonus: 'Ohne den einmaligen Bonus: {{verdict}}.',
     additions: 'Zu den Preisen des Angebots kommt: {{names}}. Das änderst du unter „Mehr“.',
-    moreDescription: 'Grundpreis pro Tag oder Jahr, Stufen, Aufschläge, Steuer',
+    moreDescription: 'Grundpreis pro Tag oder Jahr, Stufen, Entgelte, Steuer',
     delete: 'Angebot löschen',
     deleted: 'Angebot gelöscht',
     tooEarly: 'Noch zu früh für einen Vergleich',
@@ -92,9 +92,10 @@ export const offers = defineMessages({
         month_other: '{{count}} Monate',
       },
       deadline: 'Kündbar bis {{date}}',
-      phoneDelivery: 'Du bekommst vier Wochen, eine Woche und einen Tag vorher eine Mitteilung.',
+      phoneDelivery:
+        'Du bekommst vier Wochen, eine Woche und einen Tag vorher eine Benachrichtigung.',
       browserDelivery:
-        'Ab vier Wochen vorher erinnert dich die App, wenn du sie öffnest. Ein Browser kann keine Mitteilungen senden.',
+        'Ab vier Wochen vorher erinnert dich die App, wenn du sie öffnest. Ein Browser kann keine Benachrichtigungen senden.',
       reminderOn: 'Die Erinnerung beginnt vier Wochen vorher',
       reminderOff: 'Keine weiteren Erinnerungen',
       passed: 'Der letzte Tag zum Kündigen war der {{date}}',

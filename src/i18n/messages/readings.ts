@@ -81,12 +81,12 @@ export const readings = defineMessages({
     lowerThanPrevious: {
       title: 'Niedriger als zuvor',
       message:
-        '{{value}} ist weniger als {{neighbor}} vom {{date}}. Bei einem Tippfehler: abbrechen und korrigieren.',
+        '{{value}} ist weniger als {{neighbor}} vom {{date}}. Ist es ein Tippfehler, brich ab und korrigiere ihn.',
     },
     higherThanNext: {
       title: 'Höher als der nächste Stand',
       message:
-        '{{value}} ist mehr als der spätere Stand {{neighbor}} vom {{date}}. Wenn Wert oder Datum nicht stimmen: abbrechen und korrigieren.',
+        '{{value}} ist mehr als der spätere Stand {{neighbor}} vom {{date}}. Stimmt der Wert oder das Datum nicht, brich ab und korrigiere es.',
     },
     unusuallyHigh: {
       title: 'Viel mehr als sonst',

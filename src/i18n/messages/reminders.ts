@@ -65,7 +65,7 @@ export const reminders = defineMessages({
     settingsHint: 'Täglich, wöchentlich oder monatlich',
     add: 'Neue Erinnerung',
     addFor: 'Neue Erinnerung für {{name}}',
-    edit: 'Erinnerung ändern',
+    edit: 'Erinnerung bearbeiten',
     delete: 'Erinnerung löschen',
     deleted: 'Erinnerung gelöscht',
     none: 'Keine Erinnerung',
@@ -113,7 +113,7 @@ export const reminders = defineMessages({
       message:
         'Fällige Zähler markiert die App. Für einen Hinweis bei geschlossener App speicherst du deine Erinnerungen als Datei und öffnest sie im Kalender.',
       save: 'Kalenderdatei speichern',
-      fileName: 'Zähler Erinnerungen',
+      fileName: 'Ableseerinnerungen',
       summary: 'Zähler ablesen: {{name}}',
     },
   },

@@ -77,7 +77,7 @@ export const report = defineMessages({
     acrossExchange: 'Mit Zählerwechsel',
     periodTitles: { month: 'Monat für Monat', year: 'Jahr für Jahr' },
     billTitle: 'Abrechnung {{period}}',
-    billToDate: 'Bis zur Ablesung vom {{date}}',
+    billToDate: 'Bis zum Stand vom {{date}}',
     billForecast: 'Prognose für den ganzen Zeitraum: {{balance}}.',
     oldFinal: 'Wechsel: alter Zähler',
     newStart: 'Wechsel: neuer Zähler',

@@ -46,7 +46,7 @@ export const restore = defineMessages({
   },
   de: {
     title: 'Wiederherstellen',
-    hint: 'Vom Gerät, aus Cloud oder Datei',
+    hint: 'Von diesem Gerät, aus der Cloud oder aus einer Datei',
     fromElsewhere: 'Von einem anderen Gerät',
     enterCode: 'Code eingeben',
     enterCodeHint: 'Dein Wiederherstellungscode holt deine Daten aus der Cloud zurück',

@@ -28,7 +28,7 @@ export const savings = defineMessages({
     noExcess: 'Kein Monat über deinem Bestwert',
     comparison: '{{use}} statt {{bestUse}} im Jahr {{year}}',
     noPrice: 'Kein Preis',
-    showAll: 'Alle {{monthCount}} Monate zeigen',
+    showAll: 'Alle {{monthCount}} Monate anzeigen',
     empty: {
       title: 'Noch nichts zu vergleichen',
       message:

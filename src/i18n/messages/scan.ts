@@ -69,7 +69,8 @@ export const scan = defineMessages({
     loadingModel: 'Die Texterkennung wird geladen. Beim ersten Mal dauert das einen Moment.',
     recognizing: 'Ziffern werden gelesen …',
     chooseValue: 'Welchen Stand zeigt der Zähler?',
-    chooseValueHint: 'Tippe auf den passendsten Wert. Vor dem Speichern kannst du ihn korrigieren.',
+    chooseValueHint:
+      'Tippe auf den Wert, der am besten passt. Vor dem Speichern kannst du ihn korrigieren.',
     illegible: {
       title: 'Kein Zählerstand erkannt',
       message:
@@ -77,20 +78,20 @@ export const scan = defineMessages({
     },
     recognitionFailed: {
       title: 'Das Foto ließ sich nicht auswerten',
-      message: 'Versuche es noch einmal oder tippe den Stand ein.',
+      message: 'Versuche es erneut oder tippe den Stand ein.',
     },
     modelFailed: {
       title: 'Die Texterkennung wurde nicht geladen',
       message:
-        'Der erste Scan im Browser braucht Internet. Versuche es noch einmal oder tippe den Stand ein.',
+        'Der erste Scan im Browser braucht Internet. Versuche es erneut oder tippe den Stand ein.',
     },
-    captureFailed: 'Die Kamera hat kein Foto aufgenommen. Versuche es noch einmal.',
+    captureFailed: 'Die Kamera hat kein Foto aufgenommen. Versuche es erneut.',
     pickFailed:
       'Diese Datei ließ sich nicht als Bild öffnen. Wähle ein Foto im Format JPEG oder PNG.',
     cameraFailed: {
       title: 'Die Kamera startet nicht',
       message:
-        'Vielleicht nutzt sie gerade eine andere App. Du kannst auch ein Foto auswählen oder den Stand eintippen.',
+        'Vielleicht nutzt eine andere App sie gerade. Du kannst auch ein Foto auswählen oder den Stand eintippen.',
     },
     permission: {
       title: 'Kein Zugriff auf die Kamera',

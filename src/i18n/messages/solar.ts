@@ -12,7 +12,7 @@ export const solar = defineMessages({
     },
     setup: {
       title: 'Set up solar',
-      description: 'Import, export and generation in one go',
+      description: 'Import, feed-in and generation in one go',
       introduction:
         'From these three meters the app works out how much of your solar power you use yourself, and what your house uses in all.',
       hints: {
@@ -128,7 +128,7 @@ export const solar = defineMessages({
     addPrice: 'Preis eintragen: {{name}}',
     noData: 'Für diese Zeit haben nicht alle Zähler Stände. Wähle einen anderen Zeitraum.',
     empty: {
-      title: 'Lies alle drei Zähler zweimal ab',
+      title: 'Lies jeden Zähler zweimal ab',
       message:
         'Sobald jeder zwei Stände hat, siehst du hier Autarkie, Einspeisevergütung und die Kosten unterm Strich. Frühere Stände zählen auch.',
     },

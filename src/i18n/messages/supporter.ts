@@ -55,7 +55,7 @@ export const supporter = defineMessages({
     intro:
       'Alle Funktionen sind kostenlos. Wenn dir die App hilft, kannst du ihre Entwicklung und ihre Server mit einem monatlichen Beitrag unterstützen. Er schaltet nichts frei.',
     thanks: 'Danke für deine Unterstützung',
-    tierName: 'Supporter {{tier}}',
+    tierName: 'Unterstützer {{tier}}',
     state: {
       freeOffer: 'Dein Gratismonat endet am {{date}}. Er verlängert sich nicht.',
       renewing: 'Verlängert sich am {{date}}.',

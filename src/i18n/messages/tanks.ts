@@ -71,7 +71,7 @@ export const tanks = defineMessages({
     level: 'Füllstand',
     addLevel: 'Füllstand eintragen',
     addLevelFor: 'Füllstand für {{name}} eintragen',
-    editLevel: 'Füllstand ändern',
+    editLevel: 'Füllstand bearbeiten',
     listTitle: 'Füllstände und Lieferungen',
     emptyList:
       'Trage zum Start den heutigen Füllstand ein. Ab dem zweiten siehst du den Verbrauch.',
@@ -99,7 +99,7 @@ export const tanks = defineMessages({
       listTitle: 'Lieferungen',
       add: 'Lieferung eintragen',
       addMissing: 'Lieferung nachtragen',
-      edit: 'Lieferung ändern',
+      edit: 'Lieferung bearbeiten',
       delete: 'Lieferung löschen',
       deleted: 'Lieferung gelöscht',
       saveLevelAndAdd: 'Speichern und Lieferung eintragen',

@@ -58,7 +58,7 @@ export const vehicles = defineMessages({
   de: {
     add: 'Tanken eintragen',
     addFor: 'Tanken für {{name}} eintragen',
-    edit: 'Tankvorgang ändern',
+    edit: 'Tankvorgang bearbeiten',
     delete: 'Tankvorgang löschen',
     deleted: 'Tankvorgang gelöscht',
     listTitle: 'Tankvorgänge',
@@ -82,7 +82,7 @@ export const vehicles = defineMessages({
     onAverage: 'im Schnitt',
     needsTwoFull: 'Die Auswertung erscheint nach dem zweiten Volltanken.',
     economy: 'Verbrauch',
-    lastEconomy: 'Letzte Füllung',
+    lastEconomy: 'Letzter Tankvorgang',
     cost: { km: 'Kosten je 100 km', mi: 'Kosten je Meile' },
     distance: 'Gemessene Strecke',
     fallingOdometer:

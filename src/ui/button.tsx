@@ -79,6 +79,7 @@ export function IconButton({ label, icon, color, style, ...props }: IconButtonPr
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

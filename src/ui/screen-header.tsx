@@ -1,15 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './button';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { spacing } from './theme';
 import { useBackButton } from './use-back-button';
+import { useScreenFocus } from './use-screen-focus';
+
+/** The title is already large. Above this scale, one German word is wider than a phone. */
+const MAX_TITLE_SCALE = 1.4;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -31,13 +35,20 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   useBackButton(useIsFocused() ? onBack : undefined);
+  const titleRef = useRef<View>(null);
+  useScreenFocus(titleRef);
   return (
     <Row gap="none" style={styles.header}>
       {!isTab && (
         <IconButton label={t('common.back')} icon={ArrowLeft} onPress={onBack ?? navigateBack} />
       )}
-      <Column gap="none" fill style={{ paddingLeft: isTab ? spacing.lg : spacing.xs }}>
-        <Text role="heading" variant={isTab ? 'headlineMedium' : 'titleLarge'} numberOfLines={2}>
+      <View ref={titleRef} style={[styles.title, { paddingLeft: isTab ? spacing.lg : spacing.xs }]}>
+        <Text
+          role="heading"
+          variant={isTab ? 'headlineMedium' : 'titleLarge'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -45,7 +56,7 @@ export function ScreenHeader({
             {subtitle}
           </Text>
         ) : null}
-      </Column>
+      </View>
       {actions}
     </Row>
   );
@@ -53,4 +64,6 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 64, padding: spacing.xs },
+  // The title can have the focus, but is not a control.
+  title: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
 });

@@ -1,7 +1,7 @@
 import type { KeyboardEvent } from 'react';
 import type { PressableProps } from 'react-native';
 
-const CHECKABLE_ROLES: PressableProps['role'][] = ['checkbox', 'radio', 'switch'];
+const SELECTABLE_ROLES: PressableProps['role'][] = ['checkbox', 'radio', 'switch', 'tab'];
 
 function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
   if (event.key !== ' ') return;
@@ -11,5 +11,5 @@ function clickOnSpace(event: KeyboardEvent<HTMLElement>): void {
 
 /** react-native-web activates only the role `button` with the space key. */
 export function getSpaceKeyProps(role: PressableProps['role']): object {
-  return CHECKABLE_ROLES.includes(role) ? { onKeyDown: clickOnSpace } : {};
+  return SELECTABLE_ROLES.includes(role) ? { onKeyDown: clickOnSpace } : {};
 }

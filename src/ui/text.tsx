@@ -35,5 +35,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  // Without minWidth, a browser lets a long word overflow its row. A phone breaks the word.
+  text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
 });

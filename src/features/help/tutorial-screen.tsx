@@ -1,14 +1,16 @@
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../ui/button';
+import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Row } from '../../ui/layout';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { spacing, useAppTheme } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import {
   BackupIllustration,
   BillIllustration,
@@ -55,9 +57,7 @@ export function TutorialScreen(): ReactElement {
     <Screen
       title={t('tutorial.title')}
       subtitle={t('tutorial.position', { position: stepIndex + 1, total: STEPS.length })}
-      actions={
-        !isLastStep && <Button variant="text" label={t('tutorial.skip')} onPress={navigateBack} />
-      }
+      actions={!isLastStep && <SkipButton />}
       footer={footer}
     >
       <View aria-live="polite" style={styles.step}>
@@ -72,6 +72,17 @@ export function TutorialScreen(): ReactElement {
         />
       </View>
     </Screen>
+  );
+}
+
+/** With large text, a visible label would leave no room for the title. */
+function SkipButton(): ReactElement {
+  const { t } = useTranslation();
+  const props = { label: t('tutorial.skip'), onPress: navigateBack };
+  return useHasLargeText() ? (
+    <IconButton icon={X} {...props} />
+  ) : (
+    <Button variant="text" {...props} />
   );
 }
 

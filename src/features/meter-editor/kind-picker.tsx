@@ -9,6 +9,7 @@ import { MeterAvatar } from '../../ui/meter-avatar';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 
 interface KindPickerProps {
   value: MeterKind;
@@ -18,6 +19,7 @@ interface KindPickerProps {
 export function KindPicker({ value, onChange }: KindPickerProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const flexBasis = useHasLargeText() ? '45%' : '30%';
   return (
     <FieldFrame label={t('meterEditor.kind')}>
       <Row role="radiogroup" aria-label={t('meterEditor.kind')} align="stretch" wrap>
@@ -30,6 +32,7 @@ export function KindPicker({ value, onChange }: KindPickerProps): ReactElement {
             style={[
               styles.tile,
               {
+                flexBasis,
                 backgroundColor: colors.surface,
                 borderColor: kind === value ? colors.primary : colors.surface,
               },
@@ -47,8 +50,6 @@ export function KindPicker({ value, onChange }: KindPickerProps): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
-    flexBasis: '30%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,

@@ -34,7 +34,7 @@ export function openBackdatedReadingForm(meterId: string, backdatedTo: Instant):
 
 export function useRouteBackdatedTime(): Instant | null {
   const instant = Number(useLocalSearchParams<{ backdatedTo?: string }>().backdatedTo);
-  return instantSchema.isValidSync(instant) ? instant : null;
+  return instant > 0 && instantSchema.isValidSync(instant) ? instant : null;
 }
 
 export function openScan(meterId: string): void {

@@ -19,7 +19,16 @@ import { useDevice } from './services';
 import { StartupProblemScreen, type StartupProblem } from './startup-problem-screen';
 import { HOUSEHOLD_QUERY_KEY, HouseholdContext, StoreContext } from './store-context';
 
+/**
+ * The router mounts the root layout again when the browser goes back to a page from before a
+ * reload. A second Store on the same connection would interleave its transactions with the first.
+ */
+const storesByDevice = new WeakMap<Device, Store>();
+
 async function openStore(device: Device, onBlocked: () => void): Promise<Store> {
+  const existingStore = storesByDevice.get(device);
+  if (existingStore) return existingStore;
+
   const { timeZone, currency } = device.getRegion();
   const connection = await device.openDatabase(await getDatabaseName(device), onBlocked);
   const store = await Store.open(connection, {
@@ -27,6 +36,7 @@ async function openStore(device: Device, onBlocked: () => void): Promise<Store> 
     getCurrentTime: Date.now,
   });
   await preserveSettings(store, device.openDirectory);
+  storesByDevice.set(device, store);
   return store;
 }
 

@@ -3,6 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useTranslation } from 'react-i18next';
 
 import { usePrompt } from '../overlay/prompt';
+import { useHistoryGuard } from './use-history-guard';
 import { useUnloadWarning } from './use-unload-warning';
 
 /** Asks before any navigation that would discard unsaved input. */
@@ -11,15 +12,19 @@ export function useDiscardGuard(hasUnsavedInput: boolean): void {
   const navigation = useNavigation();
   const showPrompt = usePrompt();
 
-  useUnloadWarning(hasUnsavedInput);
-  usePreventRemove(hasUnsavedInput, ({ data }) => {
-    void showPrompt({
+  const confirmDiscard = async (): Promise<boolean> => {
+    const choice = await showPrompt({
       title: t('form.discardTitle'),
       message: t('form.discardMessage'),
       choices: [{ value: 'discard', label: t('form.discard'), variant: 'destructive' }],
       cancelLabel: t('form.keepEditing'),
-    }).then((choice) => {
-      if (choice) navigation.dispatch(data.action);
     });
+    return choice === 'discard';
+  };
+
+  useUnloadWarning(hasUnsavedInput);
+  useHistoryGuard(hasUnsavedInput, confirmDiscard);
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 }

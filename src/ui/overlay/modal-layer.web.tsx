@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 import type { ModalLayerProps } from './modal-layer';
@@ -7,6 +7,14 @@ import { OverlaysHiddenContext } from './overlays-hidden-context';
 /** In a browser, Modal traps the keyboard focus and closes on Escape. */
 export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): ReactElement {
   const isHidden = useContext(OverlaysHiddenContext);
+  // Modal records the opener after `autoFocus` has moved the focus, and so cannot restore it.
+  const [opener] = useState(() => document.activeElement as HTMLElement);
+  useEffect(
+    () => () => {
+      if (document.activeElement === document.body) opener.focus();
+    },
+    [opener],
+  );
   return (
     <Modal transparent visible={!isHidden} aria-label={label} onRequestClose={onDismiss}>
       {children}

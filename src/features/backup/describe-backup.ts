@@ -7,18 +7,17 @@ import { CloudError, type CloudErrorCode } from '../../cloud/cloud-error';
 import { DecryptionError } from '../../cloud/keys/household-keys';
 import { InvalidBatchError } from '../../cloud/sync/batch-format';
 import { describeWriteFailure } from '../../i18n/describe-failure';
+import { formatCount } from '../../i18n/format-count';
 import type { Formatter } from '../../i18n/formatter';
 
 /** "2 meters, 1,250 readings". */
 export function describeContents(
   t: TFunction,
-  { formatNumber }: Formatter,
+  formatter: Formatter,
   counts: Pick<BackupHeader, 'meterCount' | 'readingCount'>,
 ): string {
   return (['meterCount', 'readingCount'] as const)
-    .map((name) =>
-      t(`restore.${name}`, { count: counts[name], number: formatNumber(counts[name]) }),
-    )
+    .map((name) => t(`restore.${name}`, formatCount(formatter, counts[name])))
     .join(', ');
 }
 

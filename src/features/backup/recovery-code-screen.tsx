@@ -1,18 +1,13 @@
-import { utf8fromString } from '@exodus/bytes/utf8.js';
-import Copy from 'lucide-react-native/icons/copy';
 import RotateCcwKey from 'lucide-react-native/icons/rotate-ccw-key';
-import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
 
 import { SAVED_CODE_ID } from '../../cloud/backup/backup-settings';
 import type { CloudCommands } from '../../cloud/backup/cloud-commands';
 import { CLOUD_MODE } from '../../cloud/cloud-mode';
-import { toFileName } from '../../domain/file-name';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
@@ -20,17 +15,13 @@ import { usePrompt } from '../../ui/overlay/prompt';
 import { useSnackbar } from '../../ui/overlay/snackbar';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { spacing } from '../../ui/theme';
-import { useDevice } from '../shell/services';
 import { useDeviceSetting } from '../shell/store-context';
 import { useWrite } from '../shell/use-write';
 import { useBackupContext, useHouseholdKeysQuery } from './backup-context';
 import { CloudNotSetUp } from './cloud-not-set-up';
 import { describeBackupFailure } from './describe-backup';
+import { RecoveryCodeCard } from './recovery-code-card';
 import { useCloudCommand } from './use-cloud-command';
-import { useFailurePrompt } from './use-failure-prompt';
-
-const GROUPS_PER_LINE = 4;
 
 export function RecoveryCodeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -74,50 +65,6 @@ export function RecoveryCodeScreen(): ReactElement {
   );
 }
 
-export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
-  const { t } = useTranslation();
-  const device = useDevice();
-  const showSnackbar = useSnackbar();
-  const showFailure = useFailurePrompt(t('form.saveFailed'));
-  const groups = code.split('-');
-  const lines = [groups.slice(0, GROUPS_PER_LINE), groups.slice(GROUPS_PER_LINE)];
-
-  const shareCode = (): Promise<void> => {
-    const appName = t('common.appName');
-    return device.shareFile({
-      name: toFileName(`${appName} ${t('recoveryCode.title')}`, 'txt'),
-      mimeType: 'text/plain',
-      bytes: utf8fromString(t('recoveryCode.fileText', { appName, code })),
-    });
-  };
-  const copyCode = async (): Promise<void> => {
-    if (await device.copyText(code)) showSnackbar(t('recoveryCode.copied'));
-  };
-  return (
-    <Card>
-      <Text selectable variant="titleLarge" style={styles.code}>
-        {lines.map((line) => line.join('-')).join('\n')}
-      </Text>
-      <Row wrap>
-        <Button
-          variant="secondary"
-          icon={Share2}
-          label={t('recoveryCode.share')}
-          onPress={() => void shareCode().catch(showFailure)}
-          style={styles.action}
-        />
-        <Button
-          variant="secondary"
-          icon={Copy}
-          label={t('recoveryCode.copy')}
-          onPress={() => void copyCode().catch(showFailure)}
-          style={styles.action}
-        />
-      </Row>
-    </Card>
-  );
-}
-
 function ChangeCodeCard({ commands }: { commands: CloudCommands }): ReactElement {
   const { t } = useTranslation();
   const { runCommand, isRunning } = useCloudCommand();
@@ -147,13 +94,3 @@ function ChangeCodeCard({ commands }: { commands: CloudCommands }): ReactElement
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  code: {
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    lineHeight: 36,
-    paddingVertical: spacing.sm,
-    textAlign: 'center',
-  },
-  action: { flexGrow: 1 },
-});

@@ -11,8 +11,8 @@ import { Card, Section } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { useSnackbar } from '../../ui/overlay/snackbar';
 import { Text } from '../../ui/text';
+import { useToday } from '../shell/use-today';
 import { useWrite } from '../shell/use-write';
-import { useToday } from './use-today';
 
 interface AdvanceCardProps {
   contract: Contract;

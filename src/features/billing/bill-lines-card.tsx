@@ -5,9 +5,9 @@ import type { BillingSubject } from '../../domain/billing/projected-cost';
 import type { Statement } from '../../domain/billing/statement';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card, Section } from '../../ui/card';
+import { FigureRow } from '../../ui/figure-row';
 import { SegmentedControl } from '../../ui/form/segmented-control';
 import { listBillRows } from './bill-rows';
-import { FigureRow } from './figure-row';
 
 interface BillLinesCardProps {
   subject: BillingSubject;

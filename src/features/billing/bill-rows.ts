@@ -11,19 +11,12 @@ import { getPaymentSign } from '../../domain/billing/price-spans';
 import type { BillingSubject } from '../../domain/billing/projected-cost';
 import type { Settlement } from '../../domain/billing/statement';
 import { toMicros } from '../../domain/numbers/micros';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { formatPrice } from '../../i18n/format-price';
 import type { Formatter } from '../../i18n/formatter';
-import { appendTariffName } from '../readings/tariff-inputs';
+import type { LabeledFigure } from '../../ui/figure-row';
 
 const QUANTITY_DECIMALS = 3;
-
-/** One row of a bill, as text. */
-export interface BillRow {
-  label: string;
-  details?: string[];
-  value: string;
-  isTotal?: boolean;
-}
 
 /** Selects the wording: a feed-in contract earns what another one costs. */
 export function getDirection(contract: Pick<Contract, 'isFeedIn'>): 'feedIn' | 'supply' {
@@ -74,11 +67,11 @@ export function listBillRows(
   formatter: Formatter,
   subject: BillingSubject,
   { bill }: Pick<Settlement, 'bill'>,
-): BillRow[] {
+): LabeledFigure[] {
   const { contract } = subject;
   const formatCost = (cost: Money): string =>
     formatter.formatMoney(getPaymentSign(contract) * cost);
-  const rows: BillRow[] = bill.lines.map((line) => ({
+  const rows: LabeledFigure[] = bill.lines.map((line) => ({
     label: describeItem(t, contract, line.item),
     details: listLineDetails(t, formatter, subject, line),
     value: formatCost(line.amount),
@@ -99,7 +92,7 @@ export function createPaidRow(
   { formatMoney }: Formatter,
   contract: Contract,
   { advances, paid }: Settlement,
-): BillRow {
+): LabeledFigure {
   const advanceTerms = rollups(
     advances,
     (group) => group.length,
@@ -117,7 +110,7 @@ export function createRunningBalanceRow(
   t: TFunction,
   { formatMoney }: Formatter,
   { balance }: Settlement,
-): BillRow {
+): LabeledFigure {
   const { type, amount } = classifyBalance(balance, true);
   return {
     label: t('billing.balance'),

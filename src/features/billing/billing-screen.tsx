@@ -20,6 +20,7 @@ import { Text } from '../../ui/text';
 import { DeadlineNotices } from '../offers/deadline-notices';
 import { TariffSection } from '../offers/tariff-section';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { useToday } from '../shell/use-today';
 import { AdvanceCard } from './advance-card';
 import { BillLinesCard } from './bill-lines-card';
 import { openContractEditor, useRouteContract } from './billing-routes';
@@ -27,7 +28,6 @@ import { CostBars } from './cost-bars';
 import { describeOutlook } from './describe-billing';
 import { MissingStartNotice } from './missing-start-notice';
 import { ProjectionCard, ToDateCard } from './settlement-card';
-import { useToday } from './use-today';
 
 export function BillingScreen(): ReactElement {
   const subject = useRouteContract();

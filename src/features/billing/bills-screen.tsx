@@ -20,15 +20,16 @@ import { SelectSheet } from '../../ui/form/select-sheet';
 import { ResponsiveGrid } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
+import { openNewMeterForm } from '../meters/meter-routes';
 import { DeadlineNotices } from '../offers/deadline-notices';
 import { useHousehold } from '../shell/store-context';
 import { useCurrentTime } from '../shell/use-current-time';
+import { useToday } from '../shell/use-today';
 import { HouseholdSolarLinks } from '../solar/solar-links';
 import { openNewContractForm } from './billing-routes';
 import { ContractCard } from './contract-card';
 import { describeSavings } from './describe-billing';
 import { HouseholdBalanceCard } from './household-balance-card';
-import { useToday } from './use-today';
 
 export function BillsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -90,7 +91,7 @@ function AddContractButton({ variant }: { variant: ButtonVariant }): ReactElemen
         variant={variant}
         icon={Plus}
         label={t('billing.empty.addMeter')}
-        onPress={() => router.navigate('/meters/new')}
+        onPress={openNewMeterForm}
       />
     );
   }

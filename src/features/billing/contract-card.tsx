@@ -7,6 +7,7 @@ import { getBillingPeriod } from '../../domain/billing/billing-periods';
 import type { CurrentBilling } from '../../domain/billing/household-balance';
 import { getStatement } from '../../domain/billing/statement';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Row } from '../../ui/layout';
@@ -31,7 +32,7 @@ export function ContractCard({ billing }: { billing: CurrentBilling }): ReactEle
           <Column gap="none" fill>
             <Text variant="titleMedium">{meter.name}</Text>
             <Text tone="muted">
-              {[contract.name, describeTerm(t, formatter, contract)].filter(Boolean).join(' · ')}
+              {joinDetails([contract.name, describeTerm(t, formatter, contract)])}
             </Text>
           </Column>
           <Icon source={ChevronRight} size={18} tone="muted" />

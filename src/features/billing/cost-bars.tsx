@@ -5,9 +5,9 @@ import { getPaymentSign } from '../../domain/billing/price-spans';
 import type { BillingSubject } from '../../domain/billing/projected-cost';
 import type { Projection } from '../../domain/billing/statement';
 import { useMeterColors } from '../../ui/meter-colors';
+import { MoneyBars } from '../../ui/money-bars';
 import { useAppTheme } from '../../ui/theme';
 import { getDirection } from './bill-rows';
-import { MoneyBars } from './money-bars';
 
 interface CostBarsProps {
   subject: BillingSubject;

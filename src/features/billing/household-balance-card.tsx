@@ -14,8 +14,8 @@ import { useFormatter } from '../../i18n/formatter-context';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useHousehold } from '../shell/store-context';
+import { useToday } from '../shell/use-today';
 import { TONE_BY_OUTCOME } from './describe-billing';
-import { useToday } from './use-today';
 
 interface PressProps {
   onPress?: () => void;

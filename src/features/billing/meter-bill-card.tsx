@@ -11,9 +11,9 @@ import { useFormatter } from '../../i18n/formatter-context';
 import { Card } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { useHousehold } from '../shell/store-context';
+import { useToday } from '../shell/use-today';
 import { openBilling, openNewContractForm } from './billing-routes';
 import { describeOutlook } from './describe-billing';
-import { useToday } from './use-today';
 
 /** Summarizes the meter's current bill, or offers to add a contract. */
 export function MeterBillCard({ meter }: { meter: Meter }): ReactElement | null {

@@ -12,6 +12,7 @@ import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
+import { FigureRow } from '../../ui/figure-row';
 import { Column, ResponsiveGrid, Row } from '../../ui/layout';
 import { MeterAvatar } from '../../ui/meter-avatar';
 import { Screen } from '../../ui/screen';
@@ -19,7 +20,6 @@ import { Text } from '../../ui/text';
 import { useHousehold } from '../shell/store-context';
 import { useCurrentTime } from '../shell/use-current-time';
 import { describeSavings } from './describe-billing';
-import { FigureRow } from './figure-row';
 
 const COLLAPSED_MONTH_COUNT = 3;
 

@@ -9,9 +9,9 @@ import type { BillingSubject } from '../../domain/billing/projected-cost';
 import type { Projection, Settlement } from '../../domain/billing/statement';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card, Section } from '../../ui/card';
+import { FigureRow } from '../../ui/figure-row';
 import { createPaidRow, createRunningBalanceRow, getDirection } from './bill-rows';
 import { describeBalance, describeLikelyRange } from './describe-billing';
-import { FigureRow } from './figure-row';
 
 interface SettlementProps<Figures extends Settlement> {
   subject: BillingSubject;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { ChartId } from '../../domain/charts/chart-catalog';
-import { openDestination } from '../shell/navigation-bars';
+import { openDestination } from '../shell/destinations';
 import { useStore } from '../shell/store-context';
 import { useWrite } from '../shell/use-write';
 import { CHART_SELECTION } from './chart-selection';

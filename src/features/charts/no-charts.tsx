@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChartSubject } from '../../domain/charts/chart-subject';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { openReadingForm } from '../meters/meter-routes';
+import { openNewMeterForm, openReadingForm } from '../meters/meter-routes';
 import { LABELS_BY_MODE } from '../meters/mode-labels';
 
 /** For a household without meters, and for a subject without consumption. */
@@ -19,10 +18,7 @@ export function NoCharts({ subject }: { subject: ChartSubject | undefined }): Re
         title={t('charts.noMeters.title')}
         message={t('charts.noMeters.message')}
       >
-        <Button
-          label={t('charts.noMeters.action')}
-          onPress={() => router.navigate('/meters/new')}
-        />
+        <Button label={t('charts.noMeters.action')} onPress={openNewMeterForm} />
       </EmptyState>
     );
   }

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import type { IconSource } from '../../ui/icon';
+import { openNewMeterForm } from '../meters/meter-routes';
 
 interface NoMetersStateProps {
   icon: IconSource;
@@ -15,7 +15,7 @@ export function NoMetersState({ icon, message }: NoMetersStateProps): ReactEleme
   const { t } = useTranslation();
   return (
     <EmptyState icon={icon} title={t('export.empty.title')} message={message}>
-      <Button label={t('billing.empty.addMeter')} onPress={() => router.navigate('/meters/new')} />
+      <Button label={t('billing.empty.addMeter')} onPress={openNewMeterForm} />
     </EmptyState>
   );
 }

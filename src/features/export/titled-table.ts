@@ -7,10 +7,6 @@ interface TitledTable extends Pick<TableBlock, 'columns' | 'rows'> {
   subtitle?: string;
 }
 
-export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 export function createTitledTable(t: TFunction, table: TitledTable): PdfBlock[] {
   const { title, subtitle, columns, rows } = table;
   const continuationTitle = t('report.continued', { title });

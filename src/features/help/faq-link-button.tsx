@@ -8,8 +8,7 @@ import { METER_PLACEHOLDER, type FaqLink } from '../../i18n/faq/faq-entry';
 import { Button } from '../../ui/button';
 import { toMeterOption } from '../../ui/form/meter-option';
 import { SelectSheet } from '../../ui/form/select-sheet';
-import { DESTINATIONS } from '../shell/destinations';
-import { openDestination } from '../shell/navigation-bars';
+import { DESTINATIONS, openDestination } from '../shell/destinations';
 import { useHousehold } from '../shell/store-context';
 
 function openPath(path: string): void {

@@ -2,13 +2,13 @@ import type { TFunction } from 'i18next';
 
 import type { ImportQuestion } from '../../domain/import/analyze-import';
 import {
+  ImportRefusal,
   MAX_COLUMN_COUNT,
   MAX_FILE_BYTES,
   MAX_ROW_COUNT,
   MAX_SERIES_COUNT,
   MAX_UNPACKED_BYTES,
   MEGABYTE,
-  ImportRefusal,
 } from '../../domain/import/refusal';
 import type { ImportSeries } from '../../domain/import/series/import-series';
 import type { MeterKind, MeterMode } from '../../domain/meters/meter';
@@ -25,14 +25,6 @@ export function formatLimits({ formatNumber }: Formatter): Record<LimitName, str
     maxMegabytes: formatNumber(MAX_FILE_BYTES / MEGABYTE),
     maxUnpackedMegabytes: formatNumber(MAX_UNPACKED_BYTES / MEGABYTE),
   };
-}
-
-/** `count` selects the plural form, and `number` is the text that a message shows. */
-export function formatCount(
-  { formatNumber }: Formatter,
-  count: number,
-): { count: number; number: string } {
-  return { count, number: formatNumber(count) };
 }
 
 export function describeReadFailure(t: TFunction, formatter: Formatter, error: unknown): string {

@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { SelectSheet } from '../../ui/form/select-sheet';
 import { SwitchField } from '../../ui/form/switch-field';
 import { Notice } from '../../ui/notice';
-import { PagedList } from './paged-list';
+import { PagedList } from '../../ui/paged-list';
 import type { ImportDraft } from './use-import-draft';
 
 const INITIAL_FINDING_COUNT = 3;

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatCount } from '../../i18n/format-count';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button, IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -12,7 +13,6 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { formatCount } from './describe-import';
 import { FormatSettings } from './format-settings';
 import { QuestionCard } from './question-card';
 import { ResultStep } from './result-step';

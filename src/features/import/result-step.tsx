@@ -6,7 +6,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportPlan } from '../../domain/import/plan/plan-import';
+import { formatCount } from '../../i18n/format-count';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
@@ -14,7 +16,6 @@ import { MeterAvatar } from '../../ui/meter-avatar';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { formatCount } from './describe-import';
 import { SkippedRowList } from './skipped-row-list';
 
 interface ResultStepProps {
@@ -72,7 +73,7 @@ export function ResultStep({
               key={meter.id}
               leading={<MeterAvatar meter={meter} />}
               title={meter.name}
-              description={facts.filter(Boolean).join(' · ')}
+              description={joinDetails(facts)}
               onPress={() => router.dismissTo(`/meters/${meter.id}`)}
             />
           );

@@ -9,7 +9,9 @@ import { getValueFactor } from '../../domain/import/plan/targets';
 import { isPurchaseKind, type ImportSeries } from '../../domain/import/series/import-series';
 import { KIND_DEFAULTS } from '../../domain/meters/meter';
 import { getReadingUnit } from '../../domain/tanks/tank-settings';
+import { formatCount } from '../../i18n/format-count';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Card } from '../../ui/card';
 import { SwitchRow } from '../../ui/form/switch-field';
 import { Icon } from '../../ui/icon';
@@ -17,7 +19,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { MeterAvatar } from '../../ui/meter-avatar';
 import { spacing } from '../../ui/theme';
-import { formatCount, getColumnTitle } from './describe-import';
+import { getColumnTitle } from './describe-import';
 import { FindingList } from './finding-list';
 import { SeriesChart } from './series-chart';
 import { SeriesKindField, TargetFields } from './target-fields';
@@ -44,7 +46,7 @@ export function SeriesCard({
     <Card isList>
       <SwitchRow
         label={getColumnTitle(t, series.name, series.columnIndex)}
-        hint={facts.filter(Boolean).join(' · ')}
+        hint={joinDetails(facts)}
         value={assignment !== undefined}
         onChange={(isSelected) => draft.setChoice('isSelected', series.id, isSelected)}
       />
@@ -87,7 +89,7 @@ function TargetSection({ draft, assignment, counter }: TargetSectionProps): Reac
         aria-expanded={isOpen}
         leading={<MeterAvatar meter={meter} />}
         title={t('import.target.summary', { name: meter.name })}
-        description={facts.filter(Boolean).join(' · ')}
+        description={joinDetails(facts)}
         trailing={<Icon source={isOpen ? ChevronUp : ChevronDown} tone="muted" />}
         onPress={() => setIsOpen(!isOpen)}
       />

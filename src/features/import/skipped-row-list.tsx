@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { ImportPlan } from '../../domain/import/plan/plan-import';
 import type { SkippedRow } from '../../domain/import/series/import-series';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Card } from '../../ui/card';
 import { Column } from '../../ui/layout';
+import { PagedList } from '../../ui/paged-list';
 import { Text } from '../../ui/text';
-import { PagedList } from './paged-list';
 
 const INITIAL_ROW_COUNT = 5;
 const MAX_QUOTED_LENGTH = 40;
@@ -19,14 +20,12 @@ export function SkippedRowList({ plan }: { plan: ImportPlan }): ReactElement {
   const { formatNumber } = useFormatter();
   const rowsByReason = useMemo(() => groups(plan.skippedRows, ({ reason }) => reason), [plan]);
   const describeRow = ({ tableName, rowNumber, seriesName, text }: SkippedRow): string =>
-    [
+    joinDetails([
       tableName,
       t('import.rowNumber', { number: rowNumber }),
       plan.counters.length > 1 && seriesName,
       text && t('import.quoted', { text: text.slice(0, MAX_QUOTED_LENGTH) }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
 
   return (
     <Column gap="md">

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { OverlaysHiddenContext } from '../../ui/overlay/overlays-hidden-context';
+import { OverlaysHiddenContext } from '../../ui/overlay/overlay-contexts';
 import { useDevice } from '../shell/services';
 import { LockContext, useHasPin } from './lock-context';
 import { LockLayer } from './lock-layer';

@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { listTariffs } from '../../domain/meters/meter';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { FormField } from '../../ui/form/form-field';
 import { InstantField } from '../../ui/form/instant-field';
 import { NumberField } from '../../ui/form/number-field';
-import { appendTariffName } from '../readings/tariff-inputs';
 import type { MeterForm } from './meter-form';
 
 export function StartValueFields({

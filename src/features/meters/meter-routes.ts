@@ -14,6 +14,10 @@ export function useRouteMeter(): Meter | undefined {
 
 // These use `navigate` instead of `push`, so that a double tap opens one screen.
 
+export function openNewMeterForm(): void {
+  router.navigate('/meters/new');
+}
+
 export function openMeter(meterId: string): void {
   router.navigate(`/meters/${meterId}`);
 }

@@ -23,17 +23,15 @@ import { RecoveryCodeNotice } from '../backup/recovery-code-notice';
 import { HouseholdBalanceCard } from '../billing/household-balance-card';
 import { UpdateNotice } from '../browser-app/update-notice';
 import { TutorialOffer } from '../help/tutorial-offer';
+import { openImport } from '../import/import-routes';
 import { DeadlineNotices } from '../offers/deadline-notices';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
-import { openImport } from '../import/import-routes';
 import { useHousehold } from '../shell/store-context';
 import { HouseholdSolarLinks } from '../solar/solar-links';
 import { JoinButton } from '../sync/join-button';
 import { SyncNotices } from '../sync/sync-notices';
 import { MeterCard } from './meter-card';
-import { openMeter } from './meter-routes';
-
-const openNewMeterForm = (): void => router.navigate('/meters/new');
+import { openMeter, openNewMeterForm } from './meter-routes';
 
 export function MetersScreen(): ReactElement {
   const { t } = useTranslation();

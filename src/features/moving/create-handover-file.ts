@@ -1,10 +1,11 @@
 import type { SharedFile } from '../../device/files/file-types';
 import type { Meter } from '../../domain/meters/meter';
 import type { HandoverCounter, HandoverMeter } from '../../domain/moving/handover';
+import { joinDetails } from '../../i18n/join-details';
 import type { PdfBlock, TableCell, TableRow } from '../../ui/pdf/pdf-content';
 import { createPdfFile } from '../export/create-pdf-file';
 import type { ExportJob } from '../export/export-job';
-import { createTitledTable, joinDetails } from '../export/titled-table';
+import { createTitledTable } from '../export/titled-table';
 import type { MovingForm } from './moving-form';
 
 type HandoverDetails = Omit<MovingForm, 'groupKey'>;

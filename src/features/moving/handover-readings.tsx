@@ -6,15 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { isReadingMissing, type HandoverMeter } from '../../domain/moving/handover';
 import { createWallClock, type LocalDate } from '../../domain/time/local-date';
 import { toInstant } from '../../domain/time/time-zone';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Card, Section } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { MeterAvatar } from '../../ui/meter-avatar';
 import { Text } from '../../ui/text';
-import { joinDetails } from '../export/titled-table';
 import { openBackdatedReadingForm, openReadingForm } from '../meters/meter-routes';
-import { appendTariffName } from '../readings/tariff-inputs';
 
 const BACKDATED_READING_TIME = '12:00';
 

@@ -9,11 +9,11 @@ import type { OfferTerms } from '../../domain/offers/offer';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card } from '../../ui/card';
 import { useMeterColors } from '../../ui/meter-colors';
+import { MoneyBars } from '../../ui/money-bars';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { useAppTheme } from '../../ui/theme';
-import { MoneyBars } from '../billing/money-bars';
-import { useToday } from '../billing/use-today';
+import { useToday } from '../shell/use-today';
 import { describeAdvantage, type Verdict } from './describe-advantage';
 
 interface ComparisonCardProps {

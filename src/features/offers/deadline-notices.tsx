@@ -8,8 +8,8 @@ import { countDaysBetween } from '../../domain/time/local-date';
 import { useFormatter } from '../../i18n/formatter-context';
 import { DismissibleCard } from '../../ui/dismissible-card';
 import { useSnackbar } from '../../ui/overlay/snackbar';
-import { useToday } from '../billing/use-today';
 import { useHousehold } from '../shell/store-context';
+import { useToday } from '../shell/use-today';
 import { useWrite } from '../shell/use-write';
 import { openOfferForm } from './offer-routes';
 

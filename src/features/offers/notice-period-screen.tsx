@@ -26,12 +26,12 @@ import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
 import { useRouteContract } from '../billing/billing-routes';
-import { useToday } from '../billing/use-today';
-import { UndoableDeleteButton } from '../readings/delete-buttons';
-import { PermissionNotice } from '../reminders/delivery-notice';
+import { PermissionNotice } from '../reminders/permission-notice';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useStore } from '../shell/store-context';
+import { UndoableDeleteButton } from '../shell/undoable-delete-button';
+import { useToday } from '../shell/use-today';
 
 function createNoticePeriodSchema(
   t: TFunction,

@@ -11,11 +11,11 @@ import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
 import { useRouteContract } from '../billing/billing-routes';
 import { getPriceUnit } from '../billing/contract-editor/contract-form';
-import { useToday } from '../billing/use-today';
-import { UndoableDeleteButton } from '../readings/delete-buttons';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useStore } from '../shell/store-context';
+import { UndoableDeleteButton } from '../shell/undoable-delete-button';
+import { useToday } from '../shell/use-today';
 import { ComparisonCard } from './comparison-card';
 import { OfferFields } from './offer-fields';
 import {

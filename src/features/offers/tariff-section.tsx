@@ -13,7 +13,7 @@ import { getNoticeDeadline } from '../../domain/offers/notice-period';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card, Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-import { useToday } from '../billing/use-today';
+import { useToday } from '../shell/use-today';
 import { describeAdvantage } from './describe-advantage';
 import { openNoticePeriodForm, openOfferForm } from './offer-routes';
 

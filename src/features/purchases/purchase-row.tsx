@@ -5,6 +5,7 @@ import type { Meter } from '../../domain/meters/meter';
 import type { Purchase } from '../../domain/purchases/purchase';
 import { formatPurchaseCost } from '../../i18n/format-fuel';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Icon, type IconSource } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -46,7 +47,7 @@ export function PurchaseRow({
         {figure}
       </Row>
       <Row justify="space-between" wrap style={styles.line}>
-        <Text tone="muted">{details.filter(Boolean).join(' · ')}</Text>
+        <Text tone="muted">{joinDetails(details)}</Text>
         {cost !== null && <Text tone="muted">{cost}</Text>}
       </Row>
       {purchase.note ? <Text numberOfLines={4}>{purchase.note}</Text> : null}

@@ -17,6 +17,7 @@ import {
   getRequiredInstant,
   InstantField,
 } from '../../ui/form/instant-field';
+import { NoteField } from '../../ui/form/note-field';
 import { createNumberInput } from '../../ui/form/number-input';
 import { SegmentedControl } from '../../ui/form/segmented-control';
 import { useFormSubmit } from '../../ui/form/use-form-submit';
@@ -31,7 +32,6 @@ import { useStore } from '../shell/store-context';
 import { CounterValueField } from './counter-value-field';
 import { DeleteReadingButton } from './delete-buttons';
 import { useSaveExchangeDraft } from './exchange-draft';
-import { NoteField } from './note-field';
 import { createTariffInputs, createTariffInputsSchema, listEnteredValues } from './tariff-inputs';
 import { useReadingReview } from './use-reading-review';
 

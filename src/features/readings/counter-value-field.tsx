@@ -12,14 +12,15 @@ import {
 import { createReading, type Reading, type Tariff } from '../../domain/readings/reading';
 import { getReadingUnit } from '../../domain/tanks/tank-settings';
 import type { Instant } from '../../domain/time/time-range';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { describeDuration } from '../../i18n/describe-time';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { NumberField, type NumberFieldProps } from '../../ui/form/number-field';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { LABELS_BY_MODE } from '../meters/mode-labels';
 import { useHousehold } from '../shell/store-context';
-import { appendTariffName } from './tariff-inputs';
 import { WARNING_TITLES } from './use-reading-review';
 
 interface CounterValueFieldProps extends Omit<NumberFieldProps, 'label' | 'expectedDecimals'> {
@@ -99,7 +100,7 @@ function LiveDelta({
   if (!difference && !warning) return null;
   return (
     <Text aria-live="polite" variant="titleMedium" tone={warning ? 'warning' : 'normal'}>
-      {[difference, warning].filter(Boolean).join(' · ')}
+      {joinDetails([difference, warning])}
     </Text>
   );
 }

@@ -1,16 +1,11 @@
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteReadingsKeepingRollovers } from '../../db/reading-writes';
-import type { Writer } from '../../db/writer';
 import type { Exchange } from '../../domain/readings/exchange';
 import type { Reading } from '../../domain/readings/reading';
-import { IconButton } from '../../ui/button';
-import type { FormSubmission, LeaveForm } from '../../ui/form/use-form-submit';
-import { navigateBack } from '../../ui/navigate-back';
-import { useSnackbar } from '../../ui/overlay/snackbar';
-import { useWrite } from '../shell/use-write';
+import type { FormSubmission } from '../../ui/form/use-form-submit';
+import { UndoableDeleteButton } from '../shell/undoable-delete-button';
 
 export function DeleteReadingButton({
   readings,
@@ -48,35 +43,4 @@ export function DeleteExchangeButton({
       restoreRows={(writer) => writer.saveRecords('exchanges', [exchange])}
     />
   );
-}
-
-interface UndoableDeleteButtonProps {
-  label: string;
-  /** The snackbar's message. */
-  confirmation: string;
-  submission: FormSubmission;
-  deleteRows: (writer: Writer) => Promise<void>;
-  restoreRows: (writer: Writer) => Promise<void>;
-  /** Defaults to going back. */
-  leaveForm?: LeaveForm;
-}
-
-/** Deletes what a form is editing, leaves the form, and offers Undo. */
-export function UndoableDeleteButton({
-  label,
-  confirmation,
-  submission,
-  deleteRows,
-  restoreRows,
-  leaveForm = navigateBack,
-}: UndoableDeleteButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const write = useWrite();
-  const showSnackbar = useSnackbar();
-  const deleteAndLeave = async (): Promise<void> => {
-    if (!(await write(deleteRows))) return;
-    showSnackbar(confirmation, { label: t('common.undo'), onPress: () => void write(restoreRows) });
-    submission.leave(leaveForm);
-  };
-  return <IconButton label={label} icon={Trash} onPress={() => void deleteAndLeave()} />;
 }

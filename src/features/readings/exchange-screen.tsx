@@ -10,6 +10,7 @@ import { toUnits } from '../../domain/numbers/micros';
 import { findExchangeProblem, type ExchangeProblem } from '../../domain/readings/check-exchange';
 import { findPointBefore } from '../../domain/readings/check-reading';
 import type { Exchange } from '../../domain/readings/exchange';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card, Section } from '../../ui/card';
 import { FormField } from '../../ui/form/form-field';
@@ -33,7 +34,6 @@ import {
   toExchange,
   toExchangeFormValues,
 } from './exchange-form';
-import { appendTariffName } from './tariff-inputs';
 
 export function ExchangeScreen(): ReactElement {
   const meter = useRouteMeter();

@@ -11,6 +11,7 @@ import {
 } from '../../domain/readings/history';
 import type { Tariff } from '../../domain/readings/reading';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { useMeterColors } from '../../ui/meter-colors';
@@ -54,7 +55,7 @@ export function ReadingRow({ meter, entry }: { meter: Meter; entry: ReadingsEntr
         </Row>
       ))}
       <Row justify="space-between" wrap style={styles.line}>
-        <Text tone="muted">{details.filter(Boolean).join(' · ')}</Text>
+        <Text tone="muted">{joinDetails(details)}</Text>
         {dailyUse !== null && (
           <Text tone="muted">
             {t('readings.perDay', { amount: formatter.formatAmount(dailyUse, meter.unit) })}

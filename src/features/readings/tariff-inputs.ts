@@ -52,7 +52,3 @@ export function listEnteredValues(inputs: TariffInputs, tariffs: readonly Tariff
     return value === null ? [] : [{ tariff, valueMicros: toMicros(value) }];
   });
 }
-
-export function appendTariffName(t: TFunction, label: string, tariff: Tariff): string {
-  return tariff === 'single' ? label : `${label} (${t(`readings.tariff.${tariff}`)})`;
-}

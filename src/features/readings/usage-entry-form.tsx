@@ -9,12 +9,14 @@ import { findUsageEntryProblem, suggestUsagePeriod } from '../../domain/readings
 import { createReading, type Reading } from '../../domain/readings/reading';
 import { addDays, getStartOfDate, toLocalDate, type LocalDate } from '../../domain/time/local-date';
 import type { TimeRange } from '../../domain/time/time-range';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { describeDuration } from '../../i18n/describe-time';
 import { useFormatter } from '../../i18n/formatter-context';
 import { createDayRangeSchemas } from '../../ui/form/date-schema';
 import { DateTimeField } from '../../ui/form/date-time-field';
 import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
+import { NoteField } from '../../ui/form/note-field';
 import { NumberField } from '../../ui/form/number-field';
 import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
@@ -22,9 +24,7 @@ import { navigateBack } from '../../ui/navigate-back';
 import { usePrompt } from '../../ui/overlay/prompt';
 import { useStore } from '../shell/store-context';
 import { DeleteReadingButton } from './delete-buttons';
-import { NoteField } from './note-field';
 import {
-  appendTariffName,
   createTariffInputs,
   createTariffInputsSchema,
   listEnteredValues,

@@ -10,13 +10,13 @@ import {
 } from '../../domain/readings/check-reading';
 import type { Reading } from '../../domain/readings/reading';
 import type { Instant } from '../../domain/time/time-range';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { describeDuration } from '../../i18n/describe-time';
 import { useFormatter } from '../../i18n/formatter-context';
 import { usePrompt, type PromptOptions } from '../../ui/overlay/prompt';
 import { getDeliveryRoute } from '../purchases/purchase-routes';
 import { useStore } from '../shell/store-context';
 import type { ExchangeDraft } from './exchange-draft';
-import { appendTariffName } from './tariff-inputs';
 
 export type ReadingReview =
   /** `nextRoute` is a form that the user chose to fill in after saving. */

@@ -2,7 +2,6 @@ import { createURL } from 'expo-linking';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { toFileName } from '../../domain/file-name';
 import { createCalendarFile } from '../../domain/reminders/calendar-file';
@@ -10,8 +9,8 @@ import type { MeterReminder } from '../../domain/reminders/meter-reminders';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
 import { useDevice } from '../shell/services';
+import { PermissionNotice } from './permission-notice';
 import { getReadingRoute } from './reminder-routes';
-import { useNotificationPermission } from './use-notification-permission';
 
 interface DeliveryNoticeProps {
   activeReminders: readonly MeterReminder[];
@@ -23,30 +22,6 @@ export function DeliveryNotice(props: DeliveryNoticeProps): ReactElement {
     <PermissionNotice hasReminders={props.activeReminders.length > 0} />
   ) : (
     <CalendarNotice {...props} />
-  );
-}
-
-export function PermissionNotice({ hasReminders }: { hasReminders: boolean }): ReactElement | null {
-  const { t } = useTranslation();
-  const { permission, requestPermission } = useNotificationPermission();
-  // Saving the first reminder requests the permission, so until then nothing was refused.
-  const isRefused = permission === 'blocked' || (permission === 'requestable' && hasReminders);
-  if (!isRefused) return null;
-  return (
-    <Notice
-      severity="warning"
-      title={t('reminders.permission.title')}
-      message={t('reminders.permission.message')}
-    >
-      {permission === 'blocked' ? (
-        <Button
-          label={t('reminders.permission.openSettings')}
-          onPress={() => void Linking.openSettings()}
-        />
-      ) : (
-        <Button label={t('reminders.permission.allow')} onPress={() => requestPermission()} />
-      )}
-    </Notice>
   );
 }
 

@@ -18,10 +18,10 @@ import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
 import { useRouteMeter } from '../meters/meter-routes';
-import { UndoableDeleteButton } from '../readings/delete-buttons';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
+import { UndoableDeleteButton } from '../shell/undoable-delete-button';
 import { ScheduleFields, type ReminderFormValues } from './schedule-fields';
 
 export function ReminderFormScreen(): ReactElement {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { ResponsiveGrid } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { openNewMeterForm } from '../meters/meter-routes';
 import { useHousehold } from '../shell/store-context';
 import { DeliveryNotice } from './delivery-notice';
 import { ReminderCard } from './reminder-card';
@@ -26,11 +26,7 @@ export function RemindersScreen(): ReactElement {
           title={t('reminders.noMeters.title')}
           message={t('reminders.noMeters.message')}
         >
-          <Button
-            icon={Plus}
-            label={t('meterEditor.newTitle')}
-            onPress={() => router.navigate('/meters/new')}
-          />
+          <Button icon={Plus} label={t('meterEditor.newTitle')} onPress={openNewMeterForm} />
         </EmptyState>
       ) : (
         <>

@@ -9,7 +9,9 @@ import { getSerial } from '../../domain/household';
 import type { Meter } from '../../domain/meters/meter';
 import { getStepKey } from '../../domain/readings/reading-round';
 import { describeWriteFailure } from '../../i18n/describe-failure';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import { Button, IconButton } from '../../ui/button';
 import { FormField } from '../../ui/form/form-field';
 import { createNumberInput } from '../../ui/form/number-input';
@@ -21,7 +23,6 @@ import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useLock } from '../lock/lock-context';
 import { CounterValueField } from '../readings/counter-value-field';
-import { appendTariffName } from '../readings/tariff-inputs';
 import { ScannedPicture } from '../scan/scanned-picture';
 import { Scanner, type ScanResult } from '../scan/scanner';
 import { useTemporaryPhotos } from '../scan/use-temporary-photos';
@@ -105,7 +106,7 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
   return (
     <Screen
       title={meter.name}
-      subtitle={[position, getSerial(household, meter)].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([position, getSerial(household, meter)])}
       actions={
         <Row style={styles.avatar}>
           <MeterAvatar meter={meter} />

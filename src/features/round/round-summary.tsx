@@ -9,6 +9,7 @@ import {
   type RoundStep,
 } from '../../domain/readings/reading-round';
 import type { Instant } from '../../domain/time/time-range';
+import { appendTariffName } from '../../i18n/describe-reading';
 import { describeDuration } from '../../i18n/describe-time';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
@@ -20,7 +21,6 @@ import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { openReadingForm } from '../meters/meter-routes';
-import { appendTariffName } from '../readings/tariff-inputs';
 import { useHousehold } from '../shell/store-context';
 import { UnusualUseNotice } from '../unusual-use/unusual-use-notice';
 

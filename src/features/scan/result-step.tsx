@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Meter } from '../../domain/meters/meter';
 import { toMicros, type DecimalString } from '../../domain/numbers/micros';
@@ -52,18 +52,6 @@ export function ResultStep({
   );
 }
 
-export function ProgressStep({ message }: { message: string }): ReactElement {
-  const { colors } = useAppTheme();
-  return (
-    <Column role="status" align="center" fill style={styles.progress}>
-      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-      <Text variant="bodyLarge" tone="muted" style={styles.progressMessage}>
-        {message}
-      </Text>
-    </Column>
-  );
-}
-
 interface ValueChipProps {
   meter: Meter;
   value: DecimalString;
@@ -88,8 +76,6 @@ function ValueChip({ meter, value, onPress }: ValueChipProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  progress: { justifyContent: 'center', padding: spacing.xl },
-  progressMessage: { textAlign: 'center' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Gauge from 'lucide-react-native/icons/gauge';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -10,3 +11,8 @@ export const DESTINATIONS = [
   { path: '/bills', labelKey: 'billing.title', icon: ReceiptText },
   { path: '/settings', labelKey: 'settings.title', icon: Settings },
 ] as const;
+
+export function openDestination(path: string): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -8,7 +8,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { DESTINATIONS } from './destinations';
+import { DESTINATIONS, openDestination } from './destinations';
 
 export function TabBar(): ReactElement {
   const { bottom, left, right } = useSafeAreaInsets();
@@ -35,11 +35,6 @@ function useSelectedPath(): string {
   const isDestination = DESTINATIONS.some(({ path }) => path === pathname);
   if (isDestination && pathname !== selectedPath) setSelectedPath(pathname);
   return selectedPath;
-}
-
-export function openDestination(path: string): void {
-  if (router.canDismiss()) router.dismissTo(path);
-  else router.navigate(path);
 }
 
 function DestinationList({

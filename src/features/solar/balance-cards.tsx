@@ -10,11 +10,11 @@ import { Card, Section } from '../../ui/card';
 import { describeRange } from '../../ui/chart/chart-labels';
 import { ChartView } from '../../ui/chart/chart-view';
 import { useChartLocale } from '../../ui/chart/use-chart-locale';
+import { FigureRow } from '../../ui/figure-row';
 import { useMeterColors } from '../../ui/meter-colors';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
-import { FigureRow } from '../billing/figure-row';
 import { openMeterEditor } from '../meters/meter-routes';
 import { listEnergyRows, listMoneyRows, SHARE_DECIMALS, type EnergyTotal } from './balance-rows';
 

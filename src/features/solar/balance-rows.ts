@@ -2,7 +2,7 @@ import type { Money } from '../../domain/billing/money';
 import type { SolarBalance } from '../../domain/solar/solar-balance';
 import type { SolarRole } from '../../domain/solar/solar-preset';
 import type { ChartLocale } from '../../ui/chart/chart-labels';
-import type { BillRow } from '../billing/bill-rows';
+import type { LabeledFigure } from '../../ui/figure-row';
 
 export const SHARE_DECIMALS = 1;
 
@@ -23,9 +23,9 @@ export function listEnergyRows(
   balance: SolarBalance,
   total: EnergyTotal,
   unit: string,
-): BillRow[] {
+): LabeledFigure[] {
   const { gridRole, shareName, shareKey } = ENERGY_TOTALS[total];
-  const createRow = (role: SolarRole): BillRow => ({
+  const createRow = (role: SolarRole): LabeledFigure => ({
     label: t(`solar.roles.${role}`),
     value: formatter.formatAmount(balance[role], unit),
   });
@@ -44,7 +44,7 @@ export function listEnergyRows(
 export function listMoneyRows(
   { t, formatter }: ChartLocale,
   { importCost, feedInIncome, netCost }: SolarBalance,
-): BillRow[] {
+): LabeledFigure[] {
   const formatAmount = (amount: Money | null): string =>
     amount === null ? t('savings.noPrice') : formatter.formatMoney(amount);
   const rows = [

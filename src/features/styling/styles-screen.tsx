@@ -11,6 +11,7 @@ import { ListRow } from '../../ui/list-row';
 import { MeterAvatar } from '../../ui/meter-avatar';
 import { Screen } from '../../ui/screen';
 import { TwoColumns } from '../../ui/two-columns';
+import { openNewMeterForm } from '../meters/meter-routes';
 import { useHousehold } from '../shell/store-context';
 import { describeStyle } from './describe-style';
 import { StyleFileSection } from './style-file-section';
@@ -31,10 +32,7 @@ export function StylesScreen(): ReactElement {
           title={t('styling.empty.title')}
           message={t('styling.empty.message')}
         >
-          <Button
-            label={t('meters.empty.addFirst')}
-            onPress={() => router.navigate('/meters/new')}
-          />
+          <Button label={t('meters.empty.addFirst')} onPress={openNewMeterForm} />
         </EmptyState>
       </Screen>
     );

@@ -13,7 +13,7 @@ import { Text } from '../../ui/text';
 import { useHouseholdKeysQuery } from '../backup/backup-context';
 import { CloudNotSetUp } from '../backup/cloud-not-set-up';
 import { describeBackupFailure } from '../backup/describe-backup';
-import { RecoveryCodeCard } from '../backup/recovery-code-screen';
+import { RecoveryCodeCard } from '../backup/recovery-code-card';
 import { useCloudCommand } from '../backup/use-cloud-command';
 import { useDeviceSetting } from '../shell/store-context';
 import { QrCode } from './qr-code';

@@ -13,6 +13,8 @@ import {
 import type { Meter } from '../../domain/meters/meter';
 import type { Reading } from '../../domain/readings/reading';
 import type { ConflictItem } from '../../domain/sync/review-items';
+import { appendTariffName } from '../../i18n/describe-reading';
+import { formatCount } from '../../i18n/format-count';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -22,7 +24,6 @@ import { usePrompt } from '../../ui/overlay/prompt';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { appendTariffName } from '../readings/tariff-inputs';
 import { HOUSEHOLD_QUERY_KEY, useStore } from '../shell/store-context';
 import { useWrite } from '../shell/use-write';
 
@@ -97,14 +98,11 @@ function ValueOption({ meter, reading, choice, onPress }: ValueOptionProps): Rea
 
 export function DeletedMeterCard({ meter, lateEntryCount }: DeletedMeter): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const store = useStore();
   const showPrompt = usePrompt();
   const write = useWrite();
-  const entries = t('syncReview.lateEntries', {
-    count: lateEntryCount,
-    number: formatNumber(lateEntryCount),
-  });
+  const entries = t('syncReview.lateEntries', formatCount(formatter, lateEntryCount));
 
   const confirmAndDiscard = async (): Promise<void> => {
     const choice = await showPrompt({

@@ -8,6 +8,7 @@ import {
   listConflictItems,
   listOpenConflicts,
 } from '../../domain/sync/review-items';
+import { formatCount } from '../../i18n/format-count';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
 import { Section } from '../../ui/card';
@@ -66,7 +67,7 @@ export function ReviewScreen(): ReactElement {
 
 function ResolveAllButton(): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const household = useHousehold();
   const showPrompt = usePrompt();
   const write = useWrite();
@@ -75,7 +76,7 @@ function ResolveAllButton(): ReactElement {
     const count = countConflictingReadings(household);
     const choice = await showPrompt({
       title: t('syncReview.resolveAll'),
-      message: t('syncReview.conflictCount', { count, number: formatNumber(count) }),
+      message: t('syncReview.conflictCount', formatCount(formatter, count)),
       choices: [
         { value: 'keepCurrent', label: t('syncReview.keepAll') },
         { value: 'useOther', label: t('syncReview.useAll'), variant: 'secondary' },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isBlockingFailure, type SyncFailure } from '../../cloud/sync/sync-service';
 import { countConflictingReadings } from '../../domain/sync/review-items';
+import { formatCount } from '../../i18n/format-count';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -63,12 +64,11 @@ export function SyncFailureNotice({
 
 export function ReviewNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const conflictCount = countConflictingReadings(useHousehold());
   const deletedMeterCount = useDeletedMetersQuery().data?.length ?? 0;
   const sentences = [
-    conflictCount > 0 &&
-      t('syncReview.conflictCount', { count: conflictCount, number: formatNumber(conflictCount) }),
+    conflictCount > 0 && t('syncReview.conflictCount', formatCount(formatter, conflictCount)),
     deletedMeterCount > 0 && t('syncReview.deletedMeterCount', { count: deletedMeterCount }),
   ].filter(Boolean);
   if (sentences.length === 0) return null;

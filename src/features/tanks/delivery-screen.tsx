@@ -16,6 +16,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { InstantField } from '../../ui/form/instant-field';
+import { NoteField } from '../../ui/form/note-field';
 import { NumberField } from '../../ui/form/number-field';
 import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
@@ -30,11 +31,10 @@ import {
   toPurchaseFormValues,
 } from '../purchases/purchase-form';
 import { useRoutePurchase } from '../purchases/purchase-routes';
-import { UndoableDeleteButton } from '../readings/delete-buttons';
-import { NoteField } from '../readings/note-field';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
+import { UndoableDeleteButton } from '../shell/undoable-delete-button';
 
 export function DeliveryScreen(): ReactElement {
   const { t } = useTranslation();

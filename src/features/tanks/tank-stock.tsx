@@ -8,11 +8,11 @@ import { getTankSettings, needsCapacity } from '../../domain/tanks/tank-settings
 import { formatUnitPrice } from '../../i18n/format-fuel';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card } from '../../ui/card';
+import { FigureRow } from '../../ui/figure-row';
 import { Column, Row } from '../../ui/layout';
 import { useMeterColors } from '../../ui/meter-colors';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
-import { FigureRow } from '../billing/figure-row';
 import { useHousehold } from '../shell/store-context';
 import { useCurrentTime } from '../shell/use-current-time';
 

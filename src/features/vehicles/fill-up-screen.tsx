@@ -12,16 +12,16 @@ import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { InstantField } from '../../ui/form/instant-field';
 import { MoreSection } from '../../ui/form/more-section';
+import { NoteField } from '../../ui/form/note-field';
 import { NumberField } from '../../ui/form/number-field';
 import { SegmentedField } from '../../ui/form/segmented-field';
 import { SwitchField } from '../../ui/form/switch-field';
 import { useRouteMeter } from '../meters/meter-routes';
 import { CostField } from '../purchases/cost-field';
 import { useRoutePurchase } from '../purchases/purchase-routes';
-import { UndoableDeleteButton } from '../readings/delete-buttons';
-import { NoteField } from '../readings/note-field';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useHousehold } from '../shell/store-context';
+import { UndoableDeleteButton } from '../shell/undoable-delete-button';
 import { useFillUpForm } from './use-fill-up-form';
 
 // These decide that 50.400 is fifty thousand on an odometer and about fifty as an amount.

@@ -8,9 +8,9 @@ import { getVehicleLog } from '../../domain/vehicles/vehicle-log';
 import { formatDistanceCost, formatEconomy } from '../../i18n/format-fuel';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Card } from '../../ui/card';
+import { FigureRow } from '../../ui/figure-row';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { FigureRow } from '../billing/figure-row';
 import { useHousehold } from '../shell/store-context';
 
 export function AverageEconomy({ meter }: { meter: Meter }): ReactElement | null {

@@ -27,7 +27,6 @@ export const importMessages = defineMessages({
     rowNumber: 'Row {{number}}',
     columnNumber: 'Column {{number}}',
     quoted: '“{{text}}”',
-    showMore: 'Show more ({{number}} left)',
     chart: 'Chart of the values, from {{first}} to {{last}}',
     valuesAre: 'The values are',
     kinds: {
@@ -145,7 +144,6 @@ export const importMessages = defineMessages({
     rowNumber: 'Zeile {{number}}',
     columnNumber: 'Spalte {{number}}',
     quoted: '„{{text}}“',
-    showMore: 'Mehr anzeigen (noch {{number}})',
     chart: 'Diagramm der Werte, von {{first}} bis {{last}}',
     valuesAre: 'Die Werte sind',
     kinds: {

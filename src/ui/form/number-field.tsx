@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { isPlainNotation, parseTypedNumber } from '../../domain/numbers/parse-typed-number';
 import { useFormatter } from '../../i18n/formatter-context';
+import { joinDetails } from '../../i18n/join-details';
 import type { ValueFieldProps } from './field-frame';
 import type { NumberInput } from './number-input';
 import { TextField, type TextFieldProps } from './text-field';
@@ -48,7 +49,7 @@ export function NumberField({
       autoComplete="off"
       maxLength={MAX_NUMBER_LENGTH}
       {...props}
-      hint={[interpretation, hint].filter(Boolean).join(' · ')}
+      hint={joinDetails([interpretation, hint])}
       value={input.text}
       onChange={(text) => onChange({ text, value: parseTypedNumber(text, hints) })}
     />

@@ -2,7 +2,7 @@ import { useContext, useEffect, useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 import type { ModalLayerProps } from './modal-layer';
-import { OverlaysHiddenContext } from './overlays-hidden-context';
+import { OverlaysHiddenContext } from './overlay-contexts';
 
 /** In a browser, Modal traps the keyboard focus and closes on Escape. */
 export function ModalLayer({ label, onDismiss, children }: ModalLayerProps): ReactElement {

@@ -24,12 +24,12 @@ import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
 import { FactorFields } from '../../meter-editor/factor-fields';
 import { useRouteMeter } from '../../meters/meter-routes';
-import { UndoableDeleteButton } from '../../readings/delete-buttons';
 import { NotFoundScreen } from '../../shell/not-found-screen';
 import { useDevice } from '../../shell/services';
 import { useHousehold, useStore } from '../../shell/store-context';
+import { UndoableDeleteButton } from '../../shell/undoable-delete-button';
+import { useToday } from '../../shell/use-today';
 import { useRouteContract } from '../billing-routes';
-import { useToday } from '../use-today';
 import { ContractAmountField, ContractDateField, ContractNameField } from './bound-fields';
 import {
   getPriceUnit,

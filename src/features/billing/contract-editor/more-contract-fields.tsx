@@ -1,10 +1,10 @@
-import { range as listIntegers } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BILLING_MONTH_COUNTS } from '../../../domain/billing/contract';
 import { Section } from '../../../ui/card';
 import { FormField } from '../../../ui/form/form-field';
+import { listIntegerOptions } from '../../../ui/form/integer-options';
 import { MoreSection } from '../../../ui/form/more-section';
 import { SegmentedField } from '../../../ui/form/segmented-field';
 import { SelectField } from '../../../ui/form/select-field';
@@ -23,12 +23,8 @@ const VALIDATED_FIELD_NAMES = [
   'advanceChanges',
 ] as const;
 
-const toNumberOption = (value: number): { value: number; label: string } => ({
-  value,
-  label: String(value),
-});
-const ADVANCE_COUNT_OPTIONS = [12, 11].map(toNumberOption);
-const DUE_DAY_OPTIONS = listIntegers(1, 32).map(toNumberOption);
+const ADVANCE_COUNT_OPTIONS = listIntegerOptions(11, 12).reverse();
+const DUE_DAY_OPTIONS = listIntegerOptions(1, 31);
 
 export function MoreContractFields(props: ContractFieldsProps): ReactElement {
   const { t } = useTranslation();

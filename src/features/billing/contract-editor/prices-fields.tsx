@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { BASE_PRICE_UNITS } from '../../../domain/billing/contract';
 import { MAX_NAME_LENGTH } from '../../../domain/field-schemas';
+import { appendTariffName } from '../../../i18n/describe-reading';
 import { FormField } from '../../../ui/form/form-field';
 import { NumberField } from '../../../ui/form/number-field';
 import { EMPTY_NUMBER_INPUT } from '../../../ui/form/number-input';
 import { EMPTY_PRICE_INPUT, getDenomination } from '../../../ui/form/price-input';
 import { SegmentedField } from '../../../ui/form/segmented-field';
 import { TextField } from '../../../ui/form/text-field';
-import { appendTariffName } from '../../readings/tariff-inputs';
 import { ContractAmountField, ContractPriceField, type PricesPath } from './bound-fields';
 import type { ContractFieldsProps } from './contract-form';
 import { AddItemButton, ListItemFields } from './list-item-fields';

@@ -6,10 +6,11 @@ import { getUseRange, type ExportScope } from '../../../domain/export/export-sco
 import type { Meter } from '../../../domain/meters/meter';
 import { toLocalDate } from '../../../domain/time/local-date';
 import { intersectRanges } from '../../../domain/time/time-range';
+import { joinDetails } from '../../../i18n/join-details';
 import type { PdfBlock } from '../../../ui/pdf/pdf-content';
 import { createPaidRow, createRunningBalanceRow, listBillRows } from '../../billing/bill-rows';
 import { describeBalance } from '../../billing/describe-billing';
-import { createTitledTable, joinDetails } from '../titled-table';
+import { createTitledTable } from '../titled-table';
 import type { ReportContext } from './report-context';
 
 export interface ReportedBill {

@@ -7,6 +7,7 @@ import type { Meter } from '../../../domain/meters/meter';
 import { toMicros } from '../../../domain/numbers/micros';
 import { earnsIncome, type MeterFlow } from '../../../domain/solar/meter-flow';
 import { DAY_MS, SHORTEST_DAY_MS } from '../../../domain/time/time-range';
+import { describeFlow } from '../../../i18n/describe-flow';
 import type { TableColumn } from '../../../ui/pdf/pdf-content';
 import type { ReportContext } from './report-context';
 
@@ -33,11 +34,6 @@ export function describeCounter({ t, scope }: ReportContext, meter: Meter): stri
   if (meter.mode === 'virtual') return t('report.calculated');
   const serial = getSerial(scope.household, meter, getReadingRange(meter, scope.range).end);
   return serial && t('meters.serial', { serial });
-}
-
-/** Returns the word that replaces "use" for `flow`, or null for consumption. */
-export function describeFlow(t: TFunction, flow: MeterFlow): string | null {
-  return flow === 'consumption' ? null : t(`chartTexts.series.${flow}`);
 }
 
 /** The columns that `listFigureCells` fills. A table of several meters takes the default `flow`. */

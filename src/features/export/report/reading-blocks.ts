@@ -12,10 +12,11 @@ import {
 } from '../../../domain/readings/history';
 import type { Reading, Tariff } from '../../../domain/readings/reading';
 import { getMeterFlow } from '../../../domain/solar/meter-flow';
+import { describeFlow } from '../../../i18n/describe-flow';
+import { appendTariffName } from '../../../i18n/describe-reading';
+import { joinDetails } from '../../../i18n/join-details';
 import type { Figure, PdfBlock, TableColumn, TableRow } from '../../../ui/pdf/pdf-content';
-import { appendTariffName } from '../../readings/tariff-inputs';
-import { createTitledTable, joinDetails } from '../titled-table';
-import { describeFlow } from './describe-figures';
+import { createTitledTable } from '../titled-table';
 import type { ReportContext } from './report-context';
 
 const ENTRIES_PER_SLICE = 200;

@@ -3,12 +3,12 @@ import { ALL_TIME, getDataRange, type ExportScope } from '../../../domain/export
 import { reportProgress } from '../../../domain/job-control';
 import { createStageControl } from '../../../domain/job-stage';
 import type { Meter } from '../../../domain/meters/meter';
+import { joinDetails } from '../../../i18n/join-details';
 import { ensureContrast, GRAPHIC_CONTRAST } from '../../../ui/color-contrast';
 import type { PdfBlock } from '../../../ui/pdf/pdf-content';
 import { PRINT_PALETTE } from '../../../ui/pdf/pdf-style';
 import { createStageJob, type ExportJob } from '../export-job';
 import { loadReadings } from '../load-readings';
-import { joinDetails } from '../titled-table';
 import { listChartBlocks, listPeriodTableBlocks } from './analysis-blocks';
 import { listBillBlocks, listReportedBills } from './bill-blocks';
 import { describeCounter } from './describe-figures';

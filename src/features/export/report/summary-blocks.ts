@@ -4,11 +4,12 @@ import { measureFigures, type PeriodFigures } from '../../../domain/export/analy
 import { getUseRange } from '../../../domain/export/export-scope';
 import type { Meter } from '../../../domain/meters/meter';
 import { getMeterFlow } from '../../../domain/solar/meter-flow';
+import { describeFlow } from '../../../i18n/describe-flow';
+import { joinDetails } from '../../../i18n/join-details';
 import type { PdfBlock, TableRow } from '../../../ui/pdf/pdf-content';
-import { createTitledTable, joinDetails } from '../titled-table';
+import { createTitledTable } from '../titled-table';
 import {
   describeCounter,
-  describeFlow,
   describeReportRemarks,
   listFigureCells,
   listFigureColumns,

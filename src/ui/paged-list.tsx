@@ -1,8 +1,8 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatter } from '../../i18n/formatter-context';
-import { Button } from '../../ui/button';
+import { useFormatter } from '../i18n/formatter-context';
+import { Button } from './button';
 
 const PAGE_SIZE = 50;
 
@@ -30,7 +30,7 @@ export function PagedList<Item>({
       {hiddenCount > 0 && (
         <Button
           variant="text"
-          label={t('import.showMore', { number: formatNumber(hiddenCount) })}
+          label={t('common.showMore', { number: formatNumber(hiddenCount) })}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

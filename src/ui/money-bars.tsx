@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Money } from '../../domain/billing/money';
-import { useFormatter } from '../../i18n/formatter-context';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { radius, spacing } from '../../ui/theme';
+import type { Money } from '../domain/billing/money';
+import { useFormatter } from '../i18n/formatter-context';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { radius, spacing } from './theme';
 
 interface MoneyBar {
   label: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH } from '../../domain/field-schemas';
-import { TextField, type TextFieldProps } from '../../ui/form/text-field';
+import { TextField, type TextFieldProps } from './text-field';
 
 export function NoteField(props: Omit<TextFieldProps, 'label'>): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { spacing, useAppTheme } from '../../ui/theme';
-import type { BillRow } from './bill-rows';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { spacing, useAppTheme } from './theme';
+
+/** A label with its formatted value, for a screen or a PDF table. */
+export interface LabeledFigure {
+  label: string;
+  details?: string[];
+  value: string;
+  isTotal?: boolean;
+}
 
 /** A label with its figure, which a screen reader speaks as one. */
-export function FigureRow({ label, details = [], value, isTotal }: BillRow): ReactElement {
+export function FigureRow({ label, details = [], value, isTotal }: LabeledFigure): ReactElement {
   const borderTopColor = useAppTheme().colors.outlineVariant;
   const variant = isTotal ? 'titleMedium' : 'bodyLarge';
   return (

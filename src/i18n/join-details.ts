@@ -1,0 +1,3 @@
+export function joinDetails(details: readonly (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

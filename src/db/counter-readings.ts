@@ -3,10 +3,8 @@ import { sql } from 'drizzle-orm';
 import { EARLIEST_INSTANT, LATEST_INSTANT } from '../domain/field-schemas';
 import type { Reading, ReadingSource, Tariff } from '../domain/readings/reading';
 import type { Database } from './database';
+import { READINGS_PER_PAGE, TEMPERATURE_AS_TEXT } from './reading-queries';
 import type { CounterRange } from './series-blocks';
-
-/** Small enough that a write which waits for one page is not noticeably late. */
-const READINGS_PER_PAGE = 2000;
 
 type ReadingRow = [
   takenAt: number,
@@ -41,10 +39,9 @@ export async function queryCounterPage(
   range: CounterRange,
 ): Promise<CounterPage> {
   const { meterId, tariff } = range;
-  // SQLite's JSON rounds a REAL to 15 digits, whereas `quote` keeps all of them.
   const [[json]] = await database.values<[string]>(sql`
     SELECT json_group_array(json_array(taken_at, value_micros, ends_at, rollover_digits,
-      iif(temperature IS NULL, NULL, quote(temperature)), note, source))
+      ${TEMPERATURE_AS_TEXT}, note, source))
     FROM (
       SELECT * FROM readings
       WHERE meter_id = ${meterId} AND tariff = ${tariff} AND NOT deleted

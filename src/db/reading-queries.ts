@@ -1,9 +1,15 @@
-import { and, asc, desc, eq, gt, lt, not, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, lt, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Reading, ReadingKey } from '../domain/readings/reading';
 import type { Instant } from '../domain/time/time-range';
 import type { Database } from './database';
 import { readings } from './schema';
+
+/** Small enough that a write which waits for one page is not noticeably late. */
+export const READINGS_PER_PAGE = 2000;
+
+/** SQLite's JSON rounds a REAL to 15 digits, whereas `quote` keeps all of them. */
+export const TEMPERATURE_AS_TEXT = sql`iif(temperature IS NULL, NULL, quote(temperature))`;
 
 export const READING_COLUMNS = {
   meterId: readings.meterId,
@@ -17,7 +23,7 @@ export const READING_COLUMNS = {
   source: readings.source,
 };
 
-export function isReadingOfMeter(meterId: string): SQL | undefined {
+function isReadingOfMeter(meterId: string): SQL | undefined {
   return and(eq(readings.meterId, meterId), not(readings.deleted));
 }
 

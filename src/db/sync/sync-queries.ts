@@ -9,11 +9,11 @@ import type {
 } from '../../domain/sync/synced-rows';
 import type { Instant } from '../../domain/time/time-range';
 import type { Database } from '../database';
+import { READINGS_PER_PAGE, TEMPERATURE_AS_TEXT } from '../reading-queries';
 import { records } from '../schema';
 
 // A page is small enough that a write which waits for it is not noticeably late.
 export const RECORDS_PER_PAGE = 100;
-const READINGS_PER_PAGE = 2000;
 
 export type LocalReading = SyncedReading & LocalVersion;
 export type LocalRecord = SyncedRecord & LocalVersion;
@@ -36,10 +36,9 @@ type ReadingRow = [
 
 /** Returns the first page of `source`, a FROM clause with its WHERE, in primary key order. */
 export async function queryReadingPage(database: Database, source: SQL): Promise<LocalReading[]> {
-  // SQLite's JSON rounds a REAL to 15 digits, whereas `quote` keeps all of them.
   const [[json]] = await database.values<[string]>(sql`
     SELECT json_group_array(json_array(meter_id, tariff, taken_at, value_micros, ends_at,
-      rollover_digits, iif(temperature IS NULL, NULL, quote(temperature)), note, source,
+      rollover_digits, ${TEMPERATURE_AS_TEXT}, note, source,
       stamp, tie_break, deleted, synced_stamp))
     FROM (SELECT * FROM ${source} ORDER BY meter_id, taken_at, tariff LIMIT ${READINGS_PER_PAGE})`);
   return (JSON.parse(json) as ReadingRow[]).map((row) => ({

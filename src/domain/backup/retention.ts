@@ -1,11 +1,10 @@
 import { greatest } from 'd3-array';
 
-import { DAY_MS, HOUR_MS, type Instant } from '../time/time-range';
+import { HOUR_MS, YEAR_MS, type Instant } from '../time/time-range';
 
 const KEPT_BACKUP_COUNT = 7;
 
 const KEPT_NEWEST_COUNT = 2;
-const YEAR_MS = 365 * DAY_MS;
 
 /** Added to each age, so that backups from the last few hours count as nearly the same age. */
 const AGE_OFFSET_MS = 6 * HOUR_MS;

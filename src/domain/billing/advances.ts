@@ -1,10 +1,11 @@
 import { range as listIndexes } from 'd3-array';
 
 import type { DecimalString } from '../numbers/micros';
+import { findChangeInForce } from '../time/dated-changes';
 import { addMonths, type LocalDate } from '../time/local-date';
 import type { BillingPeriod } from './billing-periods';
 import type { Contract } from './contract';
-import { findChangeInForce, hasEnded } from './contract-queries';
+import { hasEnded } from './contract-queries';
 import type { Money } from './money';
 
 export interface Advance {

@@ -1,4 +1,4 @@
-import { greatest, sort } from 'd3-array';
+import { sort } from 'd3-array';
 
 import type { Household } from '../household';
 import type { Meter } from '../meters/meter';
@@ -43,16 +43,6 @@ export function findOverlappingContract(
       other.id !== contract.id &&
       !hasEnded(other, contract.startsOn) &&
       !hasEnded(contract, other.startsOn),
-  );
-}
-
-export function findChangeInForce<Change extends { from: LocalDate }>(
-  changes: readonly Change[],
-  date: LocalDate,
-): Change | undefined {
-  return greatest(
-    changes.filter((change) => change.from <= date),
-    (change) => change.from,
   );
 }
 

@@ -1,6 +1,7 @@
-import { combineCurves, type CurveTerm } from '../curve/combine-curves';
+import { combineCurves } from '../curve/combine-curves';
 import { EMPTY_CURVE, getCurveRange, type Curve } from '../curve/curve';
 import { CurveBuilder } from '../curve/curve-builder';
+import { createConstantTerm, measureTerm, type CurveTerm } from '../curve/curve-term';
 import { getMeterCurve } from '../curve/meter-curve';
 import { DependencyCache } from '../dependency-cache';
 import { splitByMonth } from '../forecast/monthly-values';
@@ -44,31 +45,26 @@ export function hasPrice(household: Household, meter: Meter): boolean {
   );
 }
 
-interface CostCurves {
-  total: Curve;
-  /** The summands of `total`: one for each tariff, then the base prices and bonuses. */
-  terms: CurveTerm[];
-}
-
-const NO_COSTS: CostCurves = { total: EMPTY_CURVE, terms: [] };
-
-const costCache = new DependencyCache<CostCurves>();
+const termCache = new DependencyCache<CurveTerm[]>();
+const totalCache = new DependencyCache<Curve>();
 const componentCache = new DependencyCache<Curve[]>();
 
-function createConstantTerm(curve: Curve, weight: number): CurveTerm {
-  return { curve, weights: [{ from: -Infinity, weight }], zeroBefore: -Infinity };
-}
-
-function getCostCurves(household: Household, meter: Meter): CostCurves {
+/** Lists the summands of the meter's cost: one for each tariff, then the base prices and bonuses. */
+function listCostTerms(household: Household, meter: Meter): CurveTerm[] {
   const range = getCurveRange(getMeterCurve(household, meter));
-  if (!range || !hasPrice(household, meter)) return NO_COSTS;
+  if (!range || !hasPrice(household, meter)) return [];
 
   const schedule = getPriceSchedule(household, meter);
-  return costCache.getOrCompute(schedule, 'total', [], () => {
+  return termCache.getOrCompute(schedule, 'terms', [], () => {
     const fixed = buildFixedCostCurve(schedule.spans, range, household.settings.timeZone);
-    const terms = [...schedule.terms, createConstantTerm(fixed, 1)];
-    return { total: combineCurves(terms), terms };
+    return [...schedule.terms, createConstantTerm(fixed, 1)];
   });
+}
+
+/** Returns unrounded money without building the cost curve. NaN unless all of `range` has a cost. */
+export function measureCompleteCost(household: Household, meter: Meter, range: TimeRange): number {
+  const costs = listCostTerms(household, meter).map((term) => measureTerm(term, range));
+  return costs.length > 0 ? costs.reduce((total, cost) => total + cost) : NaN;
 }
 
 /**
@@ -76,15 +72,17 @@ function getCostCurves(household: Household, meter: Meter): CostCurves {
  * Time without a price is a gap, like time without readings. Feed-in is negative.
  */
 export function getCostCurve(household: Household, meter: Meter): Curve {
-  return getCostCurves(household, meter).total;
+  const terms = listCostTerms(household, meter);
+  if (terms.length === 0) return EMPTY_CURVE;
+  return totalCache.getOrCompute(terms, 'total', [], () => combineCurves(terms));
 }
 
 /** Splits a meter's cost curve into one curve for each tariff, followed by the fixed costs. */
 export function listCostComponents(household: Household, meter: Meter): Curve[] {
-  const { total, terms } = getCostCurves(household, meter);
+  const total = getCostCurve(household, meter);
   // A term of weight 0 gives each component the gaps of the total.
   const coverageTerm = createConstantTerm(total, 0);
-  return componentCache.getOrCompute(total, 'components', [terms], () =>
-    terms.map((term) => combineCurves([term, coverageTerm])),
+  return componentCache.getOrCompute(total, 'components', [], () =>
+    listCostTerms(household, meter).map((term) => combineCurves([term, coverageTerm])),
   );
 }

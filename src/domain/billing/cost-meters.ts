@@ -16,13 +16,18 @@ function listCounterKeys(household: Household, meter: Meter): string[] {
   return listIncludedCounters(household, meter).map(({ key }) => key);
 }
 
-/** Returns the meter whose contracts bill the use of `meter`: itself, or its conversion to another unit. */
-export function findBilledMeter(household: Household, meter: Meter): Meter {
-  const conversions = listDependentMeters(household, meter.id).filter(
+/** Lists the virtual meters that express the use of `meter` in another unit. */
+export function listConversions(household: Household, meter: Meter): Meter[] {
+  return listDependentMeters(household, meter.id).filter(
     ({ sources, unit }) =>
       sources.length === 1 && sources[0].tariff === null && unit !== meter.unit,
   );
-  return [meter, ...conversions].find(({ id }) => listContracts(household, id).length > 0) ?? meter;
+}
+
+/** Returns the meter whose contracts bill the use of `meter`: itself, or its conversion to another unit. */
+export function findBilledMeter(household: Household, meter: Meter): Meter {
+  const candidates = [meter, ...listConversions(household, meter)];
+  return candidates.find(({ id }) => listContracts(household, id).length > 0) ?? meter;
 }
 
 function hasSharedCounter(household: Household, first: Meter, second: Meter): boolean {

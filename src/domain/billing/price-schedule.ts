@@ -1,7 +1,7 @@
 import { sort, sum } from 'd3-array';
 
-import type { CurveTerm, DatedWeight } from '../curve/combine-curves';
 import { getCurveRange, measureUse, type Curve } from '../curve/curve';
+import { listWeightedRanges, type CurveTerm, type DatedWeight } from '../curve/curve-term';
 import { getMeterCurve, getTariffCurve } from '../curve/meter-curve';
 import { DependencyCache } from '../dependency-cache';
 import type { Household } from '../household';
@@ -152,16 +152,11 @@ export function measureUnitPrice(
   let totalUse = 0;
   let totalCost = 0;
   for (const { curve, weights } of getPriceSchedule(household, meter).terms) {
-    weights.forEach(({ from, weight }, index) => {
-      const overlap = intersectRanges(range, {
-        start: from,
-        end: weights.at(index + 1)?.from ?? Infinity,
-      });
-      if (!overlap) return;
-      const { amount } = measureUse(curve, overlap);
+    for (const part of listWeightedRanges(weights, range)) {
+      const { amount } = measureUse(curve, part);
       totalUse += amount;
-      totalCost += amount * weight;
-    });
+      totalCost += amount * part.weight;
+    }
   }
   const unitPrice = totalCost / totalUse;
   return Number.isFinite(unitPrice) ? unitPrice : null;

@@ -3,13 +3,13 @@ import { pairs, sort, sum } from 'd3-array';
 import { multiplyFactors } from '../curve/source-term';
 import type { DecimalString } from '../numbers/micros';
 import type { Tariff } from '../readings/reading';
+import { findChangeInForce } from '../time/dated-changes';
 import { addMonths, countDaysBetween, getStartOfDate, toLocalDate } from '../time/local-date';
 import { listPeriods } from '../time/periods';
 import { DAY_MS, intersectRanges, type TimeRange } from '../time/time-range';
 import { toWallClock } from '../time/time-zone';
 import type { BillingPeriod } from './billing-periods';
 import type { BasePriceUnit, Contract, Prices } from './contract';
-import { findChangeInForce } from './contract-queries';
 
 /** A time range in which neither the prices nor the conversion change. */
 export interface PriceSpan extends TimeRange {

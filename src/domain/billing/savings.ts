@@ -6,8 +6,10 @@ import type { Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { toMicros, toUnits } from '../numbers/micros';
 import { getMeterFlow } from '../solar/meter-flow';
+import { toLocalDate } from '../time/local-date';
 import { getPeriod, getPeriodStart, listPeriods } from '../time/periods';
 import { DAY_MS, type Instant, type TimeRange } from '../time/time-range';
+import { findBilledMeterOn } from './billed-cost';
 import { selectCostMeters } from './cost-meters';
 import { hasReadingsNearEdges } from './estimates';
 import { roundMoney, sumMoney, type Money } from './money';
@@ -86,7 +88,10 @@ export function listHouseholdSavings(household: Household, now: Instant): MeterS
     end: getPeriodStart(now, 'month', timeZone),
   };
   const activeMeters = household.meters.filter((meter) => !meter.archived);
-  const savings = selectCostMeters(household, activeMeters).map((meter) => {
+  const today = toLocalDate(now, timeZone);
+  const savings = selectCostMeters(household, activeMeters).map((costMeter) => {
+    const billedMeter = findBilledMeterOn(household, costMeter, today);
+    const meter = billedMeter.archived ? costMeter : billedMeter;
     const months = listMonthlySavings(household, meter, range);
     return {
       meter,

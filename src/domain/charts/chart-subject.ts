@@ -3,12 +3,11 @@ import { groups as groupByKey } from 'd3-array';
 import { getCurveRange, type Curve } from '../curve/curve';
 import { getMeterCurve, getTariffCurve } from '../curve/meter-curve';
 import type { Household } from '../household';
-import { listMeterSections } from '../meters/arrangement';
+import { listArchivedMeters, listMeterSections } from '../meters/arrangement';
 import type { Group } from '../meters/group';
 import { listTariffs, type Meter } from '../meters/meter';
-import { sortRecords } from '../records';
 import { earnsIncome, getMeterFlow, type MeterFlow } from '../solar/meter-flow';
-import type { TimeRange } from '../time/time-range';
+import { getEnclosingRange, type TimeRange } from '../time/time-range';
 import type { SeriesIdentity } from './chart-data';
 import { getQuantityKey, selectDistinctMeters } from './group-members';
 
@@ -62,8 +61,7 @@ export function listChartSubjects(household: Household): ChartSubject[] {
     ...meters.map(createMeterSubject),
     ...(group ? listGroupSubjects(household, group, meters) : []),
   ]);
-  const archivedMeters = sortRecords(household.meters.filter((meter) => meter.archived));
-  return [...activeSubjects, ...archivedMeters.map(createMeterSubject)];
+  return [...activeSubjects, ...listArchivedMeters(household).map(createMeterSubject)];
 }
 
 export function getSubjectFlow(household: Household, subject: ChartSubject): MeterFlow {
@@ -91,9 +89,5 @@ export function getSubjectRange(household: Household, subject: ChartSubject): Ti
   const ranges = listConsumptionParts(household, subject).flatMap(
     (part) => getCurveRange(part.curve) ?? [],
   );
-  if (ranges.length === 0) return null;
-  return {
-    start: Math.min(...ranges.map((range) => range.start)),
-    end: Math.max(...ranges.map((range) => range.end)),
-  };
+  return getEnclosingRange(ranges);
 }

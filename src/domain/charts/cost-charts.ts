@@ -1,3 +1,4 @@
+import { getBilledCostCurve } from '../billing/billed-cost';
 import { getCostCurve, listCostComponents } from '../billing/cost-curve';
 import { findBilledMeter, selectCostMeters } from '../billing/cost-meters';
 import { sumMoney } from '../billing/money';
@@ -36,11 +37,13 @@ export function listCostParts(context: ChartContext): StackPart[] {
   const { household, subject } = context;
   return listCostMeters(context).flatMap((meter): StackPart[] => {
     const { name, color } = meter;
-    const curve = getCostCurve(household, meter);
+    const curve = getBilledCostCurve(household, meter, subject.groupMeters ?? household.meters);
     if (subject.groupMeters) return [{ role: 'meter', name, color, curve }];
     if (earnsIncome(context.flow))
       return [{ role: 'income', color, curve: getNegatedCurve(curve) }];
-    if (!meter.hasTariffs || curve.times.length === 0) return [{ role: 'cost', color, curve }];
+    const hasComponents =
+      meter.hasTariffs && curve.times.length > 0 && curve === getCostCurve(household, meter);
+    if (!hasComponents) return [{ role: 'cost', color, curve }];
 
     const [high, low, fixed] = listCostComponents(household, meter);
     const tariffParts: StackPart[] = [

@@ -3,8 +3,8 @@ import { bisectRight } from 'd3-array';
 import { isGap, type Curve } from '../curve/curve';
 import { getTariffCurve } from '../curve/meter-curve';
 import { DependencyCache } from '../dependency-cache';
-import { findMeter, type Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
+import { listRealMeters } from '../meters/meter-graph';
 import type { PeriodUnit } from '../time/periods';
 import { HOUR_MS, type TimeRange } from '../time/time-range';
 import { NOMINAL_PERIOD_MS, type ChartContext } from './chart-context';
@@ -14,19 +14,6 @@ import { QUALITY } from './chart-data';
 const MAX_GAP_PERIODS = 1.5;
 
 const gapCache = new DependencyCache<TimeRange[]>();
-
-/** Lists the meters with readings of their own that `meters` are, or are calculated from. */
-export function listRealMeters(household: Household, meters: readonly Meter[]): Meter[] {
-  const reachedMeters = new Set(meters);
-  // Iteration over a set also visits the entries that are added meanwhile.
-  for (const meter of reachedMeters) {
-    for (const source of meter.sources) {
-      const sourceMeter = findMeter(household, source.meterId);
-      if (sourceMeter) reachedMeters.add(sourceMeter);
-    }
-  }
-  return [...reachedMeters].filter((meter) => meter.mode !== 'virtual');
-}
 
 function listCurveGaps(curve: Curve): TimeRange[] {
   return gapCache.getOrCompute(curve, 'gaps', [], () => {

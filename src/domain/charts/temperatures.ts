@@ -1,10 +1,10 @@
 import { DependencyCache } from '../dependency-cache';
 import { getSeries } from '../household';
 import { listTariffs } from '../meters/meter';
+import { listRealMeters } from '../meters/meter-graph';
 import { sliceSeries, type ReadingSeries } from '../readings/reading-series';
 import type { ChartContext } from './chart-context';
 import { getAxisRange, type ChartData, type PeriodAxis } from './chart-data';
-import { listRealMeters } from './reading-gaps';
 
 const hasTemperatureCache = new DependencyCache<boolean>();
 

@@ -1,34 +1,28 @@
-import type { Instant } from '../time/time-range';
-import { isGap, type Curve } from './curve';
-import { CurveBuilder } from './curve-builder';
+import { bisectLeft } from 'd3-array';
 
-export interface DatedWeight {
-  from: Instant;
-  weight: number;
-}
-
-export interface CurveTerm {
-  curve: Curve;
-  /** In time order; the first is from -Infinity. */
-  weights: readonly DatedWeight[];
-  /** Before this instant the term is zero instead of unknown. */
-  zeroBefore: Instant;
-}
+import type { Curve } from './curve';
+import { buildCurve } from './curve-builder';
+import { createConstantTerm, type CurveTerm } from './curve-term';
 
 /** Merges two increasing sequences into one without duplicates. */
-function mergeTimes(first: ArrayLike<number>, second: ArrayLike<number>): Float64Array {
-  const merged = new Float64Array(first.length + second.length);
+function mergeTimes(first: Float64Array, second: Float64Array): Float64Array {
+  const firstCount = first.length;
+  const secondCount = second.length;
+  const merged = new Float64Array(firstCount + secondCount);
   let mergedCount = 0;
   let firstIndex = 0;
   let secondIndex = 0;
-  while (firstIndex < first.length || secondIndex < second.length) {
-    const firstTime = firstIndex < first.length ? first[firstIndex] : Infinity;
-    const secondTime = secondIndex < second.length ? second[secondIndex] : Infinity;
+  while (firstIndex < firstCount && secondIndex < secondCount) {
+    const firstTime = first[firstIndex];
+    const secondTime = second[secondIndex];
     merged[mergedCount++] = firstTime < secondTime ? firstTime : secondTime;
     if (firstTime <= secondTime) firstIndex++;
     if (secondTime <= firstTime) secondIndex++;
   }
-  return merged.subarray(0, mergedCount);
+  const remainder =
+    firstIndex < firstCount ? first.subarray(firstIndex) : second.subarray(secondIndex);
+  merged.set(remainder, mergedCount);
+  return merged.subarray(0, mergedCount + remainder.length);
 }
 
 function listBreakpoints(terms: readonly CurveTerm[]): Float64Array {
@@ -40,49 +34,56 @@ function listBreakpoints(terms: readonly CurveTerm[]): Float64Array {
   return times;
 }
 
-/** Adds the term's use to each segment between `times`, and NaN where it is unknown. */
-function addTerm(term: CurveTerm, times: Float64Array, segmentMicros: Float64Array): void {
-  const { curve, weights, zeroBefore } = term;
-  let pointIndex = -1;
-  let weightIndex = 0;
-  for (let index = 0; index < segmentMicros.length; index++) {
-    const start = times[index];
-    if (curve.times[pointIndex + 1] === start) pointIndex++;
-    while (weightIndex + 1 < weights.length && weights[weightIndex + 1].from <= start)
-      weightIndex++;
-    if (start < zeroBefore) continue;
+/** Adds the term's use to each segment between `edges`, and NaN where it is unknown. */
+function addTerm(term: CurveTerm, edges: Float64Array, segmentMicros: Float64Array): void {
+  const { weights, zeroBefore } = term;
+  const { times, totalMicros, coveredMs } = term.curve;
+  const segmentCount = segmentMicros.length;
+  const pointCount = times.length;
+  // The state of the term's current segment and weight, since an array read is slow without a JIT.
+  let nextPointIndex = 0;
+  let nextPointTime = times[0];
+  let useMicros = NaN;
+  let durationMs = NaN;
+  let nextWeightIndex = 0;
+  let nextWeightTime = -Infinity;
+  let weight = NaN;
+  let end = edges[0];
 
-    if (pointIndex < 0 || pointIndex === curve.times.length - 1 || isGap(curve, pointIndex)) {
-      segmentMicros[index] = NaN;
-      continue;
+  for (let index = 0; index < segmentCount; index++) {
+    const start = end;
+    end = edges[index + 1];
+    if (start === nextPointTime) {
+      const pointIndex = nextPointIndex++;
+      const isKnown =
+        nextPointIndex < pointCount && coveredMs[nextPointIndex] !== coveredMs[pointIndex];
+      useMicros = isKnown ? totalMicros[nextPointIndex] - totalMicros[pointIndex] : NaN;
+      nextPointTime = times[nextPointIndex];
+      durationMs = nextPointTime - start;
     }
-    const share =
-      (times[index + 1] - start) / (curve.times[pointIndex + 1] - curve.times[pointIndex]);
-    const useMicros = curve.totalMicros[pointIndex + 1] - curve.totalMicros[pointIndex];
-    segmentMicros[index] += useMicros * share * weights[weightIndex].weight;
+    while (nextWeightTime <= start) {
+      weight = weights[nextWeightIndex++].weight;
+      nextWeightTime = weights.at(nextWeightIndex)?.from ?? Infinity;
+    }
+    if (start >= zeroBefore)
+      segmentMicros[index] += useMicros * ((end - start) / durationMs) * weight;
   }
 }
 
 /** Computes Σ weight × use over the time that all terms cover. */
 export function combineCurves(terms: readonly CurveTerm[]): Curve {
-  const times = listBreakpoints(terms);
-  const segmentMicros = new Float64Array(Math.max(0, times.length - 1));
-  for (const term of terms) addTerm(term, times, segmentMicros);
+  const edges = listBreakpoints(terms);
+  const segmentMicros = new Float64Array(Math.max(0, edges.length - 1));
+  for (const term of terms) addTerm(term, edges, segmentMicros);
 
   // Nothing is measured before the first source is installed.
   const firstInstalledAt = Math.min(...terms.map((term) => term.zeroBefore));
-  const builder = new CurveBuilder();
-  for (let index = 0; index < segmentMicros.length; index++) {
-    if (times[index] >= firstInstalledAt && !Number.isNaN(segmentMicros[index])) {
-      builder.addSegment(times[index], times[index + 1], segmentMicros[index]);
-    }
-  }
-  return builder.toCurve();
+  segmentMicros.fill(NaN, 0, bisectLeft(edges, firstInstalledAt));
+  return buildCurve(edges, segmentMicros);
 }
 
 /** Adds curves over the time that all of them cover. */
 export function sumCurves(curves: readonly Curve[]): Curve {
   if (curves.length === 1) return curves[0];
-  const weights = [{ from: -Infinity, weight: 1 }];
-  return combineCurves(curves.map((curve) => ({ curve, weights, zeroBefore: -Infinity })));
+  return combineCurves(curves.map((curve) => createConstantTerm(curve, 1)));
 }

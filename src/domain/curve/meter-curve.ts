@@ -2,6 +2,7 @@ import { DependencyCache } from '../dependency-cache';
 import { findMeter, getSeries, listExchanges, type Household } from '../household';
 import { listTariffs, type Meter } from '../meters/meter';
 import { findCycle } from '../meters/meter-graph';
+import type { VirtualSource } from '../meters/virtual-source';
 import {
   buildCounterLog,
   getReadingDelta,
@@ -39,18 +40,19 @@ export function getStoredDelta(
     : getReadingDelta(getCounterLog(household, meter, tariff), takenAt);
 }
 
+/** Returns the curve that a virtual meter's source refers to, without its sign and factors. */
+export function getSourceCurve(household: Household, { meterId, tariff }: VirtualSource): Curve {
+  const meter = findMeter(household, meterId);
+  if (!meter) return EMPTY_CURVE;
+  return tariff ? getTariffCurve(household, meter, tariff) : getMeterCurve(household, meter);
+}
+
 function getVirtualCurve(household: Household, meter: Meter): Curve {
   // The editor refuses cycles, but merging two devices' edits can create one.
   if (findCycle(household, meter)) return EMPTY_CURVE;
 
   const { timeZone } = household.settings;
-  const curves = meter.sources.map(({ meterId, tariff }) => {
-    const sourceMeter = findMeter(household, meterId);
-    if (!sourceMeter) return EMPTY_CURVE;
-    return tariff
-      ? getTariffCurve(household, sourceMeter, tariff)
-      : getMeterCurve(household, sourceMeter);
-  });
+  const curves = meter.sources.map((source) => getSourceCurve(household, source));
   return curveCache.getOrCompute(meter, 'virtual', [timeZone, ...curves], () =>
     combineCurves(
       meter.sources.map((source, index) => createSourceTerm(source, curves[index], timeZone)),
@@ -84,4 +86,24 @@ export function getTariffCurve(household: Household, meter: Meter, tariff: Tarif
 export function getMeterCurve(household: Household, meter: Meter): Curve {
   const curves = listTariffs(meter).map((tariff) => getTariffCurve(household, meter, tariff));
   return curveCache.getOrCompute(meter, 'total', curves, () => sumCurves(curves));
+}
+
+/**
+ * Lists curves that all have data exactly where the meter has. Where possible they are those of
+ * its sources, which saves combining them.
+ */
+export function listCoverageCurves(household: Household, meter: Meter): Curve[] {
+  const isPlainSum =
+    meter.sources.length > 0 &&
+    meter.sources.every(({ installedOn, factors }) => !installedOn && factors.length === 0) &&
+    !findCycle(household, meter);
+  if (!isPlainSum)
+    return listTariffs(meter).map((tariff) => getTariffCurve(household, meter, tariff));
+
+  return meter.sources.flatMap((source) => {
+    const sourceMeter = findMeter(household, source.meterId);
+    return sourceMeter && !source.tariff
+      ? listCoverageCurves(household, sourceMeter)
+      : getSourceCurve(household, source);
+  });
 }

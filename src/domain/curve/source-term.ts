@@ -1,10 +1,10 @@
 import Big from 'big.js';
-import { greatest } from 'd3-array';
 
 import type { Factor, VirtualSource } from '../meters/virtual-source';
+import { findChangeInForce } from '../time/dated-changes';
 import { getStartOfDate, type LocalDate } from '../time/local-date';
-import type { CurveTerm } from './combine-curves';
 import type { Curve } from './curve';
+import type { CurveTerm } from './curve-term';
 
 /**
  * Multiplies the values that `factors` have on `date`, or before any change if `date` is null.
@@ -13,8 +13,8 @@ import type { Curve } from './curve';
 export function multiplyFactors(factors: readonly Factor[], date: LocalDate | null): number {
   let product = new Big(1);
   for (const factor of factors) {
-    const pastChanges = factor.changes.filter((change) => date !== null && change.from <= date);
-    const { value } = greatest(pastChanges, (change) => change.from) ?? factor;
+    const change = date === null ? undefined : findChangeInForce(factor.changes, date);
+    const { value } = change ?? factor;
     if (factor.isDivisor && Number(value) === 0) return NaN;
     product = factor.isDivisor ? product.div(value) : product.times(value);
   }

@@ -4,15 +4,19 @@ import { getCurveRange } from '../curve/curve';
 import { getMeterCurve } from '../curve/meter-curve';
 import { EARLIEST_INSTANT, LATEST_INSTANT } from '../field-schemas';
 import { getSeries, listPurchases, type Household } from '../household';
-import { listActiveMeters } from '../meters/arrangement';
+import { listActiveMeters, listArchivedMeters } from '../meters/arrangement';
 import { listTariffs, type Meter } from '../meters/meter';
 import type { Purchase } from '../purchases/purchase';
 import type { Tariff } from '../readings/reading';
 import { sliceSeries, type ReadingSeries } from '../readings/reading-series';
-import { sortRecords } from '../records';
 import { addDays, addMonths, getStartOfDate, type LocalDate } from '../time/local-date';
 import { getPeriod } from '../time/periods';
-import { intersectRanges, type Instant, type TimeRange } from '../time/time-range';
+import {
+  getEnclosingRange,
+  intersectRanges,
+  type Instant,
+  type TimeRange,
+} from '../time/time-range';
 
 /** About 130 pages. */
 export const MAX_PDF_READINGS = 5000;
@@ -60,8 +64,7 @@ export function resolveRange(
 
 /** In the order of the Meters screen. Archived meters come last. */
 export function listExportableMeters(household: Household): Meter[] {
-  const archivedMeters = sortRecords(household.meters.filter((meter) => meter.archived));
-  return [...listActiveMeters(household), ...archivedMeters];
+  return [...listActiveMeters(household), ...listArchivedMeters(household)];
 }
 
 /** A reading at the very end of `range` is its closing value, and is included. */
@@ -122,9 +125,5 @@ export function getDataRange(scope: ExportScope): TimeRange | null {
       takenAt.length > 0 ? { start: takenAt[0], end: takenAt[takenAt.length - 1] + 1 } : [],
     ),
   ];
-  if (ranges.length === 0) return null;
-  return {
-    start: Math.min(...ranges.map(({ start }) => start)),
-    end: Math.max(...ranges.map(({ end }) => end)),
-  };
+  return getEnclosingRange(ranges);
 }

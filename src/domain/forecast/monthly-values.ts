@@ -5,8 +5,6 @@ import { toWallClock } from '../time/time-zone';
 /** One number for each calendar month, January first. */
 export type MonthlyValues = readonly number[];
 
-export const YEAR_MS = 365 * DAY_MS;
-
 export const MONTH_DURATIONS_MS: MonthlyValues = [
   31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31,
 ].map((dayCount) => dayCount * DAY_MS);

@@ -1,7 +1,8 @@
 import { bisectCenter, pairs } from 'd3-array';
 
 import { getCurveRange, measureUse, type Curve } from '../curve/curve';
-import { buildMonthlyValues, splitByMonth, YEAR_MS, type MonthlyValues } from './monthly-values';
+import { YEAR_MS } from '../time/time-range';
+import { buildMonthlyValues, splitByMonth, type MonthlyValues } from './monthly-values';
 
 const MAX_HISTORY_MS = 6 * YEAR_MS;
 

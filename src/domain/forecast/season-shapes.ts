@@ -1,13 +1,9 @@
 import { sum } from 'd3-array';
 
 import type { MeterKind } from '../meters/meter';
+import { YEAR_MS } from '../time/time-range';
 import { isSouthernZone } from './hemisphere';
-import {
-  buildMonthlyValues,
-  MONTH_DURATIONS_MS,
-  YEAR_MS,
-  type MonthlyValues,
-} from './monthly-values';
+import { buildMonthlyValues, MONTH_DURATIONS_MS, type MonthlyValues } from './monthly-values';
 
 /** `solar` is for a meter that is known to count generation or feed-in. */
 export type SeasonKind = MeterKind | 'solar';

@@ -4,20 +4,24 @@ import type { DateOrder } from './cells/date-cell';
 import { hasWord } from './cells/vocabulary';
 import type { Checkpoint } from './checkpoint';
 import type { Column, ColumnRole } from './columns/column';
-import { parseDateColumn, type DateColumn, type DateOrderQuestion } from './columns/date-column';
+import {
+  parseDateColumn,
+  type DateColumn,
+  type DateOptions,
+  type DateQuestion,
+} from './columns/date-column';
 import { createDateTextGetter } from './columns/date-text';
 import { decideDecimalMarks, type DecimalMarkQuestion } from './columns/decimal-mark';
 import { fillMergedCells } from './columns/merged-cells';
 import type { ImportSource, SourceTable } from './import-source';
 import { ImportRefusal, MAX_SERIES_COUNT, MAX_UNNAMED_SERIES_COUNT } from './refusal';
-import { buildSeries } from './series/build-series';
+import { buildImportSeries } from './series/build-series';
 import type { ImportSeries, SeriesKind, SkippedRow } from './series/import-series';
 import { listUnusableRows, type ParsedTable } from './series/read-entries';
 import { recommendSeries } from './series/recommend-series';
 
 /** The user's corrections. Whatever is missing is detected. */
-export interface ImportOptions {
-  dateOrder?: DateOrder;
+export interface ImportOptions extends DateOptions {
   decimalMark?: DecimalMark;
   /** By `columnKey`. Takes precedence over `decimalMark`. */
   columnMarks?: Partial<Record<string, DecimalMark>>;
@@ -30,7 +34,7 @@ export interface ImportOptions {
 
 /** A doubt about how to read the series with `seriesIds`. An option answers it. */
 export type ImportQuestion = { seriesIds: string[] } & (
-  DateOrderQuestion | (DecimalMarkQuestion & { columnKey: string }) | { type: 'seriesKind' }
+  DateQuestion | (DecimalMarkQuestion & { columnKey: string }) | { type: 'seriesKind' }
 );
 
 export interface ImportAnalysis {
@@ -70,7 +74,7 @@ async function parseTable(
   const starts = await parseDates(getDateText, options.dateOrder);
   const ends =
     getEndText && (await parseDates(getEndText, starts.question ? undefined : starts.order));
-  if (starts.question && ends && !ends.question) {
+  if (starts.question?.type === 'dateOrder' && ends && !ends.question) {
     return parseTable(
       { table, columns },
       location,
@@ -147,7 +151,7 @@ export async function analyzeImport(
     );
 
     if (!parsed) continue;
-    const tableSeries = await buildSeries(parsed, settings, checkpoint);
+    const tableSeries = await buildImportSeries(parsed, settings, checkpoint);
     const usesEveryRow = tableSeries.some(({ entries }) => entries.length === table.rows.length);
     if (!usesEveryRow) unusableRows[tableIndex] = await listUnusableRows(parsed, checkpoint);
     questions.push(...listQuestions(parsed, tableSeries));

@@ -1,5 +1,6 @@
 import type { Sheet } from './cells/cell';
 import type { Checkpoint } from './checkpoint';
+import { checkAmbiguousCommas } from './columns/ambiguous-comma';
 import { profileColumns, type Column } from './columns/column';
 import { detectColumnRoles } from './columns/column-roles';
 import { readSheets, type ImportFile } from './file/read-sheets';
@@ -27,10 +28,9 @@ export async function createImportSource(
     const profiles = profileColumns(table);
     await checkpoint();
     const roles = detectColumnRoles(table, profiles);
-    tables.push({
-      table,
-      columns: profiles.map((profile) => ({ ...profile, role: roles[profile.index] })),
-    });
+    const columns = profiles.map((profile) => ({ ...profile, role: roles[profile.index] }));
+    checkAmbiguousCommas(table, columns);
+    tables.push({ table, columns });
   }
   return { fileName, tables };
 }

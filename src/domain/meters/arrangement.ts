@@ -28,6 +28,10 @@ export function listActiveMeters(household: Pick<Household, 'groups' | 'meters'>
   return listMeterSections(household).flatMap((section) => section.meters);
 }
 
+export function listArchivedMeters({ meters }: Pick<Household, 'meters'>): Meter[] {
+  return sortRecords(meters.filter((meter) => meter.archived));
+}
+
 export type ArrangementRow = { type: 'group'; record: Group } | { type: 'meter'; record: Meter };
 
 export function listArrangementRows(sections: readonly MeterSection[]): ArrangementRow[] {

@@ -34,6 +34,16 @@ export function listDependentMeters(graph: MeterGraph, meterId: string): Meter[]
   );
 }
 
+/** Lists the meters with readings of their own that `meters` are, or are calculated from. */
+export function listRealMeters(graph: MeterGraph, meters: readonly Meter[]): Meter[] {
+  const reachedMeters = new Set(meters);
+  // Iteration over a set also visits the entries that are added meanwhile.
+  for (const meter of reachedMeters) {
+    for (const source of listSourceMeters(graph, meter)) reachedMeters.add(source);
+  }
+  return [...reachedMeters].filter((meter) => meter.mode !== 'virtual');
+}
+
 export interface RealCounter {
   meter: Meter;
   tariff: Tariff;

@@ -1,19 +1,19 @@
 import { getCounterLog, getTariffCurve } from '../curve/meter-curve';
-import { YEAR_MS } from '../forecast/monthly-values';
 import { findMeter, type Household } from '../household';
 import { getStepMicros } from '../readings/counter-log';
 import type { Tariff } from '../readings/reading';
 import { getTankLog, isUnexplainedRise, type TankLog } from '../tanks/tank-log';
-import type { Instant } from '../time/time-range';
+import { YEAR_MS, type Instant } from '../time/time-range';
 import { isOdometerDecrease } from '../vehicles/fuel-intervals';
 import { getVehicleLog, type VehicleLog } from '../vehicles/vehicle-log';
 import { listTariffs, type Meter } from './meter';
 import { findCycle } from './meter-graph';
+import { hasMismatchedEntries } from './mismatched-entries';
 
 /** A state that the forms question, but that a deletion, an import or a merge can produce. */
 export type MeterProblem =
   | { type: 'cycle'; meters: Meter[] }
-  | { type: 'missingSource' }
+  | { type: 'missingSource' | 'mismatchedEntries' }
   | { type: 'fallingCounter' | 'fallingOdometer' | 'risingLevel'; at: Instant };
 
 function findLastDecrease(household: Household, meter: Meter, tariff: Tariff): Instant | undefined {
@@ -43,6 +43,7 @@ export function findMeterProblem(household: Household, meter: Meter): MeterProbl
   if (cycle) return { type: 'cycle', meters: cycle };
   if (meter.sources.some((source) => !findMeter(household, source.meterId)))
     return { type: 'missingSource' };
+  if (hasMismatchedEntries(household, meter)) return { type: 'mismatchedEntries' };
   if (meter.mode === 'tank') return findRisingLevel(getTankLog(household, meter));
   if (meter.mode === 'vehicle') return findFallingOdometer(getVehicleLog(household, meter));
   if (meter.mode !== 'counter' || meter.mayRunBackwards) return null;

@@ -22,7 +22,7 @@ export type MeterKind = (typeof METER_KINDS)[number];
  * Where a meter's curve comes from: counter readings, use per period, other meters, a tank's levels
  * and deliveries, or a vehicle's fill-ups.
  */
-export const METER_MODES = ['counter', 'usage', 'virtual', 'tank', 'vehicle'] as const;
+const METER_MODES = ['counter', 'usage', 'virtual', 'tank', 'vehicle'] as const;
 export type MeterMode = (typeof METER_MODES)[number];
 
 export const COUNTED_FLOWS = ['consumption', 'generation', 'export'] as const;

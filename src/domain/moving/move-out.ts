@@ -1,9 +1,9 @@
 import type { Contract } from '../billing/contract';
 import { isInForce, listContracts } from '../billing/contract-queries';
-import { listRealMeters } from '../charts/reading-gaps';
 import type { Household } from '../household';
 import { listActiveMeters } from '../meters/arrangement';
 import type { Meter } from '../meters/meter';
+import { listRealMeters } from '../meters/meter-graph';
 import type { LocalDate } from '../time/local-date';
 
 /** The records that moving out changes, as they are before it. */

@@ -23,7 +23,7 @@ export interface FillUpEntry {
 }
 
 /** Oldest first. */
-export function listFillUpEntries(log: VehicleLog): FillUpEntry[] {
+function listFillUpEntries(log: VehicleLog): FillUpEntry[] {
   return log.fillUps.map((fillUp) => ({
     type: 'fillUp',
     at: fillUp.purchasedAt,

@@ -1,4 +1,4 @@
-import type { DatedWeight } from '../curve/combine-curves';
+import type { DatedWeight } from '../curve/curve-term';
 import type { Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { getTankLog } from '../tanks/tank-log';

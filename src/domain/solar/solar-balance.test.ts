@@ -9,6 +9,7 @@ import {
 import { PROPERTY_OPTIONS } from '../../../test/support/property-options';
 import { buildSolarFixture, SOLAR_METERS, SOLAR_YEAR } from '../../../test/support/solar-fixture';
 import { ALL_TIME } from '../export/export-scope';
+import { createFactor, createVirtualSource, type VirtualSource } from '../meters/virtual-source';
 import { getPeriod } from '../time/periods';
 import { measureSolarBalance } from './solar-balance';
 import { listSolarSystems } from './solar-system';
@@ -93,6 +94,32 @@ test('a gap in one meter is left out of every figure', () => {
     generation: expect.closeTo(1800),
     export: expect.closeTo(1200),
     import: expect.closeTo(60),
+  });
+});
+
+describe('an edited source of own use', () => {
+  function replaceExportSource(fixture: HouseholdFixture, fields: Partial<VirtualSource>) {
+    const { ownUse } = SOLAR_METERS;
+    const sources = [ownUse.sources[0], createVirtualSource('Export', { sign: -1, ...fields })];
+    return {
+      ...fixture,
+      meters: Object.values({ ...SOLAR_METERS, ownUse: { ...ownUse, sources } }),
+    };
+  }
+
+  test('counts with its factor', () => {
+    const fixture = replaceExportSource(SOLAR_YEAR, { factors: [createFactor('', '0.5')] });
+    expect(measureBalance(fixture)).toMatchObject({ generation: 8200, export: 2850, ownUse: 5350 });
+  });
+
+  test('counts as zero before its installation', () => {
+    const readings = buildSolarFixture({
+      generation: { '2025-04-01': 0, '2025-07-01': 900 },
+      export: { '2025-06-01': 0, '2025-07-01': 200 },
+      import: { '2025-04-01': 0, '2025-07-01': 91 },
+    });
+    const fixture = replaceExportSource(readings, { installedOn: '2025-06-01' });
+    expect(measureBalance(fixture)).toMatchObject({ generation: 900, export: 200, houseUse: 791 });
   });
 });
 

@@ -1,13 +1,15 @@
 import { sum } from 'd3-array';
 
-import { getCostCurve, hasPrice } from '../billing/cost-curve';
+import { hasPrice, measureCompleteCost } from '../billing/cost-curve';
 import { roundMoney, sumMoney, type Money } from '../billing/money';
-import { getCurveRange, isGap, measureUse, type Curve } from '../curve/curve';
-import { getMeterCurve } from '../curve/meter-curve';
-import { YEAR_MS } from '../forecast/monthly-values';
+import { listCommonRanges } from '../curve/covered-ranges';
+import { measureTerm } from '../curve/curve-term';
+import { getSourceCurve, listCoverageCurves } from '../curve/meter-curve';
+import { createSourceTerm } from '../curve/source-term';
 import type { Household } from '../household';
 import type { Meter } from '../meters/meter';
-import { intersectRanges, type TimeRange } from '../time/time-range';
+import type { VirtualSource } from '../meters/virtual-source';
+import { YEAR_MS, type TimeRange } from '../time/time-range';
 import type { SolarSystem } from './solar-system';
 
 /** All figures cover the same time: that in which every meter of the system has data. */
@@ -33,33 +35,15 @@ export interface SolarBalance extends EnergyBalance {
   netCost: Money | null;
 }
 
-function listCoveredRanges(curve: Curve, range: TimeRange): TimeRange[] {
-  const curveRange = getCurveRange(curve);
-  const overlap = curveRange && intersectRanges(curveRange, range);
-  if (!overlap) return [];
-  if (measureUse(curve, overlap).coverage === 'complete') return [overlap];
-
-  const { times } = curve;
-  const coveredRanges: TimeRange[] = [];
-  let start = times[0];
-  for (let index = 0; index < times.length; index++) {
-    if (index < times.length - 1 && !isGap(curve, index)) continue;
-    coveredRanges.push({ start, end: times[index] });
-    start = times[index + 1];
-  }
-  return coveredRanges.flatMap((covered) => intersectRanges(covered, overlap) ?? []);
-}
-
 function measureCost(
   household: Household,
   meters: readonly Meter[],
   ranges: readonly TimeRange[],
 ): Money | null {
   const costs = meters.flatMap((meter) =>
-    ranges.map((range) => measureUse(getCostCurve(household, meter), range)),
+    ranges.map((range) => measureCompleteCost(household, meter, range)),
   );
-  const isPriced = costs.length > 0 && costs.every(({ coverage }) => coverage === 'complete');
-  return isPriced ? roundMoney(sum(costs, ({ amount }) => amount)) : null;
+  return costs.length > 0 && costs.every(Number.isFinite) ? roundMoney(sum(costs)) : null;
 }
 
 /** Returns null where the readings give no share between 0 and 1. */
@@ -72,19 +56,28 @@ function measureEnergy(
   system: SolarSystem,
   ranges: readonly TimeRange[],
 ): EnergyBalance {
-  const measureAmount = (meter: Meter): number =>
-    sum(ranges, (range) => measureUse(getMeterCurve(household, meter), range).amount);
-  const ownUse = measureAmount(system.ownUse);
-  const exported = sum(system.exportMeters, measureAmount);
-  const imported = sum(system.importMeters, measureAmount);
+  const measureSource = (source: VirtualSource): number => {
+    const curve = getSourceCurve(household, source);
+    const term = createSourceTerm({ ...source, sign: 1 }, curve, household.settings.timeZone);
+    return sum(ranges, (range) => measureTerm(term, range));
+  };
+  const generationSources = system.ownUse.sources.filter(({ sign }) => sign > 0);
+  const exportSources = system.ownUse.sources.filter(({ sign }) => sign < 0);
+  const importSources = system.houseUse.sources.filter(
+    ({ meterId }) => meterId !== system.ownUse.id,
+  );
+  const generation = sum(generationSources, measureSource);
+  const exported = sum(exportSources, measureSource);
+  const imported = sum(importSources, measureSource);
+  const ownUse = generation - exported;
   return {
     range: { start: ranges[0].start, end: ranges[ranges.length - 1].end },
-    generation: ownUse + exported,
+    generation,
     export: exported,
     import: imported,
     ownUse,
     houseUse: ownUse + imported,
-    ownUseShare: calculateShare(ownUse, ownUse + exported),
+    ownUseShare: calculateShare(ownUse, generation),
     selfSufficiency: calculateShare(ownUse, ownUse + imported),
   };
 }
@@ -95,7 +88,7 @@ export function measureSolarBalance(
   system: SolarSystem,
   range: TimeRange,
 ): SolarBalance | null {
-  const ranges = listCoveredRanges(getMeterCurve(household, system.houseUse), range);
+  const ranges = listCommonRanges(listCoverageCurves(household, system.houseUse), range);
   if (ranges.length === 0) return null;
 
   const earningMeters = [...system.exportMeters, ...system.generationMeters].filter((meter) =>
@@ -111,10 +104,10 @@ export function measureSolarBalance(
   };
 }
 
-/** Measures the last year that the meters share. It builds no cost curve, since it runs at launch. */
+/** Measures the last year that the meters share. It omits the costs, since it runs at launch. */
 export function measureLatestYear(household: Household, system: SolarSystem): EnergyBalance | null {
-  const curve = getMeterCurve(household, system.houseUse);
-  const end = curve.times.at(-1) ?? 0;
-  const ranges = listCoveredRanges(curve, { start: end - YEAR_MS, end });
+  const curves = listCoverageCurves(household, system.houseUse);
+  const end = listCommonRanges(curves, { start: -Infinity, end: Infinity }).at(-1)?.end ?? 0;
+  const ranges = listCommonRanges(curves, { start: end - YEAR_MS, end });
   return ranges.length > 0 ? measureEnergy(household, system, ranges) : null;
 }

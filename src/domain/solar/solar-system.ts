@@ -34,7 +34,7 @@ export function listSourceMeters(system: SolarSystem): Meter[] {
   return [...system.importMeters, ...system.exportMeters, ...system.generationMeters];
 }
 
-export function listSystemMeters(system: SolarSystem): Meter[] {
+function listSystemMeters(system: SolarSystem): Meter[] {
   return [...listSourceMeters(system), system.ownUse, system.houseUse];
 }
 

@@ -1,6 +1,6 @@
 import { bisectLeft } from 'd3-array';
 
-import type { DatedWeight } from '../curve/combine-curves';
+import type { DatedWeight } from '../curve/curve-term';
 import { measureUse } from '../curve/curve';
 import { toUnits, type DecimalString } from '../numbers/micros';
 import { calculateUnitPrice } from '../purchases/purchase';

@@ -48,6 +48,13 @@ test('a delivery after the last level adds to the stock', () => {
   expect(withDelivery.stock - getOutlook(HEATING_YEAR, '2025-07-01').stock).toBeCloseTo(3000);
 });
 
+test('a delivery that exceeds the estimated free space does not postpone the order date', () => {
+  const getAdvice = (amount: number) =>
+    getOutlook(HEATING_YEAR, '2025-07-01', [buildDelivery('2025-06-20', amount)]).advice;
+  // Both deliveries fill the tank.
+  expect(getAdvice(4500)).toEqual(getAdvice(3400));
+});
+
 test('an estimated stock below the reserve advises to order now', () => {
   expect(getOutlook(HEATING_YEAR, '2026-01-15').advice).toEqual({ type: 'orderNow' });
 });

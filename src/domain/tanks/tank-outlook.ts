@@ -1,4 +1,4 @@
-import { bisector, range as listIntegers, sum } from 'd3-array';
+import { bisector, range as listIntegers } from 'd3-array';
 
 import { DependencyCache } from '../dependency-cache';
 import { forecastUse } from '../forecast/forecast-use';
@@ -43,18 +43,32 @@ export interface TankOutlook {
   emptyAt: Instant | null;
 }
 
+/**
+ * Adds the later deliveries to the last level. A delivery that would overfill the tank proves that
+ * use was above the forecast, so the surplus does not count.
+ */
+function calculateSupply(
+  { times, levelMicros, deliveries }: TankLog,
+  capacity: number,
+  forecastUseUntil: (end: Instant) => number,
+): number {
+  const lastIndex = times.length - 1;
+  let supply = toUnits(levelMicros[lastIndex]);
+  for (const { purchasedAt, amountMicros } of deliveries) {
+    if (purchasedAt <= times[lastIndex]) continue;
+    supply = Math.min(supply + toUnits(amountMicros), capacity + forecastUseUntil(purchasedAt));
+  }
+  return supply;
+}
+
 function calculateOutlook(
   log: TankLog,
   meter: Meter,
   todayStart: Instant,
   timeZone: string,
 ): TankOutlook {
-  const { times, levelMicros, deliveries, curve } = log;
+  const { times, curve } = log;
   const readAt = times[times.length - 1];
-  const laterDeliveries = deliveries.filter(({ purchasedAt }) => purchasedAt > readAt);
-  const supply = toUnits(
-    levelMicros[times.length - 1] + sum(laterDeliveries, ({ amountMicros }) => amountMicros),
-  );
   const kind = getSeasonKind(meter);
   const canForecast = curve.times.length > 0 && !getSeasonModel(curve, kind, timeZone).isTooEarly;
 
@@ -62,6 +76,9 @@ function calculateOutlook(
     canForecast && end > readAt
       ? forecastUse(curve, kind, timeZone, { start: readAt, end }).total
       : 0;
+  const capacityMicros = getCapacityMicros(meter);
+  const capacity = capacityMicros === null ? null : toUnits(capacityMicros);
+  const supply = calculateSupply(log, capacity ?? Infinity, forecastUseUntil);
   // Noon keeps an offset of whole days on the same date across a clock change.
   const getNoon = (dayOffset: number): Instant => todayStart + (dayOffset + 0.5) * DAY_MS;
   const useBisector = bisector((dayOffset: number) => forecastUseUntil(getNoon(dayOffset)));
@@ -70,8 +87,6 @@ function calculateOutlook(
     return dayOffset < FORECAST_DAY_OFFSETS.length ? getNoon(dayOffset) : null;
   };
 
-  const capacityMicros = getCapacityMicros(meter);
-  const capacity = capacityMicros === null ? null : toUnits(capacityMicros);
   const stock = Math.min(Math.max(0, supply - forecastUseUntil(todayStart)), capacity ?? Infinity);
   const fullAmount = Math.max(toUnits(log.fullMicros), stock);
   const reserve = (fullAmount * getTankSettings(meter).reservePercent) / 100;

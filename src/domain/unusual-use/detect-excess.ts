@@ -3,9 +3,8 @@ import { bisectRight } from 'd3-array';
 import { measureUse, type Curve } from '../curve/curve';
 import { DependencyCache } from '../dependency-cache';
 import { forecastFromEarlierUse } from '../forecast/forecast-use';
-import { YEAR_MS } from '../forecast/monthly-values';
 import type { MeterKind } from '../meters/meter';
-import { DAY_MS, type TimeRange } from '../time/time-range';
+import { DAY_MS, YEAR_MS, type TimeRange } from '../time/time-range';
 
 /** A week, with tolerance for the time of day. Single days vary too much to be assessed. */
 const MIN_RANGE_MS = 6.25 * DAY_MS;

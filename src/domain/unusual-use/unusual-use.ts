@@ -1,5 +1,5 @@
+import { findBilledMeterOn } from '../billing/billed-cost';
 import { getCostCurve } from '../billing/cost-curve';
-import { findBilledMeter } from '../billing/cost-meters';
 import { roundMoney, type Money } from '../billing/money';
 import { measureUnitPrice } from '../billing/price-schedule';
 import { measureUse } from '../curve/curve';
@@ -9,6 +9,7 @@ import type { Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { getMeterFlow } from '../solar/meter-flow';
 import { findSolarSystem, resolveSolarSystem } from '../solar/solar-system';
+import { toLocalDate } from '../time/local-date';
 import { DAY_MS, type TimeRange } from '../time/time-range';
 import { detectExcess, type Excess } from './detect-excess';
 
@@ -40,7 +41,8 @@ function isReplacedByHouseUse(household: Household, meter: Meter, range: TimeRan
 /** Returns the price of one more unit, also where another meter carries the contract. */
 function measureMarginalPrice(household: Household, meter: Meter, range: TimeRange): number | null {
   const suppliedMeter = resolveSolarSystem(household, meter)?.importMeters[0] ?? meter;
-  const billedMeter = findBilledMeter(household, suppliedMeter);
+  const lastDay = toLocalDate(range.end - 1, household.settings.timeZone);
+  const billedMeter = findBilledMeterOn(household, suppliedMeter, lastDay);
   const unitPrice = measureUnitPrice(household, billedMeter, range);
   if (unitPrice === null) return null;
   const [billedAmount, suppliedAmount] = [billedMeter, suppliedMeter].map(

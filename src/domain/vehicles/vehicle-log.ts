@@ -1,6 +1,6 @@
 import { pairs } from 'd3-array';
 
-import type { DatedWeight } from '../curve/combine-curves';
+import type { DatedWeight } from '../curve/curve-term';
 import type { Curve } from '../curve/curve';
 import { CurveBuilder } from '../curve/curve-builder';
 import { DependencyCache } from '../dependency-cache';

@@ -30,6 +30,14 @@ function listAnswers(
         label: formatter.formatLocalDate(getWallClockDate(day)),
         changes: { dateOrder: order },
       }));
+    case 'yearOrDay':
+      return [
+        {
+          label: formatter.formatLocalDate(getWallClockDate(question.month), 'monthYear'),
+          changes: { numberAfterMonth: 'year' },
+        },
+        { label: t('importProblems.dayWithoutYear'), changes: { numberAfterMonth: 'day' } },
+      ];
     case 'decimalMark':
       return question.choices.map(({ mark, valueMicros }) => ({
         label: t(

@@ -7,6 +7,7 @@ import { listContracts } from '../../domain/billing/contract-queries';
 import { MAX_NAME_LENGTH } from '../../domain/field-schemas';
 import { countReadings, listExchanges } from '../../domain/household';
 import { createMeter, hasPurchases, type Meter } from '../../domain/meters/meter';
+import { hasMismatchedEntries } from '../../domain/meters/mismatched-entries';
 import { getNextSortIndex } from '../../domain/records';
 import { listRedirectedContracts } from '../../domain/solar/meter-flow';
 import { useFormatter } from '../../i18n/formatter-context';
@@ -74,8 +75,10 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
   const suggestedName = suggestMeterName(t, kind, otherMeters, mode);
   const hasHistory =
     countReadings(household, meter) > 0 || listExchanges(household, meter.id).length > 0;
+  // Mismatched entries count again once the mode or the tariffs are changed back.
+  const isModeLocked = hasHistory && !hasMismatchedEntries(household, meter);
   const hasContracts = listContracts(household, meter.id).length > 0;
-  const offersFuelModes = kind === 'fuel' && mode !== 'virtual' && !hasHistory && !hasContracts;
+  const offersFuelModes = kind === 'fuel' && mode !== 'virtual' && !isModeLocked && !hasContracts;
 
   const submission = useFormSubmit(form, async (values) => {
     const saved = toMeter(values, suggestedName, currency);
@@ -118,7 +121,7 @@ function MeterEditor({ meter, isNew }: { meter: Meter; isNew: boolean }): ReactE
       {mode === 'vehicle' && !hasHistory && <VehicleFields form={form} />}
       {mode === 'virtual' && <SourceFields form={form} />}
       {mode === 'virtual' && <UnitField form={form} />}
-      <MeterDetailFields form={form} hasHistory={hasHistory} />
+      <MeterDetailFields form={form} hasHistory={isModeLocked} />
       {isNew && otherMeters.length > 0 && !hasPurchases({ mode }) && <PresetPicker form={form} />}
       {isNew && kind === 'electricity' && mode !== 'virtual' && <SolarSetupLink />}
     </FormScreen>

@@ -67,6 +67,8 @@ function ProblemNotice({ meter, problem }: { meter: Meter; problem: MeterProblem
     }
     case 'missingSource':
       return <Notice severity="warning" message={t('virtualMeters.missingSource')} />;
+    case 'mismatchedEntries':
+      return <Notice severity="warning" message={t('meters.mismatchedEntries')} />;
     case 'fallingOdometer':
       return (
         <Notice

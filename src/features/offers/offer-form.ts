@@ -2,10 +2,10 @@ import type { TFunction } from 'i18next';
 import type { AnyObjectSchema } from 'yup';
 
 import { createPrices } from '../../domain/billing/contract';
-import { findChangeInForce } from '../../domain/billing/contract-queries';
 import type { PriceUnit } from '../../domain/billing/denomination';
 import type { BillingSubject } from '../../domain/billing/projected-cost';
 import type { Offer, OfferTerms } from '../../domain/offers/offer';
+import { findChangeInForce } from '../../domain/time/dated-changes';
 import type { LocalDate } from '../../domain/time/local-date';
 import type { Formatter } from '../../i18n/formatter';
 import { EMPTY_PRICE_INPUT } from '../../ui/form/price-input';

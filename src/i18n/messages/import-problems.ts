@@ -17,6 +17,11 @@ export const importProblems = defineMessages({
         'That would make more than {{maxSeries}} meters. Keep only the columns and meters that you need.',
       unnamedColumns:
         'The file has many columns of numbers without names. Add a header row with the time of day or the meter’s name for each.',
+      ambiguousComma:
+        'In row {{rowNumber}}, a comma between digits can belong to one number or separate two. For one number, save the file with semicolons. For two, add a header row.',
+      ambiguousSpace:
+        'A value such as “12 345” can be one number or two. For one number, remove the space. For two, separate the columns with semicolons.',
+      missingYear: 'The dates have no year. Add it in the file and try again.',
       notATable:
         'The file is not a table. Choose a CSV, text, Excel or ODS file, or open it in a spreadsheet and save it as CSV.',
       unreadableWorkbook:
@@ -33,11 +38,13 @@ export const importProblems = defineMessages({
       'No readings were recognised. Under “$t(import.format.title)”, choose which column holds the date and which the value.',
     questions: {
       dateOrder: 'Which date is “{{text}}”?',
+      yearOrDay: 'Is “{{text}}” a month or a day?',
       decimalMark: 'Which number is “{{text}}” in “{{name}}”?',
       seriesKind: 'What are the values in “{{name}}”?',
     },
     questionHint:
       'The file can be read in more than one way. Your answer applies to the whole column.',
+    dayWithoutYear: 'A day without its year',
     withDecimals: '{{value}} (decimals)',
     withThousands: '{{value}} (thousands)',
     runsBackwards: 'This meter also runs backwards',
@@ -117,6 +124,12 @@ export const importProblems = defineMessages({
         'Das ergäbe mehr als {{maxSeries}} Zähler. Behalte nur die Spalten und Zähler, die du brauchst.',
       unnamedColumns:
         'Die Datei hat viele Zahlenspalten ohne Namen. Ergänze eine Kopfzeile, die für jede Spalte die Uhrzeit oder den Zähler nennt.',
+      ambiguousComma:
+        'In Zeile {{rowNumber}} kann ein Komma zu einer Zahl gehören oder zwei Zahlen trennen. Ist es eine Zahl, speichere die Datei mit Semikolons. Sind es zwei, ergänze eine Kopfzeile.',
+      ambiguousSpace:
+        'Bei Werten wie „12 345“ ist unklar, ob es eine Zahl ist oder zwei. Ist es eine, entferne das Leerzeichen. Sind es zwei, trenne die Spalten mit Semikolons.',
+      missingYear:
+        'Beim Datum fehlt das Jahr. Ergänze es in der Datei und versuche es noch einmal.',
       notATable:
         'Die Datei ist keine Tabelle. Wähle eine CSV-, Text-, Excel- oder ODS-Datei, oder speichere sie in einer Tabellenkalkulation als CSV.',
       unreadableWorkbook:
@@ -133,11 +146,13 @@ export const importProblems = defineMessages({
       'Es wurden keine Werte erkannt. Wähle unter „$t(import.format.title)“, wo das Datum und wo der Wert steht.',
     questions: {
       dateOrder: 'Welches Datum ist „{{text}}“?',
+      yearOrDay: 'Ist „{{text}}“ ein Monat oder ein Tag?',
       decimalMark: 'Welche Zahl ist „{{text}}“ in „{{name}}“?',
       seriesKind: 'Was sind die Werte in „{{name}}“?',
     },
     questionHint:
       'Die Datei lässt sich verschieden lesen. Deine Antwort gilt für die ganze Spalte.',
+    dayWithoutYear: 'Ein Tag ohne Jahr',
     withDecimals: '{{value}} (Kommazahl)',
     withThousands: '{{value}} (Tausender)',
     runsBackwards: 'Dieser Zähler läuft auch rückwärts',

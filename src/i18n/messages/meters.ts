@@ -9,6 +9,8 @@ export const meters = defineMessages({
     lastRead: 'Read {{age}}',
     knownUntil: 'Up to {{date}}',
     serial: 'No. {{serial}}',
+    mismatchedEntries:
+      'Some entries don’t count correctly, because this meter’s tariffs or way of recording differed between your devices. Edit the meter to change it back, or delete those entries and enter them again.',
     fallingCounter:
       'The counter falls on {{date}}, so that time counts as no data. Correct the reading, or record a meter exchange.',
     empty: {
@@ -68,6 +70,8 @@ export const meters = defineMessages({
     lastRead: 'Abgelesen {{age}}',
     knownUntil: 'Bis {{date}}',
     serial: 'Nr. {{serial}}',
+    mismatchedEntries:
+      'Einige Einträge zählen nicht richtig, weil Tarife oder Erfassungsart dieses Zählers auf deinen Geräten verschieden eingestellt waren. Stelle den Zähler wieder um, oder lösche diese Einträge und trage sie neu ein.',
     fallingCounter:
       'Am {{date}} sinkt der Zählerstand, deshalb fehlen für diese Zeit die Daten. Korrigiere den Stand oder trage einen Zählerwechsel ein.',
     empty: {

@@ -14,6 +14,8 @@ export const report = defineMessages({
       'Where a period begins or ends between two readings, the use between them is shared evenly over time.',
     costNote: 'Costs are calculated from the prices entered and are not a supplier’s invoice.',
     earningsNote: 'Negative costs are earnings.',
+    alternatingNote:
+      'These measure the same use, so the total counts only one at a time, by contract: {{names}}.',
     totalNote: 'So that no use is paid for twice, the total leaves out: {{names}}.',
     firstReading: 'First reading',
     lastReading: 'Last reading',
@@ -70,6 +72,8 @@ export const report = defineMessages({
     costNote:
       'Die Kosten sind aus den eingetragenen Preisen berechnet und keine Rechnung des Versorgers.',
     earningsNote: 'Negative Kosten sind Einnahmen.',
+    alternatingNote:
+      'Diese Zähler messen denselben Verbrauch, deshalb zählt in der Summe je nach Vertrag immer nur einer: {{names}}.',
     totalNote: 'Damit kein Verbrauch doppelt zählt, ist in der Summe nicht enthalten: {{names}}.',
     firstReading: 'Erster Stand',
     lastReading: 'Letzter Stand',

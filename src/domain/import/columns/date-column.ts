@@ -15,12 +15,22 @@ import {
   type TimeOfDay,
 } from '../cells/date-cell';
 import { processRows, type Checkpoint } from '../checkpoint';
+import { ImportRefusal } from '../refusal';
 import { listPlausibleOrders } from './date-order';
+import { createYearOrDayQuestion, mayLackYear, type YearOrDayQuestion } from './year-or-day';
 
 export interface DateOrderQuestion {
   type: 'dateOrder';
   text: string;
   choices: { order: DateOrder; day: WallClock }[];
+}
+
+export type DateQuestion = DateOrderQuestion | YearOrDayQuestion;
+
+/** The answers to a `DateQuestion`. */
+export interface DateOptions {
+  dateOrder?: DateOrder;
+  numberAfterMonth?: 'year' | 'day';
 }
 
 export interface DateColumn {
@@ -32,7 +42,7 @@ export interface DateColumn {
   repeatedInstants: Map<number, Instant>;
   precision: DatePrecision;
   order: DateOrder;
-  question: DateOrderQuestion | null;
+  question: DateQuestion | null;
 }
 
 interface SplitColumn {
@@ -88,7 +98,7 @@ async function splitColumn(
   return { dates, dateIndexes, times };
 }
 
-function createQuestion(
+function createOrderQuestion(
   dates: readonly DateFields[],
   orders: readonly DateOrder[],
 ): DateOrderQuestion | null {
@@ -116,12 +126,14 @@ function getConstantOffsetMs(day: WallClock, timeZone: string): number {
 export async function parseDateColumn(
   rowCount: number,
   getText: (rowIndex: number) => string,
-  { timeZone, dateOrder }: { timeZone: string; dateOrder?: DateOrder },
+  { timeZone, dateOrder, numberAfterMonth }: DateOptions & { timeZone: string },
   checkpoint: Checkpoint,
 ): Promise<DateColumn> {
   const { dates, dateIndexes, times } = await splitColumn(rowCount, getText, checkpoint);
   const orders = dateOrder ? [dateOrder] : listPlausibleOrders(dates);
-  const days = dates.map((date) => resolveDate(date, orders[0]));
+  const lacksYear = (date: DateFields): boolean => numberAfterMonth === 'day' && mayLackYear(date);
+  if (dates.length > 0 && dates.every(lacksYear)) throw new ImportRefusal('missingYear');
+  const days = dates.map((date) => (lacksYear(date) ? NaN : resolveDate(date, orders[0])));
   const constantOffsets = days.map((day) => getConstantOffsetMs(day, timeZone));
   const instants = new Float64Array(rowCount).fill(NaN);
   const hasTime = new Uint8Array(rowCount);
@@ -157,6 +169,8 @@ export async function parseDateColumn(
     repeatedInstants,
     precision,
     order: orders[0],
-    question: createQuestion(dates, orders),
+    question:
+      createOrderQuestion(dates, orders) ??
+      (numberAfterMonth ? null : createYearOrDayQuestion(dates)),
   };
 }

@@ -6,7 +6,7 @@ import { isDateCell, isTimeCell } from '../cells/date-cell';
 import { isNumberCell } from '../cells/number-cell';
 import type { Checkpoint } from '../checkpoint';
 import { ImportRefusal, MAX_SHEET_ROW_COUNT } from '../refusal';
-import { createLineSplitter } from './split-free-text';
+import { classifyNumberSpaces, createLineSplitter } from './split-free-text';
 
 /** In order of preference, if two fit equally well. */
 export const DELIMITERS = ['\t', ';', '|', ','];
@@ -93,6 +93,8 @@ export async function readText(
   const head = text.slice(0, SAMPLE_LENGTH);
   const lines = head.split(/[\r\n]+/).filter(isFilledCell);
   const delimiter = /^"?sep=([^\w\s"]|\t)/.exec(head)?.[1] ?? chooseDelimiter(lines);
+  if (delimiter === null && classifyNumberSpaces(lines) === 'ambiguous')
+    throw new ImportRefusal('ambiguousSpace');
   const splitLine = delimiter === null ? createLineSplitter(lines) : null;
   const sheet: Sheet = { name: '', rows: [], rowNumbers: [], delimiter };
   const config = {

@@ -2,7 +2,9 @@ import { mode } from 'd3-array';
 
 import { isDateCell, isNumericDateCell } from '../cells/date-cell';
 import { isNumberCell } from '../cells/number-cell';
+import { extractTariff } from '../cells/tariff-words';
 import { parseUnit } from '../cells/units';
+import { findMeterKind } from '../cells/vocabulary';
 
 const MAX_LINE_LENGTH = 1200;
 
@@ -22,6 +24,9 @@ const DATE_PATTERN = new RegExp(`(?:${DATE_FORMS.join('|')})(?:${TIME_FORM})?`, 
 /** A no-break space before three digits groups thousands. */
 const TOKEN_SEPARATOR_PATTERN = /[ \t]|\s(?!\d{3}\b)/;
 
+/** Includes the separator before the number. */
+const SPACED_NUMBER_PATTERN = /(?:^|\s[:=]?)[1-9]\d{0,2}(?: \d{3})+(?!\d)/g;
+
 /** Splits at spaces, but keeps a unit with the word or number before it. */
 function splitTokens(text: string): string[] {
   const tokens: string[] = [];
@@ -33,15 +38,6 @@ function splitTokens(text: string): string[] {
     else tokens.push(token.replace(/^[:=]|[:,;]$/g, ''));
   }
   return tokens;
-}
-
-/** Only a group with a leading zero, as in `13 020`, proves that spaces group thousands. */
-function groupsThousands(lines: readonly string[]): boolean {
-  const remainders = lines.flatMap((line) => extractDate(line, false)?.tokens.join(' ') ?? []);
-  return (
-    remainders.every((text) => /^[1-9]\d{0,2} \d{3}\b/.test(text)) &&
-    remainders.some((text) => /^\d+ 0/.test(text))
-  );
 }
 
 function extractDate(
@@ -56,9 +52,51 @@ function extractDate(
   return {
     date,
     tokens: splitTokens(
-      joinsThousands ? remainder.replace(/( \d{1,3}) (\d{3})\b/g, '$1$2') : remainder,
+      joinsThousands
+        ? remainder.replace(SPACED_NUMBER_PATTERN, (number) => ` ${number.replace(/\D/g, '')}`)
+        : remainder,
     ),
   };
+}
+
+/** Returns the length of the line's first run of numbers. */
+function countAdjacentNumbers(line: string, joinsThousands: boolean): number {
+  const tokens = extractDate(line, joinsThousands)?.tokens ?? [];
+  let count = 0;
+  for (const token of tokens) {
+    if (isNumberCell(token)) count++;
+    else if (count > 0) break;
+  }
+  return count;
+}
+
+/** Counts the meters and tariffs in a header such as `Date Gas Water`. */
+function countNamedCounters(line: string): number {
+  if (extractDate(line, false)) return 0;
+  return splitTokens(line.slice(0, MAX_LINE_LENGTH)).filter(
+    (token) => findMeterKind(token) !== null || extractTariff(token).tariff !== 'single',
+  ).length;
+}
+
+/** Decides whether the space in `12 345` groups thousands or separates columns. */
+export function classifyNumberSpaces(
+  lines: readonly string[],
+): 'thousands' | 'columns' | 'ambiguous' {
+  let splitCount = 0;
+  let provenColumnCount = 0;
+  let hasLeadingZero = false;
+  for (const line of lines) {
+    const numberCount = countAdjacentNumbers(line, false);
+    if (numberCount > 1 && countAdjacentNumbers(line, true) < numberCount) {
+      splitCount = Math.max(splitCount, numberCount);
+      hasLeadingZero ||= /(^|\s)[1-9]\d{0,2} 0\d\d(?!\d)/.test(line);
+    } else {
+      provenColumnCount = Math.max(provenColumnCount, numberCount || countNamedCounters(line));
+    }
+  }
+  if (splitCount <= provenColumnCount) return 'columns';
+  // The `020` of `13 020` is no number of its own.
+  return hasLeadingZero ? 'thousands' : 'ambiguous';
 }
 
 /**
@@ -66,7 +104,7 @@ function extractDate(
  * have, and the remaining words as one cell.
  */
 export function createLineSplitter(sampleLines: readonly string[]): (line: string) => string[] {
-  const joinsThousands = groupsThousands(sampleLines);
+  const joinsThousands = classifyNumberSpaces(sampleLines) === 'thousands';
   const numberCounts = sampleLines.flatMap(
     (line) => extractDate(line, joinsThousands)?.tokens.filter(isNumberCell).length ?? [],
   );

@@ -87,7 +87,7 @@ function getTankKind({ meterKind }: ImportSeries): MeterKind {
 }
 
 /** The fourth stage: one series for each value column and each meter that the rows name. */
-export async function buildSeries(
+export async function buildImportSeries(
   parsed: ParsedTable,
   settings: SeriesSettings,
   checkpoint: Checkpoint,

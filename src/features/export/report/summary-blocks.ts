@@ -1,5 +1,4 @@
-import { selectCostMeters } from '../../../domain/billing/cost-meters';
-import { sumMoney } from '../../../domain/billing/money';
+import { measureTotalCost } from '../../../domain/billing/billed-cost';
 import { measureFigures, type PeriodFigures } from '../../../domain/export/analysis';
 import { getUseRange } from '../../../domain/export/export-scope';
 import type { Meter } from '../../../domain/meters/meter';
@@ -39,6 +38,10 @@ function createMeterRow(context: ReportContext, { meter, figures }: MeterSummary
   };
 }
 
+function joinNames(meters: readonly Meter[]): string {
+  return meters.map(({ name }) => name).join(', ');
+}
+
 export function listSummaryBlocks(context: ReportContext): PdfBlock[] {
   const { t, formatter, scope, options } = context;
   const { household, meters } = scope;
@@ -54,15 +57,19 @@ export function listSummaryBlocks(context: ReportContext): PdfBlock[] {
   if (priced.length > 0) notes.push(t('report.costNote'));
   if (priced.some(({ figures }) => (figures.cost ?? 0) < 0)) notes.push(t('report.earningsNote'));
   if (priced.length > 1) {
-    const costMeters = selectCostMeters(household, pricedMeters);
-    const counted = priced.filter(({ meter }) => costMeters.includes(meter));
-    const total = sumMoney(counted.flatMap(({ figures }) => figures.cost ?? []));
+    const { total, omittedMeters, alternatingMeters } = measureTotalCost(
+      household,
+      pricedMeters,
+      scope.range,
+    );
     rows.push({
       isTotal: true,
       cells: [t('billing.total'), '', '', '', formatter.formatMoney(total)],
     });
-    const names = pricedMeters.flatMap((meter) => (costMeters.includes(meter) ? [] : meter.name));
-    if (names.length > 0) notes.push(t('report.totalNote', { names: names.join(', ') }));
+    if (omittedMeters.length > 0)
+      notes.push(t('report.totalNote', { names: joinNames(omittedMeters) }));
+    if (alternatingMeters.length > 0)
+      notes.push(t('report.alternatingNote', { names: joinNames(alternatingMeters) }));
   }
 
   const [useColumn, ...otherColumns] = listFigureColumns(context);

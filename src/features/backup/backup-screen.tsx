@@ -7,19 +7,19 @@ import { isHouseholdEmpty } from '../../domain/backup/household-data';
 import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
 import { SwitchRow } from '../../ui/form/switch-field';
-import { Column, ResponsiveGrid } from '../../ui/layout';
+import { Headline } from '../../ui/headline';
+import { ResponsiveGrid } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { useSnackbar } from '../../ui/overlay/snackbar';
 import { useJobDialog } from '../../ui/overlay/use-job-dialog';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { useDeviceSetting, useHousehold } from '../shell/store-context';
 import { useWrite } from '../shell/use-write';
 import { useBackupContext } from './backup-context';
 import { RestoreRow, SaveBackupFileRow } from './backup-rows';
 import { CloudSection } from './cloud-section';
 import { describeBackupFailure } from './describe-backup';
-import { useFailurePrompt } from './use-failure-prompt';
+import { useBackupFailurePrompt } from './use-backup-failure-prompt';
 import { useLastBackupText } from './use-last-backup-text';
 
 export function BackupScreen(): ReactElement {
@@ -68,7 +68,7 @@ function BackupStateCard(): ReactElement {
   const lastBackupText = useLastBackupText();
   const { runJob, dialog } = useJobDialog();
   const showSnackbar = useSnackbar();
-  const showFailure = useFailurePrompt(t('backup.failed'));
+  const showFailure = useBackupFailurePrompt(t('backup.failed'));
 
   const createBackup = async (): Promise<void> => {
     const entry = await runJob(t('backup.backingUp'), (control) =>
@@ -78,14 +78,11 @@ function BackupStateCard(): ReactElement {
   };
   return (
     <Card>
-      <Column gap="xs">
-        <Text variant="titleLarge" tone={state === 'current' ? 'positive' : 'normal'}>
-          {t(`backup.state.${state}`)}
-        </Text>
-        {state !== 'none' && (
-          <Text tone="muted">{state === 'empty' ? t('backup.emptyHint') : lastBackupText}</Text>
-        )}
-      </Column>
+      <Headline
+        title={t(`backup.state.${state}`)}
+        tone={state === 'current' ? 'positive' : 'normal'}
+        details={[state !== 'none' && (state === 'empty' ? t('backup.emptyHint') : lastBackupText)]}
+      />
       {automaticFailure !== null && (
         <Notice
           severity="error"

@@ -11,8 +11,8 @@ import { Card, Section } from '../../ui/card';
 import { SwitchRow } from '../../ui/form/switch-field';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
-import { usePrompt } from '../../ui/overlay/prompt';
 import { useSnackbar } from '../../ui/overlay/snackbar';
+import { useConfirmation } from '../../ui/overlay/use-confirmation';
 import { useDeviceSetting } from '../shell/store-context';
 import { useBackupContext } from './backup-context';
 import { RecoveryCodeRow } from './backup-rows';
@@ -81,16 +81,16 @@ function CloudControls({ commands }: CommandsProps): ReactElement {
   const { t } = useTranslation();
   const mode = useDeviceSetting(CLOUD_MODE);
   const { runCommand, isRunning } = useCloudCommand();
-  const showPrompt = usePrompt();
+  const confirmAction = useConfirmation();
   const showSnackbar = useSnackbar();
 
   const confirmAndErase = async (): Promise<void> => {
-    const choice = await showPrompt({
+    const isConfirmed = await confirmAction({
       title: t('backup.cloud.eraseTitle'),
       message: t('backup.cloud.eraseMessage'),
-      choices: [{ value: 'erase', label: t('backup.cloud.eraseConfirm'), variant: 'destructive' }],
+      confirmLabel: t('backup.cloud.eraseConfirm'),
     });
-    if (!choice) return;
+    if (!isConfirmed) return;
     await commands.eraseCloudData();
     showSnackbar(t('backup.cloud.eraseDone'));
   };

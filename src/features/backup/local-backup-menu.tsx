@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { BackupEntry } from '../../cloud/backup/local-backups';
 import { useFormatter } from '../../i18n/formatter-context';
 import { MenuButton } from '../../ui/overlay/menu-button';
-import { usePrompt } from '../../ui/overlay/prompt';
+import { useConfirmation } from '../../ui/overlay/use-confirmation';
 import { useDevice } from '../shell/services';
 import { useBackupContext } from './backup-context';
 import { describeContents } from './describe-backup';
-import { useFailurePrompt } from './use-failure-prompt';
+import { useBackupFailurePrompt } from './use-backup-failure-prompt';
 import { BACKUP_MIME_TYPE } from './use-save-backup-file';
 
 interface LocalBackupMenuProps {
@@ -23,9 +23,9 @@ export function LocalBackupMenu({ entry, onDeleted }: LocalBackupMenuProps): Rea
   const formatter = useFormatter();
   const device = useDevice();
   const { backups } = useBackupContext();
-  const showPrompt = usePrompt();
-  const showSaveFailure = useFailurePrompt(t('form.saveFailed'));
-  const showDeleteFailure = useFailurePrompt(t('restore.notDeleted'));
+  const confirmAction = useConfirmation();
+  const showSaveFailure = useBackupFailurePrompt(t('form.saveFailed'));
+  const showDeleteFailure = useBackupFailurePrompt(t('restore.notDeleted'));
   const date = formatter.formatDateTime(entry.createdAt);
 
   const shareBackup = async (): Promise<void> => {
@@ -33,15 +33,15 @@ export function LocalBackupMenu({ entry, onDeleted }: LocalBackupMenuProps): Rea
     await device.shareFile({ name: entry.name, mimeType: BACKUP_MIME_TYPE, bytes });
   };
   const confirmAndDelete = async (): Promise<void> => {
-    const choice = await showPrompt({
+    const isConfirmed = await confirmAction({
       title: t('restore.deleteTitle'),
       message: t('restore.deleteMessage', {
         date,
         contents: describeContents(t, formatter, entry),
       }),
-      choices: [{ value: 'delete', label: t('common.delete'), variant: 'destructive' }],
+      confirmLabel: t('common.delete'),
     });
-    if (!choice) return;
+    if (!isConfirmed) return;
     await backups.deleteLocalBackup(entry.name);
     onDeleted();
   };

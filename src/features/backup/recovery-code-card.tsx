@@ -13,7 +13,7 @@ import { useSnackbar } from '../../ui/overlay/snackbar';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { useDevice } from '../shell/services';
-import { useFailurePrompt } from './use-failure-prompt';
+import { useBackupFailurePrompt } from './use-backup-failure-prompt';
 
 const GROUPS_PER_LINE = 4;
 
@@ -21,7 +21,7 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
   const showSnackbar = useSnackbar();
-  const showFailure = useFailurePrompt(t('form.saveFailed'));
+  const showFailure = useBackupFailurePrompt(t('form.saveFailed'));
   const groups = code.split('-');
   const lines = [groups.slice(0, GROUPS_PER_LINE), groups.slice(GROUPS_PER_LINE)];
 

@@ -7,14 +7,13 @@ import type { CloudCommands } from '../../cloud/backup/cloud-commands';
 import { CLOUD_MODE } from '../../cloud/cloud-mode';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
+import { Headline } from '../../ui/headline';
 import { ListRow } from '../../ui/list-row';
 import { navigateBack } from '../../ui/navigate-back';
 import { Notice } from '../../ui/notice';
-import { usePrompt } from '../../ui/overlay/prompt';
 import { useSnackbar } from '../../ui/overlay/snackbar';
+import { useConfirmation } from '../../ui/overlay/use-confirmation';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { useDeviceSetting } from '../shell/store-context';
 import { useWrite } from '../shell/use-write';
 import { useBackupContext, useHouseholdKeysQuery } from './backup-context';
@@ -52,10 +51,7 @@ export function RecoveryCodeScreen(): ReactElement {
         )
       }
     >
-      <Column gap="xs">
-        <Text variant="titleLarge">{t('recoveryCode.headline')}</Text>
-        <Text tone="muted">{t('recoveryCode.explanation')}</Text>
-      </Column>
+      <Headline title={t('recoveryCode.headline')} details={[t('recoveryCode.explanation')]} />
       {error && <Notice severity="error" message={describeBackupFailure(t, error)} />}
       {!isCloudOn && <Notice severity="warning" message={t('recoveryCode.cloudOff')} />}
       {keys && <RecoveryCodeCard code={keys.recoveryCode} />}
@@ -68,17 +64,15 @@ export function RecoveryCodeScreen(): ReactElement {
 function ChangeCodeCard({ commands }: { commands: CloudCommands }): ReactElement {
   const { t } = useTranslation();
   const { runCommand, isRunning } = useCloudCommand();
-  const showPrompt = usePrompt();
+  const confirmAction = useConfirmation();
   const showSnackbar = useSnackbar();
   const confirmAndChange = async (): Promise<void> => {
-    const choice = await showPrompt({
+    const isConfirmed = await confirmAction({
       title: t('recoveryCode.changeTitle'),
       message: t('recoveryCode.changeMessage'),
-      choices: [
-        { value: 'change', label: t('recoveryCode.changeConfirm'), variant: 'destructive' },
-      ],
+      confirmLabel: t('recoveryCode.changeConfirm'),
     });
-    if (!choice) return;
+    if (!isConfirmed) return;
     await commands.changeRecoveryCode();
     showSnackbar(t('recoveryCode.changed'));
   };

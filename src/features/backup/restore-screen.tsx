@@ -20,7 +20,7 @@ import { useDeviceSetting } from '../shell/store-context';
 import { useBackupContext, useKeyStore } from './backup-context';
 import { BackupQueryList } from './backup-list';
 import { LocalBackupMenu } from './local-backup-menu';
-import { useFailurePrompt } from './use-failure-prompt';
+import { useBackupFailurePrompt } from './use-backup-failure-prompt';
 import { useRestore, type RestoreSource } from './use-restore';
 
 interface SourceProps {
@@ -49,7 +49,7 @@ export function RestoreScreen(): ReactElement {
 function ExternalSources({ onRestore }: SourceProps): ReactElement {
   const { t } = useTranslation();
   const { device, cloud } = useServices();
-  const showFailure = useFailurePrompt(t('restore.failed'));
+  const showFailure = useBackupFailurePrompt(t('restore.failed'));
   const chooseFile = async (): Promise<void> => {
     const file = await device.pickFile();
     if (!file) return;

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useFailurePrompt } from './use-failure-prompt';
+import { useBackupFailurePrompt } from './use-backup-failure-prompt';
 
 interface CloudCommandRunner {
   /** A failure is shown in a dialog. */
@@ -11,7 +11,7 @@ interface CloudCommandRunner {
 
 export function useCloudCommand(): CloudCommandRunner {
   const { t } = useTranslation();
-  const showFailure = useFailurePrompt(t('backup.cloud.notChanged'));
+  const showFailure = useBackupFailurePrompt(t('backup.cloud.notChanged'));
   const { mutate, isPending } = useMutation({
     mutationFn: (command: () => Promise<void>) => command(),
     onError: showFailure,

@@ -21,7 +21,7 @@ import { useStore } from '../shell/store-context';
 import { useTransferPrompt } from '../supporter/use-transfer-prompt';
 import { useBackupContext } from './backup-context';
 import { describeContents } from './describe-backup';
-import { useFailurePrompt } from './use-failure-prompt';
+import { useBackupFailurePrompt } from './use-backup-failure-prompt';
 
 export interface RestoreSource {
   readBytes: () => Promise<Uint8Array>;
@@ -46,7 +46,7 @@ export function useRestore(): Restore {
   const confirmTransfer = useTransferPrompt(runJob);
   const showPrompt = usePrompt();
   const showSnackbar = useSnackbar();
-  const showFailure = useFailurePrompt(t('restore.failed'));
+  const showFailure = useBackupFailurePrompt(t('restore.failed'));
 
   const confirmRestore = async (header: BackupHeader, adoptsCode: boolean): Promise<boolean> => {
     const household = store.getHousehold();

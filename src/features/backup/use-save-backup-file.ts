@@ -5,7 +5,7 @@ import { createBackupName } from '../../domain/backup/backup-name';
 import { useJobDialog } from '../../ui/overlay/use-job-dialog';
 import { useDevice } from '../shell/services';
 import { useBackupContext } from './backup-context';
-import { useFailurePrompt } from './use-failure-prompt';
+import { useBackupFailurePrompt } from './use-backup-failure-prompt';
 
 export const BACKUP_MIME_TYPE = 'application/json';
 
@@ -21,7 +21,7 @@ export function useSaveBackupFile(): SaveBackupFile {
   const device = useDevice();
   const { backups } = useBackupContext();
   const { runJob, dialog } = useJobDialog();
-  const showFailure = useFailurePrompt(t('backup.failed'));
+  const showFailure = useBackupFailurePrompt(t('backup.failed'));
 
   const shareBackup = async (): Promise<void> => {
     const file = await runJob(t('backup.backingUp'), (control) =>

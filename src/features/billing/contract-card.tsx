@@ -9,9 +9,8 @@ import { getStatement } from '../../domain/billing/statement';
 import { useFormatter } from '../../i18n/formatter-context';
 import { joinDetails } from '../../i18n/join-details';
 import { Card } from '../../ui/card';
+import { MeterHeading } from '../../ui/card-headings';
 import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { MeterAvatar } from '../../ui/meter-avatar';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -27,16 +26,12 @@ export function ContractCard({ billing }: { billing: CurrentBilling }): ReactEle
   return (
     <Card isList style={styles.card}>
       <Touchable style={styles.content} onPress={() => openBilling(contract.id)}>
-        <Row gap="md">
-          <MeterAvatar meter={meter} />
-          <Column gap="none" fill>
-            <Text variant="titleMedium">{meter.name}</Text>
-            <Text tone="muted">
-              {joinDetails([contract.name, describeTerm(t, formatter, contract)])}
-            </Text>
-          </Column>
-          <Icon source={ChevronRight} size={18} tone="muted" />
-        </Row>
+        <MeterHeading
+          meter={meter}
+          title={meter.name}
+          subtitle={joinDetails([contract.name, describeTerm(t, formatter, contract)])}
+          trailing={<Icon source={ChevronRight} size={18} tone="muted" />}
+        />
         <Text variant="titleMedium" tone={outlook.tone}>
           {outlook.text}
         </Text>

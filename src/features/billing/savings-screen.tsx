@@ -11,10 +11,10 @@ import {
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { MeterHeading } from '../../ui/card-headings';
 import { EmptyState } from '../../ui/empty-state';
 import { FigureRow } from '../../ui/figure-row';
-import { Column, ResponsiveGrid, Row } from '../../ui/layout';
-import { MeterAvatar } from '../../ui/meter-avatar';
+import { ResponsiveGrid } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useHousehold } from '../shell/store-context';
@@ -66,20 +66,17 @@ function MeterSavingsCard({ meter, months, excessAmount, potential }: MeterSavin
   const visibleMonths = isExpanded ? excessMonths : excessMonths.slice(0, COLLAPSED_MONTH_COUNT);
   return (
     <Card>
-      <Row gap="md">
-        <MeterAvatar meter={meter} />
-        <Column gap="none" fill>
-          <Text role="heading" aria-level={3} variant="titleMedium">
-            {meter.name}
-          </Text>
-          <Text tone="muted">
-            {excessAmount > 0
-              ? t('savings.excess', { use: formatAmount(excessAmount, meter.unit) })
-              : t('savings.noExcess')}
-          </Text>
-        </Column>
-        <Text variant="titleMedium">{formatMoney(potential)}</Text>
-      </Row>
+      <MeterHeading
+        meter={meter}
+        level={3}
+        title={meter.name}
+        subtitle={
+          excessAmount > 0
+            ? t('savings.excess', { use: formatAmount(excessAmount, meter.unit) })
+            : t('savings.noExcess')
+        }
+        trailing={<Text variant="titleMedium">{formatMoney(potential)}</Text>}
+      />
       {visibleMonths.map((savings) => (
         <MonthRow key={savings.month.start} savings={savings} unit={meter.unit} />
       ))}

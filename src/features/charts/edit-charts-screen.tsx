@@ -16,7 +16,7 @@ import { getChartTitle } from '../../ui/chart/describe-chart';
 import { NameDialog } from '../../ui/form/name-dialog';
 import { Column } from '../../ui/layout';
 import type { MenuItem } from '../../ui/overlay/menu-button';
-import { usePrompt } from '../../ui/overlay/prompt';
+import { useConfirmation } from '../../ui/overlay/use-confirmation';
 import { ReorderList } from '../../ui/reorder-list';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -28,7 +28,7 @@ export function EditChartsScreen(): ReactElement {
   const { t } = useTranslation();
   const { chartConfigs } = useHousehold();
   const write = useWrite();
-  const showPrompt = usePrompt();
+  const confirmAction = useConfirmation();
   const [renamedChart, setRenamedChart] = useState<ArrangedChart | null>(null);
   const charts = useMemo(() => listArrangedCharts(chartConfigs), [chartConfigs]);
 
@@ -40,13 +40,13 @@ export function EditChartsScreen(): ReactElement {
   };
 
   const confirmReset = async (): Promise<void> => {
-    const choice = await showPrompt({
+    const isConfirmed = await confirmAction({
       title: t('charts.edit.resetTitle'),
       message: t('charts.edit.resetMessage'),
-      choices: [{ value: 'reset', label: t('charts.edit.reset'), variant: 'destructive' }],
+      confirmLabel: t('charts.edit.reset'),
     });
     const configIds = chartConfigs.map((config) => config.id);
-    if (choice) await write((writer) => writer.deleteRecords('chartConfigs', configIds));
+    if (isConfirmed) await write((writer) => writer.deleteRecords('chartConfigs', configIds));
   };
 
   const listCommands = (chart: ArrangedChart): MenuItem[] => {

@@ -10,15 +10,15 @@ import { openNewContractForm } from '../billing/billing-routes';
 import { openMeterEditor } from '../meters/meter-routes';
 import { useHousehold } from '../shell/store-context';
 
-/** The screens on which a meter gets what it lacks. */
-const REMEDIES: Partial<Record<ChartRequirement, (meterId: string) => void>> = {
+/** Opens the form in which the user can meet a requirement. */
+const OPEN_FORM_BY_REQUIREMENT: Partial<Record<ChartRequirement, (meterId: string) => void>> = {
   price: openMeterEditor,
   contract: openNewContractForm,
 };
 
 interface RequirementRowProps {
   requirement: ChartRequirement;
-  /** The charts that wait for `requirement`. */
+  /** The charts that need `requirement`. */
   charts: ArrangedChart[];
   subject: ChartSubject;
 }
@@ -30,12 +30,12 @@ export function RequirementRow({
 }: RequirementRowProps): ReactElement {
   const { t } = useTranslation();
   const flow = getSubjectFlow(useHousehold(), subject);
-  const openRemedy = subject.groupMeters ? undefined : REMEDIES[requirement];
+  const openForm = subject.groupMeters ? undefined : OPEN_FORM_BY_REQUIREMENT[requirement];
   return (
     <ListRow
       title={t(`charts.requirements.${requirement}`)}
       description={charts.map((chart) => getChartTitle(t, chart, flow)).join(', ')}
-      onPress={openRemedy && (() => openRemedy(subject.meters[0].id))}
+      onPress={openForm && (() => openForm(subject.meters[0].id))}
     />
   );
 }

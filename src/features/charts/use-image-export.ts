@@ -5,7 +5,7 @@ import type { View } from 'react-native';
 
 import { toFileName } from '../../domain/file-name';
 import { getRootCauseMessage } from '../../i18n/describe-failure';
-import { usePrompt } from '../../ui/overlay/prompt';
+import { useFailurePrompt } from '../../ui/overlay/use-failure-prompt';
 import { useDevice } from '../shell/services';
 
 interface ImageExport {
@@ -19,21 +19,17 @@ interface ImageExport {
 export function useImageExport(): ImageExport {
   const { t } = useTranslation();
   const device = useDevice();
-  const showPrompt = usePrompt();
+  const showFailure = useFailurePrompt(t('charts.exportFailed'), (error) =>
+    t('charts.exportFailure', { cause: getRootCauseMessage(error) }),
+  );
   const viewRef = useRef<View>(null);
   const { mutate, isPending } = useMutation({
-    networkMode: 'always',
     mutationFn: async (title: string) => {
       if (!viewRef.current) return;
       const bytes = await device.captureView(viewRef.current);
       await device.shareFile({ name: toFileName(title, 'png'), mimeType: 'image/png', bytes });
     },
-    onError: (error) =>
-      showPrompt({
-        title: t('charts.exportFailed'),
-        message: t('charts.exportFailure', { cause: getRootCauseMessage(error) }),
-        choices: [],
-      }),
+    onError: showFailure,
   });
   return { viewRef, isExporting: isPending, exportImage: mutate };
 }

@@ -5,7 +5,7 @@ import type { SharedFile } from '../../device/files/file-types';
 import { getRootCauseMessage } from '../../i18n/describe-failure';
 import { useFormatter } from '../../i18n/formatter-context';
 import { useLanguage } from '../../i18n/use-language';
-import { usePrompt } from '../../ui/overlay/prompt';
+import { useFailurePrompt } from '../../ui/overlay/use-failure-prompt';
 import { useJobDialog } from '../../ui/overlay/use-job-dialog';
 import { useDevice } from '../shell/services';
 import { useStore } from '../shell/store-context';
@@ -24,7 +24,9 @@ export function useFileExport(): FileExport {
   const language = useLanguage();
   const store = useStore();
   const { loadPdfFonts, shareFile } = useDevice();
-  const showPrompt = usePrompt();
+  const showFailure = useFailurePrompt(t('export.failed'), (error) =>
+    t('export.failure', { cause: getRootCauseMessage(error) }),
+  );
   const { runJob, dialog } = useJobDialog();
 
   const exportFile: FileExport['exportFile'] = async (createFile) => {
@@ -35,11 +37,7 @@ export function useFileExport(): FileExport {
       if (file) await shareFile(file);
       return file !== null;
     } catch (error) {
-      void showPrompt({
-        title: t('export.failed'),
-        message: t('export.failure', { cause: getRootCauseMessage(error) }),
-        choices: [],
-      });
+      showFailure(error);
       return false;
     }
   };

@@ -11,8 +11,8 @@ import { Platform } from 'react-native';
 import { CLOUD_MODE } from '../../cloud/cloud-mode';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { IconHeading } from '../../ui/card-headings';
+import { Column } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -83,12 +83,11 @@ function TopicCard({ topic, children }: TopicCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <Row gap="md">
-        <Icon source={ICONS_BY_TOPIC[topic]} tone="muted" />
-        <Text role="heading" aria-level={3} variant="titleMedium">
-          {t(`privacy.topics.${topic}.title`)}
-        </Text>
-      </Row>
+      <IconHeading
+        level={3}
+        icon={ICONS_BY_TOPIC[topic]}
+        title={t(`privacy.topics.${topic}.title`)}
+      />
       <Text>{t(`privacy.topics.${topic}.text`)}</Text>
       {children}
     </Card>

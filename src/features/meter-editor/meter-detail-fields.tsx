@@ -9,8 +9,7 @@ import { PriceField } from '../../ui/form/price-field';
 import { TextField } from '../../ui/form/text-field';
 import { LABELS_BY_MODE } from '../meters/mode-labels';
 import { useHousehold } from '../shell/store-context';
-import { ColorPicker } from '../styling/color-picker';
-import { IconPicker } from '../styling/icon-picker';
+import { StyleFields } from '../styling/style-fields';
 import { GroupField } from './group-field';
 import type { MeterForm } from './meter-form';
 import { RecordingFields } from './recording-fields';
@@ -25,7 +24,7 @@ export function MeterDetailFields({ form, hasHistory }: DetailFieldsProps): Reac
   const { t } = useTranslation();
   const { currency } = useHousehold().settings;
   const { control } = form;
-  const [mode, unit, icon] = useWatch({ control, name: ['mode', 'unit', 'icon'] });
+  const [mode, unit] = useWatch({ control, name: ['mode', 'unit'] });
   return (
     <MoreSection
       description={t('meterEditor.moreDescription')}
@@ -54,16 +53,7 @@ export function MeterDetailFields({ form, hasHistory }: DetailFieldsProps): Reac
       {(mode === 'counter' || mode === 'usage') && (
         <RecordingFields form={form} hasHistory={hasHistory} />
       )}
-      <FormField
-        control={control}
-        name="color"
-        render={(field) => <ColorPicker {...field} label={t('styling.color')} icon={icon} />}
-      />
-      <FormField
-        control={control}
-        name="icon"
-        render={(field) => <IconPicker {...field} label={t('styling.icon')} />}
-      />
+      <StyleFields form={form} />
     </MoreSection>
   );
 }

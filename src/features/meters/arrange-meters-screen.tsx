@@ -16,7 +16,7 @@ import type { Group } from '../../domain/meters/group';
 import { Button } from '../../ui/button';
 import { MeterAvatar } from '../../ui/meter-avatar';
 import type { MenuItem } from '../../ui/overlay/menu-button';
-import { usePrompt } from '../../ui/overlay/prompt';
+import { useConfirmation } from '../../ui/overlay/use-confirmation';
 import { ReorderList } from '../../ui/reorder-list';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -29,7 +29,7 @@ export function ArrangeMetersScreen(): ReactElement {
   const { t } = useTranslation();
   const household = useHousehold();
   const write = useWrite();
-  const showPrompt = usePrompt();
+  const confirmAction = useConfirmation();
   const [editedGroup, setEditedGroup] = useState<Group | 'new' | null>(null);
   const rows = useMemo(() => listArrangementRows(listMeterSections(household)), [household]);
 
@@ -42,12 +42,12 @@ export function ArrangeMetersScreen(): ReactElement {
   };
 
   const confirmGroupDeletion = async (group: Group): Promise<void> => {
-    const choice = await showPrompt({
+    const isConfirmed = await confirmAction({
       title: t('meters.deletion.title', { name: group.name }),
       message: t('meters.group.deleteMessage'),
-      choices: [{ value: 'delete', label: t('common.delete'), variant: 'destructive' }],
+      confirmLabel: t('common.delete'),
     });
-    if (choice) await write((writer) => deleteGroup(writer, household, group.id));
+    if (isConfirmed) await write((writer) => deleteGroup(writer, household, group.id));
   };
 
   const listGroupCommands = (group: Group): MenuItem[] => [

@@ -14,7 +14,7 @@ import { getPriceUnit } from '../billing/contract-editor/contract-form';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useStore } from '../shell/store-context';
-import { UndoableDeleteButton } from '../shell/undoable-delete-button';
+import { DeleteRecordButton } from '../shell/undoable-delete-button';
 import { useToday } from '../shell/use-today';
 import { ComparisonCard } from './comparison-card';
 import { OfferFields } from './offer-fields';
@@ -75,12 +75,12 @@ function OfferEditor({ subject, offerId }: OfferEditorProps): ReactElement {
   });
 
   const deleteButton = storedOffer && (
-    <UndoableDeleteButton
+    <DeleteRecordButton
       label={t('offers.delete')}
       confirmation={t('offers.deleted')}
       submission={submission}
-      deleteRows={(writer) => writer.deleteRecords('offers', [storedOffer.id])}
-      restoreRows={(writer) => writer.saveRecords('offers', [storedOffer])}
+      collection="offers"
+      record={storedOffer}
     />
   );
   return (

@@ -30,9 +30,14 @@ import { ScannedPicture } from '../scan/scanned-picture';
 import type { ScanResult } from '../scan/scanner';
 import { useStore } from '../shell/store-context';
 import { CounterValueField } from './counter-value-field';
-import { DeleteReadingButton } from './delete-buttons';
+import { DeleteReadingButton } from './delete-reading-button';
 import { useSaveExchangeDraft } from './exchange-draft';
-import { createTariffInputs, createTariffInputsSchema, listEnteredValues } from './tariff-inputs';
+import {
+  createTariffInputs,
+  createTariffInputsSchema,
+  getAllowedSign,
+  listEnteredValues,
+} from './tariff-inputs';
 import { useReadingReview } from './use-reading-review';
 
 interface CounterReadingFormProps {
@@ -60,7 +65,7 @@ export function CounterReadingForm({
 
   const form = useValidatedForm(
     object({
-      values: createTariffInputsSchema(t, [], meter.mayRunBackwards ? 'any' : 'nonNegative'),
+      values: createTariffInputsSchema(t, [], getAllowedSign(meter)),
       time: createPastInstantSchema(t),
     }),
     {
@@ -159,7 +164,7 @@ export function CounterReadingForm({
             takenAt={time.instant ?? Date.now()}
             storedReading={storedReadings.find((reading) => reading.tariff === tariff)}
             autoFocus={replacedTakenAt === null && !startsWithScan}
-            onSubmitEditing={tariff === 'high' ? () => setTariff('low') : submission.submit}
+            onSubmitEditing={tariff === 'high' ? () => setTariff('low') : submission.submitForm}
           />
         )}
       />

@@ -12,8 +12,7 @@ import {
 import { createReading, type Reading, type Tariff } from '../../domain/readings/reading';
 import { getReadingUnit } from '../../domain/tanks/tank-settings';
 import type { Instant } from '../../domain/time/time-range';
-import { appendTariffName } from '../../i18n/describe-reading';
-import { describeDuration } from '../../i18n/describe-time';
+import { appendTariffName, describeDelta } from '../../i18n/describe-reading';
 import { useFormatter } from '../../i18n/formatter-context';
 import { joinDetails } from '../../i18n/join-details';
 import { NumberField, type NumberFieldProps } from '../../ui/form/number-field';
@@ -94,9 +93,7 @@ function LiveDelta({
   const formatter = useFormatter();
   const warning =
     problem && problem.type !== 'duplicateMinute' ? t(WARNING_TITLES[problem.type]) : null;
-  const difference =
-    delta &&
-    `Δ ${formatter.formatDelta(delta.useMicros, unit)} ${describeDuration(t, delta.elapsedMs)}`;
+  const difference = delta && describeDelta(t, formatter, delta, unit);
   if (!difference && !warning) return null;
   return (
     <Text aria-live="polite" variant="titleMedium" tone={warning ? 'warning' : 'normal'}>

@@ -18,6 +18,7 @@ import type { ExchangeDraft } from './exchange-draft';
 import {
   createTariffInputs,
   createTariffInputsSchema,
+  getAllowedSign,
   type TariffInputs,
   type TariffValue,
 } from './tariff-inputs';
@@ -30,11 +31,7 @@ export interface ExchangeFormValues {
 }
 
 export function createExchangeFormSchema(t: TFunction, meter: Meter): AnyObjectSchema {
-  const values = createTariffInputsSchema(
-    t,
-    listTariffs(meter),
-    meter.mayRunBackwards ? 'any' : 'nonNegative',
-  );
+  const values = createTariffInputsSchema(t, listTariffs(meter), getAllowedSign(meter));
   return object({ time: createPastInstantSchema(t), oldFinal: values, newStart: values });
 }
 

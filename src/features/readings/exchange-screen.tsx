@@ -26,7 +26,7 @@ import { Text } from '../../ui/text';
 import { useRouteMeter } from '../meters/meter-routes';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useHousehold, useStore } from '../shell/store-context';
-import { DeleteExchangeButton } from './delete-buttons';
+import { DeleteRecordButton } from '../shell/undoable-delete-button';
 import { useRouteExchangeDraft, type ExchangeDraft } from './exchange-draft';
 import {
   createExchangeFormSchema,
@@ -142,7 +142,15 @@ function ExchangeForm({ meter, storedExchange, draft }: ExchangeFormProps): Reac
       subtitle={meter.name}
       submission={submission}
       actions={
-        storedExchange && <DeleteExchangeButton exchange={storedExchange} submission={submission} />
+        storedExchange && (
+          <DeleteRecordButton
+            label={t('readings.exchange.delete')}
+            confirmation={t('readings.exchange.deleted')}
+            submission={submission}
+            collection="exchanges"
+            record={storedExchange}
+          />
+        )
       }
     >
       {draftValues && (

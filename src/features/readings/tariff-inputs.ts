@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { object, type Schema } from 'yup';
 
+import type { Meter } from '../../domain/meters/meter';
 import { toDecimalString, toMicros, type Micros } from '../../domain/numbers/micros';
 import { TARIFFS, type Tariff } from '../../domain/readings/reading';
 import type { Formatter } from '../../i18n/formatter';
@@ -51,4 +52,8 @@ export function listEnteredValues(inputs: TariffInputs, tariffs: readonly Tariff
     const { value } = inputs[tariff];
     return value === null ? [] : [{ tariff, valueMicros: toMicros(value) }];
   });
+}
+
+export function getAllowedSign(meter: Meter): NumberRule['sign'] {
+  return meter.mayRunBackwards ? 'any' : 'nonNegative';
 }

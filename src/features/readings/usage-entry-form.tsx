@@ -23,10 +23,11 @@ import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
 import { usePrompt } from '../../ui/overlay/prompt';
 import { useStore } from '../shell/store-context';
-import { DeleteReadingButton } from './delete-buttons';
+import { DeleteReadingButton } from './delete-reading-button';
 import {
   createTariffInputs,
   createTariffInputsSchema,
+  getAllowedSign,
   listEnteredValues,
   type TariffValue,
 } from './tariff-inputs';
@@ -39,11 +40,7 @@ function createUsageEntrySchema(t: TFunction, meter: Meter, today: LocalDate): A
     test: (date: LocalDate) => date <= today,
   };
   return object({
-    values: createTariffInputsSchema(
-      t,
-      listTariffs(meter),
-      meter.mayRunBackwards ? 'any' : 'nonNegative',
-    ),
+    values: createTariffInputsSchema(t, listTariffs(meter), getAllowedSign(meter)),
     firstDay: firstDay.test(pastTest),
     lastDay: lastDay.test(pastTest),
   });

@@ -12,10 +12,8 @@ import type { Reminder } from '../../domain/reminders/reminder';
 import { useFormatter } from '../../i18n/formatter-context';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
+import { MeterHeading } from '../../ui/card-headings';
 import { ListRow } from '../../ui/list-row';
-import { MeterAvatar } from '../../ui/meter-avatar';
-import { Text } from '../../ui/text';
 import { spacing, useAppTheme } from '../../ui/theme';
 import { useHousehold } from '../shell/store-context';
 import { useCurrentTime } from '../shell/use-current-time';
@@ -28,21 +26,21 @@ export function ReminderCard({ meter }: { meter: Meter }): ReactElement {
   const reminders = listReminders(useHousehold(), meter.id);
   return (
     <Card isList style={styles.card}>
-      <Row gap="md" style={styles.header}>
-        <MeterAvatar meter={meter} />
-        <Column gap="none" fill>
-          <Text role="heading" aria-level={2} variant="titleMedium">
-            {meter.name}
-          </Text>
-          {reminders.length === 0 && <Text tone="muted">{t('reminders.none')}</Text>}
-        </Column>
-        <IconButton
-          label={t('reminders.addFor', { name: meter.name })}
-          icon={Plus}
-          onPress={() => openReminderForm(meter.id)}
-          style={{ backgroundColor: colors.surfaceVariant }}
-        />
-      </Row>
+      <MeterHeading
+        meter={meter}
+        level={2}
+        title={meter.name}
+        subtitle={reminders.length === 0 ? t('reminders.none') : undefined}
+        trailing={
+          <IconButton
+            label={t('reminders.addFor', { name: meter.name })}
+            icon={Plus}
+            onPress={() => openReminderForm(meter.id)}
+            style={{ backgroundColor: colors.surfaceVariant }}
+          />
+        }
+        style={styles.header}
+      />
       {reminders.map((reminder) => (
         <ReminderRow key={reminder.id} reminder={reminder} />
       ))}

@@ -21,7 +21,7 @@ import { useRouteMeter } from '../meters/meter-routes';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
-import { UndoableDeleteButton } from '../shell/undoable-delete-button';
+import { DeleteRecordButton } from '../shell/undoable-delete-button';
 import { ScheduleFields, type ReminderFormValues } from './schedule-fields';
 
 export function ReminderFormScreen(): ReactElement {
@@ -82,12 +82,12 @@ function ReminderForm({
       submission={submission}
       actions={
         storedReminder && (
-          <UndoableDeleteButton
+          <DeleteRecordButton
             label={t('reminders.delete')}
             confirmation={t('reminders.deleted')}
             submission={submission}
-            deleteRows={(writer) => writer.deleteRecords('reminders', [storedReminder.id])}
-            restoreRows={(writer) => writer.saveRecords('reminders', [storedReminder])}
+            collection="reminders"
+            record={storedReminder}
           />
         )
       }

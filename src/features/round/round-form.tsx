@@ -8,16 +8,15 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { getSerial } from '../../domain/household';
 import type { Meter } from '../../domain/meters/meter';
 import { getStepKey } from '../../domain/readings/reading-round';
-import { describeWriteFailure } from '../../i18n/describe-failure';
 import { appendTariffName } from '../../i18n/describe-reading';
 import { useFormatter } from '../../i18n/formatter-context';
 import { joinDetails } from '../../i18n/join-details';
 import { Button, IconButton } from '../../ui/button';
 import { FormField } from '../../ui/form/form-field';
 import { createNumberInput } from '../../ui/form/number-input';
+import { SaveFailureNotice } from '../../ui/form/save-failure-notice';
 import { Row } from '../../ui/layout';
 import { MeterAvatar } from '../../ui/meter-avatar';
-import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -76,13 +75,7 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
 
   const footer = (
     <>
-      {submission.failure !== null && (
-        <Notice
-          severity="error"
-          title={t('form.saveFailed')}
-          message={describeWriteFailure(t, submission.failure)}
-        />
-      )}
+      <SaveFailureNotice failure={submission.failure} />
       <Row wrap>
         {meter.mode === 'counter' && (
           <IconButton
@@ -95,7 +88,7 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
         <Button variant="secondary" label={t('round.skip')} onPress={withInputFocus(onComplete)} />
         <Button
           label={t('round.next')}
-          onPress={withInputFocus(submission.submit)}
+          onPress={withInputFocus(submission.submitForm)}
           style={styles.nextButton}
         />
       </Row>
@@ -129,7 +122,7 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
             autoFocus
             // react-native-web does not implement its successor, `submitBehavior`.
             blurOnSubmit={false}
-            onSubmitEditing={submission.submit}
+            onSubmitEditing={submission.submitForm}
           />
         )}
       />

@@ -9,8 +9,7 @@ import {
   type RoundStep,
 } from '../../domain/readings/reading-round';
 import type { Instant } from '../../domain/time/time-range';
-import { appendTariffName } from '../../i18n/describe-reading';
-import { describeDuration } from '../../i18n/describe-time';
+import { appendTariffName, describeDelta } from '../../i18n/describe-reading';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -73,7 +72,7 @@ function ResultRow({ step: { meter, tariff }, reading }: StepResult): ReactEleme
   const describeReading = ({ valueMicros, delta }: RoundReading): string => {
     const value = formatter.formatReading(valueMicros, meter);
     if (!delta) return value;
-    return `${value}\nΔ ${formatter.formatDelta(delta.useMicros, meter.unit)} ${describeDuration(t, delta.elapsedMs)}`;
+    return `${value}\n${describeDelta(t, formatter, delta, meter.unit)}`;
   };
   return (
     <ListRow

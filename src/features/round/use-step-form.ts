@@ -22,6 +22,7 @@ import {
 import { useFormSubmit, type FormSubmission } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { useSaveExchangeDraft } from '../readings/exchange-draft';
+import { getAllowedSign } from '../readings/tariff-inputs';
 import { useReadingReview } from '../readings/use-reading-review';
 import type { ScanResult } from '../scan/scanner';
 import { useStore } from '../shell/store-context';
@@ -53,7 +54,7 @@ export function useStepForm({ step, startedAt, onComplete }: StepFormOptions): S
   const saveExchangeDraft = useSaveExchangeDraft();
   const isExchangeOpen = useRef(false);
 
-  const sign = meter.mayRunBackwards ? 'any' : 'nonNegative';
+  const sign = getAllowedSign(meter);
   const form = useValidatedForm(
     object({ input: createNumberSchema(t, { isRequired: true, sign }) }),
     EMPTY_VALUES,

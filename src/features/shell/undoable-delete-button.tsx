@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Writer } from '../../db/writer';
+import type { CollectionName, RecordOf } from '../../domain/records';
 import { IconButton } from '../../ui/button';
 import type { FormSubmission, LeaveForm } from '../../ui/form/use-form-submit';
 import { navigateBack } from '../../ui/navigate-back';
@@ -35,7 +36,29 @@ export function UndoableDeleteButton({
   const deleteAndLeave = async (): Promise<void> => {
     if (!(await write(deleteRows))) return;
     showSnackbar(confirmation, { label: t('common.undo'), onPress: () => void write(restoreRows) });
-    submission.leave(leaveForm);
+    submission.closeForm(leaveForm);
   };
   return <IconButton label={label} icon={Trash} onPress={() => void deleteAndLeave()} />;
+}
+
+interface DeleteRecordButtonProps<Name extends CollectionName> extends Omit<
+  UndoableDeleteButtonProps,
+  'deleteRows' | 'restoreRows'
+> {
+  collection: Name;
+  record: RecordOf<Name>;
+}
+
+export function DeleteRecordButton<Name extends CollectionName>({
+  collection,
+  record,
+  ...props
+}: DeleteRecordButtonProps<Name>): ReactElement {
+  return (
+    <UndoableDeleteButton
+      {...props}
+      deleteRows={(writer) => writer.deleteRecords(collection, [record.id])}
+      restoreRows={(writer) => writer.saveRecords(collection, [record])}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Writer } from '../../db/writer';
 import { describeWriteFailure } from '../../i18n/describe-failure';
-import { usePrompt } from '../../ui/overlay/prompt';
+import { useFailurePrompt } from '../../ui/overlay/use-failure-prompt';
 import { useStore } from './store-context';
 
 /** Resolves with whether the transaction was committed. */
@@ -12,17 +12,15 @@ type WriteWithFeedback = (operation: (writer: Writer) => Promise<void>) => Promi
 export function useWrite(): WriteWithFeedback {
   const { t } = useTranslation();
   const store = useStore();
-  const showPrompt = usePrompt();
+  const showFailure = useFailurePrompt(t('form.saveFailed'), (error) =>
+    describeWriteFailure(t, error),
+  );
   return async (operation) => {
     try {
       await store.write(operation);
       return true;
     } catch (error) {
-      void showPrompt({
-        title: t('form.saveFailed'),
-        message: describeWriteFailure(t, error),
-        choices: [],
-      });
+      showFailure(error);
       return false;
     }
   };

@@ -12,6 +12,7 @@ import {
   type SourceRole,
 } from '../../domain/solar/solar-preset';
 import { Card } from '../../ui/card';
+import { MeterHeading } from '../../ui/card-headings';
 import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { toMeterOption } from '../../ui/form/meter-option';
@@ -20,8 +21,6 @@ import { PriceField } from '../../ui/form/price-field';
 import { SelectField } from '../../ui/form/select-field';
 import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
-import { Column, Row } from '../../ui/layout';
-import { MeterAvatar } from '../../ui/meter-avatar';
 import { Text } from '../../ui/text';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
@@ -89,15 +88,12 @@ function SourceCard({ control, sourceRole: role }: SourceCardProps): ReactElemen
   ];
   return (
     <Card>
-      <Row gap="md">
-        <MeterAvatar meter={STYLE_BY_ROLE[role]} />
-        <Column gap="none" fill>
-          <Text role="heading" aria-level={2} variant="titleMedium">
-            {roleName}
-          </Text>
-          <Text tone="muted">{t(`solar.setup.hints.${role}`)}</Text>
-        </Column>
-      </Row>
+      <MeterHeading
+        meter={STYLE_BY_ROLE[role]}
+        level={2}
+        title={roleName}
+        subtitle={t(`solar.setup.hints.${role}`)}
+      />
       {candidates.length > 0 && (
         <FormField
           control={control}

@@ -5,15 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { saveMeterStyles } from '../../db/style-writes';
 import type { Meter } from '../../domain/meters/meter';
 import type { MeterStyle } from '../../domain/styling/plan-style-import';
-import { FormField } from '../../ui/form/form-field';
 import { FormScreen } from '../../ui/form/form-screen';
 import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { navigateBack } from '../../ui/navigate-back';
 import { useRouteMeter } from '../meters/meter-routes';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useStore } from '../shell/store-context';
-import { ColorPicker } from './color-picker';
-import { IconPicker } from './icon-picker';
+import { StyleFields } from './style-fields';
 import { StylePreview } from './style-preview';
 
 export function MeterStyleScreen(): ReactElement {
@@ -36,16 +34,7 @@ function MeterStyleForm({ meter }: { meter: Meter }): ReactElement {
   return (
     <FormScreen title={t('styling.title')} subtitle={meter.name} submission={submission}>
       <StylePreview color={color} icon={icon} />
-      <FormField
-        control={control}
-        name="color"
-        render={(field) => <ColorPicker {...field} label={t('styling.color')} icon={icon} />}
-      />
-      <FormField
-        control={control}
-        name="icon"
-        render={(field) => <IconPicker {...field} label={t('styling.icon')} />}
-      />
+      <StyleFields form={form} />
     </FormScreen>
   );
 }

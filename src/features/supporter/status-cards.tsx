@@ -7,27 +7,16 @@ import type { Subscription } from '../../cloud/supporter-store';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Icon, type IconSource } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { IconHeading } from '../../ui/card-headings';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { StoreActions } from './use-store-actions';
-
-function CardHeading({ icon, title }: { icon: IconSource; title: string }): ReactElement {
-  return (
-    <Row gap="md">
-      <Icon source={icon} />
-      <Text role="heading" aria-level={2} variant="titleMedium">
-        {title}
-      </Text>
-    </Row>
-  );
-}
 
 export function IntroCard(): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <CardHeading icon={HeartHandshake} title={t('supporter.introTitle')} />
+      <IconHeading level={2} icon={HeartHandshake} title={t('supporter.introTitle')} />
       <Text tone="muted">{t('supporter.intro')}</Text>
     </Card>
   );
@@ -44,7 +33,7 @@ export function SubscriptionCard({ subscription, actions }: SubscriptionCardProp
   const { tier, state, periodEndsAt } = subscription;
   return (
     <Card>
-      <CardHeading icon={HeartHandshake} title={t('supporter.thanks')} />
+      <IconHeading level={2} icon={HeartHandshake} title={t('supporter.thanks')} />
       <Column accessible role="status" gap="xs">
         <Text variant="headlineMedium">{t('supporter.tierName', { tier })}</Text>
         <Text variant="bodyLarge" tone={state === 'pastDue' ? 'warning' : 'muted'}>
@@ -67,7 +56,7 @@ export function FreeOfferCard({ actions }: { actions: StoreActions }): ReactElem
   const { t } = useTranslation();
   return (
     <Card>
-      <CardHeading icon={Gift} title={t('supporter.freeOfferTitle')} />
+      <IconHeading level={2} icon={Gift} title={t('supporter.freeOfferTitle')} />
       <Text tone="muted">{t('supporter.freeOffer')}</Text>
       <Button
         variant="secondary"

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { CLOUD_MODE } from '../../cloud/cloud-mode';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Column } from '../../ui/layout';
+import { Headline } from '../../ui/headline';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { useHouseholdKeysQuery } from '../backup/backup-context';
 import { CloudNotSetUp } from '../backup/cloud-not-set-up';
 import { describeBackupFailure } from '../backup/describe-backup';
@@ -48,10 +47,7 @@ function PairingCode({ syncService }: SyncServices): ReactElement {
   if (failure === 'tokenRevoked') return <SyncFailureNotice failure={failure} />;
   return (
     <>
-      <Column gap="xs">
-        <Text variant="titleLarge">{t('sync.add.headline')}</Text>
-        <Text tone="muted">{t('sync.add.steps')}</Text>
-      </Column>
+      <Headline title={t('sync.add.headline')} details={[t('sync.add.steps')]} />
       {error && <Notice severity="error" message={describeBackupFailure(t, error)} />}
       {failure && <SyncFailureNotice failure={failure} />}
       {keys && <QrCode text={keys.recoveryCode} label={t('sync.add.qrCode')} />}

@@ -10,7 +10,7 @@ import { Button } from '../../ui/button';
 import { Card, Section } from '../../ui/card';
 import { SegmentedControl } from '../../ui/form/segmented-control';
 import { SwitchRow } from '../../ui/form/switch-field';
-import { Column } from '../../ui/layout';
+import { Headline } from '../../ui/headline';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { describeContents } from '../backup/describe-backup';
@@ -54,13 +54,13 @@ export function JoinOptions({ remote, onJoin, onBack }: JoinOptionsProps): React
   );
   return (
     <Screen title={t('sync.join.action')} onBack={onBack} footer={footer}>
-      <Column gap="xs">
-        <Text variant="titleLarge">{t('sync.join.headline')}</Text>
-        <Text tone="muted">{t('sync.join.localData', { contents })}</Text>
-        <Text tone="muted">
-          {names ? t('sync.join.remoteMeters', { names }) : t('sync.join.noRemoteMeters')}
-        </Text>
-      </Column>
+      <Headline
+        title={t('sync.join.headline')}
+        details={[
+          t('sync.join.localData', { contents }),
+          names ? t('sync.join.remoteMeters', { names }) : t('sync.join.noRemoteMeters'),
+        ]}
+      />
       <SegmentedControl
         label={t('sync.join.headline')}
         options={STRATEGY_TYPES.map((value) => ({ value, label: t(`sync.join.${value}.label`) }))}

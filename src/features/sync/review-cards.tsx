@@ -18,9 +18,9 @@ import { formatCount } from '../../i18n/format-count';
 import { useFormatter } from '../../i18n/formatter-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
-import { MeterAvatar } from '../../ui/meter-avatar';
-import { usePrompt } from '../../ui/overlay/prompt';
+import { MeterHeading } from '../../ui/card-headings';
+import { Column } from '../../ui/layout';
+import { useConfirmation } from '../../ui/overlay/use-confirmation';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -100,17 +100,18 @@ export function DeletedMeterCard({ meter, lateEntryCount }: DeletedMeter): React
   const { t } = useTranslation();
   const formatter = useFormatter();
   const store = useStore();
-  const showPrompt = usePrompt();
+  const confirmAction = useConfirmation();
   const write = useWrite();
   const entries = t('syncReview.lateEntries', formatCount(formatter, lateEntryCount));
 
   const confirmAndDiscard = async (): Promise<void> => {
-    const choice = await showPrompt({
+    const isConfirmed = await confirmAction({
       title: t('syncReview.discardTitle', { name: meter.name }),
       message: t('syncReview.discardMessage'),
-      choices: [{ value: 'delete', label: t('common.delete'), variant: 'destructive' }],
+      confirmLabel: t('common.delete'),
     });
-    if (choice) await write((writer) => discardLateEntries(writer, store.getHousehold(), meter.id));
+    if (isConfirmed)
+      await write((writer) => discardLateEntries(writer, store.getHousehold(), meter.id));
   };
   return (
     <Card>
@@ -128,26 +129,6 @@ export function DeletedMeterCard({ meter, lateEntryCount }: DeletedMeter): React
         />
       </Column>
     </Card>
-  );
-}
-
-function MeterHeading({
-  meter,
-  title,
-  subtitle,
-}: {
-  meter: Meter;
-  title: string;
-  subtitle: string;
-}): ReactElement {
-  return (
-    <Row gap="md">
-      <MeterAvatar meter={meter} />
-      <Column gap="none" fill>
-        <Text variant="titleMedium">{title}</Text>
-        <Text tone="muted">{subtitle}</Text>
-      </Column>
-    </Row>
   );
 }
 

@@ -10,13 +10,12 @@ import { CLOUD_MODE } from '../../cloud/cloud-mode';
 import type { SyncService } from '../../cloud/sync/sync-service';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Column } from '../../ui/layout';
+import { Headline } from '../../ui/headline';
 import { ListRow } from '../../ui/list-row';
-import { usePrompt } from '../../ui/overlay/prompt';
 import { useSnackbar } from '../../ui/overlay/snackbar';
+import { useConfirmation } from '../../ui/overlay/use-confirmation';
 import { useJobDialog } from '../../ui/overlay/use-job-dialog';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
 import { TwoColumns } from '../../ui/two-columns';
 import { useBackupContext } from '../backup/backup-context';
 import { CloudNotSetUp } from '../backup/cloud-not-set-up';
@@ -65,12 +64,7 @@ function StatusCard({ syncService, commands }: SyncCardProps): ReactElement {
   const isOff = state === 'off';
   return (
     <Card>
-      <Column gap="xs">
-        <Text role="status" variant="titleLarge" tone={tone}>
-          {title}
-        </Text>
-        <Text tone="muted">{description}</Text>
-      </Column>
+      <Headline isStatus title={title} tone={tone} details={[description]} />
       {failure && <SyncFailureNotice failure={failure} />}
       <Button
         variant={isOff ? 'primary' : 'secondary'}
@@ -86,18 +80,18 @@ function DeviceCards({ syncService, commands }: SyncCardProps): ReactElement {
   const { t } = useTranslation();
   const isCloudOn = useDeviceSetting(CLOUD_MODE) === 'on';
   const { runCommand, isRunning } = useCloudCommand();
-  const showPrompt = usePrompt();
+  const confirmAction = useConfirmation();
   const showSnackbar = useSnackbar();
   const { runJob, dialog } = useJobDialog();
   const confirmTransfer = useTransferPrompt(runJob);
 
   const confirmAndLeave = async (): Promise<void> => {
-    const choice = await showPrompt({
+    const isConfirmed = await confirmAction({
       title: t('sync.leave.confirmTitle'),
       message: t('sync.leave.message'),
-      choices: [{ value: 'leave', label: t('sync.leave.confirm'), variant: 'destructive' }],
+      confirmLabel: t('sync.leave.confirm'),
     });
-    if (!choice || !(await confirmTransfer())) return;
+    if (!isConfirmed || !(await confirmTransfer())) return;
     await syncService.runSync();
     await commands.startNewHousehold();
     showSnackbar(t('sync.leave.done'));

@@ -14,7 +14,7 @@ import { isHouseholdEmpty } from '../../domain/backup/household-data';
 import { useSnackbar } from '../../ui/overlay/snackbar';
 import { useJobDialog } from '../../ui/overlay/use-job-dialog';
 import { useBackupContext } from '../backup/backup-context';
-import { useFailurePrompt } from '../backup/use-failure-prompt';
+import { useBackupFailurePrompt } from '../backup/use-backup-failure-prompt';
 import { useStore } from '../shell/store-context';
 import { useTransferPrompt } from '../supporter/use-transfer-prompt';
 
@@ -34,7 +34,7 @@ export function useJoinHousehold(joiner: HouseholdJoiner): JoinFlow {
   const { runJob, dialog } = useJobDialog();
   const confirmTransfer = useTransferPrompt(runJob);
   const showSnackbar = useSnackbar();
-  const showFailure = useFailurePrompt(t('sync.join.failed'));
+  const showFailure = useBackupFailurePrompt(t('sync.join.failed'));
 
   const finishJoin = (): void => {
     void backups.uploads.uploadPending();

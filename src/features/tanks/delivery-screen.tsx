@@ -34,7 +34,7 @@ import { useRoutePurchase } from '../purchases/purchase-routes';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useDevice } from '../shell/services';
 import { useHousehold, useStore } from '../shell/store-context';
-import { UndoableDeleteButton } from '../shell/undoable-delete-button';
+import { DeleteRecordButton } from '../shell/undoable-delete-button';
 
 export function DeliveryScreen(): ReactElement {
   const { t } = useTranslation();
@@ -102,12 +102,12 @@ function DeliveryForm({ meter, stored }: { meter: Meter; stored?: Purchase }): R
   });
 
   const deleteButton = stored && (
-    <UndoableDeleteButton
+    <DeleteRecordButton
       label={t('tanks.delivery.delete')}
       confirmation={t('tanks.delivery.deleted')}
       submission={submission}
-      deleteRows={(writer) => writer.deleteRecords('deliveries', [stored.id])}
-      restoreRows={(writer) => writer.saveRecords('deliveries', [stored])}
+      collection="deliveries"
+      record={stored}
     />
   );
   return (
@@ -141,7 +141,7 @@ function DeliveryForm({ meter, stored }: { meter: Meter; stored?: Purchase }): R
             {...field}
             amount={amount}
             unit={meter.unit}
-            onSubmitEditing={submission.submit}
+            onSubmitEditing={submission.submitForm}
           />
         )}
       />

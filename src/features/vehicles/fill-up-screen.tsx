@@ -21,7 +21,7 @@ import { CostField } from '../purchases/cost-field';
 import { useRoutePurchase } from '../purchases/purchase-routes';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { useHousehold } from '../shell/store-context';
-import { UndoableDeleteButton } from '../shell/undoable-delete-button';
+import { DeleteRecordButton } from '../shell/undoable-delete-button';
 import { useFillUpForm } from './use-fill-up-form';
 
 // These decide that 50.400 is fifty thousand on an odometer and about fifty as an amount.
@@ -53,12 +53,12 @@ export function FillUpForm({ meter, stored }: { meter: Meter; stored?: FillUp })
     });
 
   const deleteButton = stored && (
-    <UndoableDeleteButton
+    <DeleteRecordButton
       label={t('vehicles.delete')}
       confirmation={t('vehicles.deleted')}
       submission={submission}
-      deleteRows={(writer) => writer.deleteRecords('fillUps', [stored.id])}
-      restoreRows={(writer) => writer.saveRecords('fillUps', [stored])}
+      collection="fillUps"
+      record={stored}
     />
   );
   return (
@@ -107,7 +107,7 @@ export function FillUpForm({ meter, stored }: { meter: Meter; stored?: FillUp })
             {...field}
             amount={amount.value}
             unit={meter.unit}
-            onSubmitEditing={submission.submit}
+            onSubmitEditing={submission.submitForm}
           />
         )}
       />

@@ -46,7 +46,7 @@ export function describeFinding(
   { finding, axis, valueUnit, flow }: ChartData,
 ): string {
   const { t, formatter } = locale;
-  const format = (value: number): string => formatValue(formatter, valueUnit, value);
+  const formatInUnit = (value: number): string => formatValue(formatter, valueUnit, value);
   const describeChange = (ratio: number, period: string | number, previous: string): string => {
     const direction = classifyChange(ratio);
     const texts = { period, previous, percent: formatter.formatPercent(Math.abs(ratio)) };
@@ -56,9 +56,9 @@ export function describeFinding(
   };
   switch (finding.type) {
     case 'total':
-      return t('chartTexts.total', { amount: format(finding.total) });
+      return t('chartTexts.total', { amount: formatInUnit(finding.total) });
     case 'average':
-      return t(`chartTexts.average.${finding.unit}`, { amount: format(finding.average) });
+      return t(`chartTexts.average.${finding.unit}`, { amount: formatInUnit(finding.average) });
     case 'change': {
       const sentence = describeChange(
         finding.ratio,
@@ -70,7 +70,7 @@ export function describeFinding(
     case 'peak':
       return t(`chartTexts.peak.${finding.cycle}`, {
         position: getPositionName(locale, axis, finding.index),
-        amount: format(finding.average),
+        amount: formatInUnit(finding.average),
       });
     case 'comparison':
       return describeChange(
@@ -82,7 +82,7 @@ export function describeFinding(
       );
     case 'savings':
       return finding.total > 0
-        ? t('chartTexts.savings', { amount: format(finding.total) })
+        ? t('chartTexts.savings', { amount: formatInUnit(finding.total) })
         : t('chartTexts.noSavings');
     case 'balance': {
       // Cents would overstate a forecast's precision.

@@ -7,9 +7,9 @@ import { useDiscardGuard } from './use-discard-guard';
 export type LeaveForm = () => void;
 
 export interface FormSubmission {
-  submit: () => void;
+  submitForm: () => void;
   /** Leaves without saving and without asking, as after a delete. */
-  leave: (leaveForm: LeaveForm) => void;
+  closeForm: (leaveForm: LeaveForm) => void;
   isSubmitting: boolean;
   hasInvalidFields: boolean;
   /** What the last save threw, or null. */
@@ -17,7 +17,7 @@ export interface FormSubmission {
 }
 
 /**
- * Validates and saves once, however often `submit` is called, and guards unsaved input.
+ * Validates and saves once, however often `submitForm` is called, and guards unsaved input.
  * `save` returns how to leave the form, or null to stay on it. Set `hasUnsavedDraft` if the
  * form opens with input from another screen.
  */
@@ -36,24 +36,30 @@ export function useFormSubmit<Values extends FieldValues>(
   useDiscardGuard((isDirty || hasUnsavedDraft) && leaveForm === null);
   useEffect(() => leaveForm?.(), [leaveForm]);
 
-  const leave = (navigate: LeaveForm): void => setLeaveForm(() => navigate);
-  const unlock = (): void => {
+  const closeForm = (navigate: LeaveForm): void => setLeaveForm(() => navigate);
+  const releaseLock = (): void => {
     isLocked.current = false;
   };
   const saveValues = async (values: Values): Promise<void> => {
     const navigate = await save(values);
-    if (navigate) leave(navigate);
-    else unlock();
+    if (navigate) closeForm(navigate);
+    else releaseLock();
   };
-  const submit = (): void => {
+  const submitForm = (): void => {
     if (isLocked.current) return;
     isLocked.current = true;
     setFailure(null);
-    const validateAndSave = form.handleSubmit(saveValues, unlock);
+    const validateAndSave = form.handleSubmit(saveValues, releaseLock);
     validateAndSave().catch((error: unknown) => {
       setFailure(error);
-      unlock();
+      releaseLock();
     });
   };
-  return { submit, leave, isSubmitting, hasInvalidFields: Object.keys(errors).length > 0, failure };
+  return {
+    submitForm,
+    closeForm,
+    isSubmitting,
+    hasInvalidFields: Object.keys(errors).length > 0,
+    failure,
+  };
 }

@@ -27,7 +27,7 @@ import { useRouteMeter } from '../../meters/meter-routes';
 import { NotFoundScreen } from '../../shell/not-found-screen';
 import { useDevice } from '../../shell/services';
 import { useHousehold, useStore } from '../../shell/store-context';
-import { UndoableDeleteButton } from '../../shell/undoable-delete-button';
+import { DeleteRecordButton } from '../../shell/undoable-delete-button';
 import { useToday } from '../../shell/use-today';
 import { useRouteContract } from '../billing-routes';
 import { ContractAmountField, ContractDateField, ContractNameField } from './bound-fields';
@@ -94,12 +94,12 @@ function ContractEditor({ meter, contract, isNew }: ContractEditorProps): ReactE
   });
 
   const deleteButton = (
-    <UndoableDeleteButton
+    <DeleteRecordButton
       label={t('contracts.delete')}
       confirmation={t('contracts.deleted')}
       submission={submission}
-      deleteRows={(writer) => writer.deleteRecords('contracts', [contract.id])}
-      restoreRows={(writer) => writer.saveRecords('contracts', [contract])}
+      collection="contracts"
+      record={contract}
       leaveForm={() => router.dismissTo('/bills')}
     />
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteReadingsKeepingRollovers } from '../../db/reading-writes';
-import type { Exchange } from '../../domain/readings/exchange';
 import type { Reading } from '../../domain/readings/reading';
 import type { FormSubmission } from '../../ui/form/use-form-submit';
 import { UndoableDeleteButton } from '../shell/undoable-delete-button';
@@ -22,25 +21,6 @@ export function DeleteReadingButton({
       submission={submission}
       deleteRows={(writer) => deleteReadingsKeepingRollovers(writer, readings)}
       restoreRows={(writer) => writer.saveReadings(readings)}
-    />
-  );
-}
-
-export function DeleteExchangeButton({
-  exchange,
-  submission,
-}: {
-  exchange: Exchange;
-  submission: FormSubmission;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <UndoableDeleteButton
-      label={t('readings.exchange.delete')}
-      confirmation={t('readings.exchange.deleted')}
-      submission={submission}
-      deleteRows={(writer) => writer.deleteRecords('exchanges', [exchange.id])}
-      restoreRows={(writer) => writer.saveRecords('exchanges', [exchange])}
     />
   );
 }

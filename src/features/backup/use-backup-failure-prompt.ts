@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { InvalidBackupError } from '../../cloud/backup/backup-errors';
 import { CloudError } from '../../cloud/cloud-error';
 import { usePrompt } from '../../ui/overlay/prompt';
+import { useFailurePrompt } from '../../ui/overlay/use-failure-prompt';
 import { isDatabaseDamage, restartWithNewDatabase } from '../shell/damaged-database';
 import { useDevice } from '../shell/services';
 import { describeBackupFailure } from './describe-backup';
 
-/** Returns an error handler that explains the error in a dialog headed `title`. */
-export function useFailurePrompt(title: string): (error: unknown) => void {
+/** A failure prompt for backup and cloud errors. It offers to replace a damaged database. */
+export function useBackupFailurePrompt(title: string): (error: unknown) => void {
   const { t } = useTranslation();
   const device = useDevice();
   const showPrompt = usePrompt();
 
-  const explainFailure = (error: unknown): void =>
-    void showPrompt({ title, message: describeBackupFailure(t, error), choices: [] });
+  const explainFailure = useFailurePrompt(title, (error) => describeBackupFailure(t, error));
 
   // Damage that start-up did not notice fails the safety copy, and would block every restore.
   const offerNewDatabase = async (): Promise<void> => {

@@ -1,10 +1,12 @@
 import { expect, type Page } from '@playwright/test';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 const SEED_PAGE_PATH = '/database-seed.html';
-const SEED_FILE_PATH = '/database-seed.db';
 
 /** Runs in the page. The browser's SQLite keeps each database in a pool file, after a header. */
-async function overwriteDatabaseFile(seedFilePath: string): Promise<boolean> {
+async function overwriteDatabaseFile(input: HTMLInputElement): Promise<boolean> {
   const directory = await (
     await navigator.storage.getDirectory()
   ).getDirectoryHandle('expo-sqlite');
@@ -21,12 +23,26 @@ async function overwriteDatabaseFile(seedFilePath: string): Promise<boolean> {
     await writable.write({
       type: 'write',
       position,
-      data: await (await fetch(seedFilePath)).blob(),
+      data: input.files?.[0],
     });
     await writable.close();
     return true;
   }
   throw new Error('The origin has no SQLite database file');
+}
+
+/** Passes the file by path, because the DevTools protocol limits a message to 100 MB. */
+async function uploadDatabaseFile(page: Page, databaseFile: Buffer): Promise<void> {
+  const directory = await mkdtemp(join(tmpdir(), 'meter-seed-'));
+  try {
+    const path = join(directory, 'household.db');
+    await writeFile(path, databaseFile);
+    const input = page.locator('input');
+    await input.setInputFiles(path);
+    await expect.poll(() => input.evaluate(overwriteDatabaseFile), { timeout: 60_000 }).toBe(true);
+  } finally {
+    await rm(directory, { recursive: true });
+  }
 }
 
 /** Replaces the database of the app at `origin`. The caller then opens the app again. */
@@ -45,14 +61,10 @@ export async function seedBrowserDatabase(
   await page.getByRole('heading').first().waitFor();
 
   await page.route(origin + SEED_PAGE_PATH, (route) =>
-    route.fulfill({ contentType: 'text/html', body: '' }),
+    route.fulfill({ contentType: 'text/html', body: '<input type="file">' }),
   );
-  await page.route(origin + SEED_FILE_PATH, (route) => route.fulfill({ body: databaseFile }));
   await page.goto(origin + SEED_PAGE_PATH);
-  await expect
-    .poll(() => page.evaluate(overwriteDatabaseFile, SEED_FILE_PATH), { timeout: 60_000 })
-    .toBe(true);
+  await uploadDatabaseFile(page, databaseFile);
   await page.unroute(origin + SEED_PAGE_PATH);
-  await page.unroute(origin + SEED_FILE_PATH);
   await devTools.detach();
 }

@@ -7,6 +7,7 @@ import type { Meter } from '../../domain/meters/meter';
 import type { HistoryEntry } from '../../domain/readings/history';
 import { Card, Section } from '../../ui/card';
 import { Column } from '../../ui/layout';
+import { ListCell } from '../../ui/list-cell';
 import { FLOATING_BUTTON_CLEARANCE } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { radius, spacing, useAppTheme } from '../../ui/theme';
@@ -37,7 +38,8 @@ export function ReadingList({ meter, header }: ReadingListProps): ReactElement {
     <FlatList
       data={entries}
       keyExtractor={getEntryKey}
-      windowSize={5}
+      windowSize={3}
+      CellRendererComponent={ListCell}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       contentContainerStyle={{

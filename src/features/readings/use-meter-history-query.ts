@@ -6,7 +6,7 @@ import type { Meter } from '../../domain/meters/meter';
 import { listHistoryEntries, type HistoryEntry } from '../../domain/readings/history';
 import { HOUSEHOLD_QUERY_KEY, useHousehold, useStore } from '../shell/store-context';
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 100;
 
 interface MeterHistoryQuery {
   /** Newest first. Undefined until the first page has loaded. */
@@ -17,7 +17,7 @@ interface MeterHistoryQuery {
 export function useMeterHistoryQuery(meter: Meter): MeterHistoryQuery {
   const store = useStore();
   const household = useHousehold();
-  const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [HOUSEHOLD_QUERY_KEY, 'readings', meter.id],
     queryFn: ({ pageParam: offset }) =>
       store.read((database) =>
@@ -34,7 +34,7 @@ export function useMeterHistoryQuery(meter: Meter): MeterHistoryQuery {
     [household, meter, data, hasNextPage],
   );
   const loadMore = (): void => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   };
   return { entries, loadMore };
 }

@@ -1,16 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 
-import { HouseholdContext, useHousehold } from './store-context';
+import { ScreenHouseholdContext, useHousehold } from './store-context';
 
 /** Lets screens that are mounted but hidden update in the background, after the visible one. */
 function ScreenScope({ children }: { children: ReactNode }): ReactElement {
   const household = useHousehold();
   const deferredHousehold = useDeferredValue(household);
   return (
-    <HouseholdContext value={useIsFocused() ? household : deferredHousehold}>
+    <ScreenHouseholdContext value={useIsFocused() ? household : deferredHousehold}>
       {children}
-    </HouseholdContext>
+    </ScreenHouseholdContext>
   );
 }
 

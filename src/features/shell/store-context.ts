@@ -1,4 +1,4 @@
-import { createContext, useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 
 import type { DeviceSetting } from '../../db/device-settings';
 import type { Store } from '../../db/store';
@@ -10,13 +10,17 @@ export const HOUSEHOLD_QUERY_KEY = 'household';
 
 export const StoreContext = createContext<Store | null>(null);
 export const HouseholdContext = createContext<Household | null>(null);
+/** Separate from `HouseholdContext`, whose changes React would still pass to hidden screens. */
+export const ScreenHouseholdContext = createContext<Household | null>(null);
 
 export function useStore(): Store {
   return useRequiredContext(StoreContext, 'StoreContext');
 }
 
 export function useHousehold(): Household {
-  return useRequiredContext(HouseholdContext, 'HouseholdContext');
+  const household = use(ScreenHouseholdContext) ?? use(HouseholdContext);
+  if (!household) throw new Error('Component is rendered outside HouseholdContext');
+  return household;
 }
 
 export function useDeviceSetting<Value>(setting: DeviceSetting<Value>): Value {

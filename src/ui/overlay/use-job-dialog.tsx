@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
@@ -17,16 +17,33 @@ export interface JobDialog {
   dialog: ReactElement | null;
 }
 
+interface ProgressHandle {
+  setFraction: (fraction: number) => void;
+}
+
+/** Holds the fraction itself, so that a progress step does not render the job's screen again. */
+function JobProgressBar({ ref, label }: { ref: Ref<ProgressHandle>; label: string }): ReactElement {
+  const [fraction, setFraction] = useState(0);
+  useImperativeHandle(ref, () => ({ setFraction }), []);
+  return (
+    <View>
+      <ProgressBar aria-label={label} progress={fraction} />
+    </View>
+  );
+}
+
 /** Shows the progress of long work, with a Cancel button. */
 export function useJobDialog(): JobDialog {
   const { t } = useTranslation();
   const controller = useRef<AbortController | null>(null);
-  const [progress, setProgress] = useState<{ title: string; fraction: number } | null>(null);
+  const [jobTitle, setJobTitle] = useState<string | null>(null);
+  const progressBar = useRef<ProgressHandle>(null);
 
   const runJob: JobDialog['runJob'] = async (title, job) => {
     if (controller.current) return null;
     controller.current = new AbortController();
-    const onProgress = (fraction: number): void => setProgress({ title, fraction });
+    const onProgress = (fraction: number): void => progressBar.current?.setFraction(fraction);
+    setJobTitle(title);
     onProgress(0);
     try {
       return await job({ signal: controller.current.signal, onProgress });
@@ -35,20 +52,19 @@ export function useJobDialog(): JobDialog {
       throw error;
     } finally {
       controller.current = null;
-      setProgress(null);
+      setJobTitle(null);
     }
   };
 
   const cancelButton = (
     <Button label={t('common.cancel')} variant="text" onPress={() => controller.current?.abort()} />
   );
-  const dialog = progress && (
-    // A stray tap beside the dialog must not cancel the job.
-    <Dialog title={progress.title} buttons={cancelButton} onDismiss={() => undefined}>
-      <View>
-        <ProgressBar aria-label={progress.title} progress={progress.fraction} />
-      </View>
-    </Dialog>
-  );
+  const dialog =
+    jobTitle === null ? null : (
+      // A stray tap beside the dialog must not cancel the job.
+      <Dialog title={jobTitle} buttons={cancelButton} onDismiss={() => undefined}>
+        <JobProgressBar ref={progressBar} label={jobTitle} />
+      </Dialog>
+    );
   return { runJob, dialog };
 }

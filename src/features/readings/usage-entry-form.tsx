@@ -7,8 +7,10 @@ import { replaceReadings } from '../../db/reading-writes';
 import { listTariffs, type Meter } from '../../domain/meters/meter';
 import { findUsageEntryProblem, suggestUsagePeriod } from '../../domain/readings/check-usage-entry';
 import { createReading, type Reading } from '../../domain/readings/reading';
+import { getMeterFlow } from '../../domain/solar/meter-flow';
 import { addDays, getStartOfDate, toLocalDate, type LocalDate } from '../../domain/time/local-date';
 import type { TimeRange } from '../../domain/time/time-range';
+import { describeFlow } from '../../i18n/describe-flow';
 import { appendTariffName } from '../../i18n/describe-reading';
 import { describeDuration } from '../../i18n/describe-time';
 import { useFormatter } from '../../i18n/formatter-context';
@@ -22,7 +24,7 @@ import { useFormSubmit } from '../../ui/form/use-form-submit';
 import { useValidatedForm } from '../../ui/form/use-validated-form';
 import { navigateBack } from '../../ui/navigate-back';
 import { usePrompt } from '../../ui/overlay/prompt';
-import { useStore } from '../shell/store-context';
+import { useHousehold, useStore } from '../shell/store-context';
 import { DeleteReadingButton } from './delete-reading-button';
 import {
   createTariffInputs,
@@ -58,6 +60,8 @@ export function UsageEntryForm({ meter, storedReadings }: UsageEntryFormProps): 
   const formatter = useFormatter();
   const showPrompt = usePrompt();
   const { timeZone } = formatter;
+  const flow = getMeterFlow(useHousehold(), meter);
+  const valueLabel = describeFlow(t, flow) ?? t('readings.usage.value');
 
   const stored = storedReadings.at(0);
   const replacedTakenAt = stored?.takenAt ?? null;
@@ -137,7 +141,7 @@ export function UsageEntryForm({ meter, storedReadings }: UsageEntryFormProps): 
 
   return (
     <FormScreen
-      title={stored ? t('readings.usage.edit') : t('readings.usage.add')}
+      title={t(`readings.usage.${stored ? 'edit' : 'add'}.${flow}`)}
       subtitle={meter.name}
       submission={submission}
       actions={stored && <DeleteReadingButton readings={storedReadings} submission={submission} />}
@@ -152,7 +156,7 @@ export function UsageEntryForm({ meter, storedReadings }: UsageEntryFormProps): 
               {...field}
               isLarge
               autoFocus={index === 0 && !stored}
-              label={appendTariffName(t, t('readings.usage.value'), tariff)}
+              label={appendTariffName(t, valueLabel, tariff)}
               suffix={meter.unit}
               isSigned={meter.mayRunBackwards}
               expectedDecimals={meter.decimals}

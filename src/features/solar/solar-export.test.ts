@@ -16,6 +16,10 @@ describe('the PDF report of a solar system', () => {
     },
   );
 
+  test('the summary labels feed-in as income, without a sign', () => {
+    expect(text).toMatch(/Summary .* €452\.58 Feed-in Income /);
+  });
+
   test.each(['Generation per month', 'Feed-in per month', 'Income per month'])(
     'has the chart %j',
     (expected) => {

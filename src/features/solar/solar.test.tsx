@@ -39,6 +39,13 @@ describe('solar', () => {
     expect(screen.getAllByText(/Choose a different meter/)).toHaveLength(2);
   });
 
+  test('the form for an entry of a generation meter says generation', async () => {
+    const meter = buildMeter('Panels', { mode: 'usage', flow: 'generation' });
+    await renderApp({ url: `/meters/${meter.id}/reading`, fixture: { meters: [meter] } });
+    expect(screen.getByText('Add generation')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Generation')).toBeOnTheScreen();
+  });
+
   test('more generation is shown as good news', async () => {
     const fixture = buildMonthlyFixture(SOLAR_METERS.generation, '2025-04-01', [300, 310, 600]);
     await renderApp({ fixture });

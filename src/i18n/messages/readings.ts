@@ -36,8 +36,18 @@ export const readings = defineMessages({
     rolledOver: 'Counter rolled over',
     saveAnyway: 'It is right, save it',
     usage: {
-      add: 'Add use',
-      edit: 'Edit use',
+      add: {
+        consumption: 'Add use',
+        generation: 'Add generation',
+        export: 'Add feed-in',
+        ownUse: 'Add own use',
+      },
+      edit: {
+        consumption: 'Edit use',
+        generation: 'Edit generation',
+        export: 'Edit feed-in',
+        ownUse: 'Edit own use',
+      },
       value: 'Use',
       overlap: 'This overlaps the entry for {{period}}.',
     },
@@ -96,8 +106,18 @@ export const readings = defineMessages({
     rolledOver: 'Zählwerk ist übergelaufen',
     saveAnyway: 'Stimmt so, speichern',
     usage: {
-      add: 'Verbrauch eintragen',
-      edit: 'Verbrauch bearbeiten',
+      add: {
+        consumption: 'Verbrauch eintragen',
+        generation: 'Erzeugung eintragen',
+        export: 'Einspeisung eintragen',
+        ownUse: 'Eigenverbrauch eintragen',
+      },
+      edit: {
+        consumption: 'Verbrauch bearbeiten',
+        generation: 'Erzeugung bearbeiten',
+        export: 'Einspeisung bearbeiten',
+        ownUse: 'Eigenverbrauch bearbeiten',
+      },
       value: 'Verbrauch',
       overlap: 'Das überschneidet sich mit dem Eintrag für {{period}}.',
     },

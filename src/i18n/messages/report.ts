@@ -13,7 +13,7 @@ export const report = defineMessages({
     useNote:
       'Where a period begins or ends between two readings, the use between them is shared evenly over time.',
     costNote: 'Costs are calculated from the prices entered and are not a supplier’s invoice.',
-    earningsNote: 'Negative costs are earnings.',
+    incomeNote: 'The total sets income against costs.',
     alternatingNote:
       'These measure the same use, so the total counts only one at a time, by contract: {{names}}.',
     totalNote: 'So that no use is paid for twice, the total leaves out: {{names}}.',
@@ -71,7 +71,7 @@ export const report = defineMessages({
       'Beginnt oder endet ein Zeitraum zwischen zwei Ablesungen, wird der Verbrauch dazwischen gleichmäßig auf die Zeit verteilt.',
     costNote:
       'Die Kosten sind aus den eingetragenen Preisen berechnet und keine Rechnung des Versorgers.',
-    earningsNote: 'Negative Kosten sind Einnahmen.',
+    incomeNote: 'In der Summe sind Einnahmen und Kosten verrechnet.',
     alternatingNote:
       'Diese Zähler messen denselben Verbrauch, deshalb zählt in der Summe je nach Vertrag immer nur einer: {{names}}.',
     totalNote: 'Damit kein Verbrauch doppelt zählt, ist in der Summe nicht enthalten: {{names}}.',

@@ -4,7 +4,8 @@ import { NOMINAL_PERIOD_MS, type ChartContext } from '../../../domain/charts/cha
 import { createExportChartContext, generatePeriodFigures } from '../../../domain/export/analysis';
 import { getUseRange } from '../../../domain/export/export-scope';
 import type { Meter } from '../../../domain/meters/meter';
-import { getMeterFlow } from '../../../domain/solar/meter-flow';
+import { earnsIncome, getMeterFlow } from '../../../domain/solar/meter-flow';
+import { describeFlow } from '../../../i18n/describe-flow';
 import { createChartGeometry } from '../../../ui/chart/chart-geometry';
 import { describeRange } from '../../../ui/chart/chart-labels';
 import { listLegendEntries } from '../../../ui/chart/chart-legend';
@@ -12,7 +13,12 @@ import { describeFinding, describeScope, getChartTitle } from '../../../ui/chart
 import type { PdfBlock, PdfChart } from '../../../ui/pdf/pdf-content';
 import { CHART_OPTIONS } from '../../../ui/pdf/pdf-style';
 import { createTitledTable } from '../titled-table';
-import { describeReportRemarks, listFigureCells, listFigureColumns } from './describe-figures';
+import {
+  describeReportRemarks,
+  listFigureColumns,
+  listMoneyCells,
+  listUseCells,
+} from './describe-figures';
 import type { ReportContext } from './report-context';
 
 const MAX_DAILY_CHART_MS = 2 * NOMINAL_PERIOD_MS.month;
@@ -58,16 +64,18 @@ export function listChartBlocks(context: ReportContext, meter: Meter): PdfBlock[
 }
 
 export function listPeriodTableBlocks(context: ReportContext, meter: Meter): PdfBlock[] {
-  const { t, scope } = context;
+  const { t, formatter, scope } = context;
   const useRange = getUseRange(scope, meter);
   if (!useRange) return [];
   const unit = useRange.end - useRange.start > MAX_MONTHLY_TABLE_MS ? 'year' : 'month';
   const flow = getMeterFlow(scope.household, meter);
+  const isIncome = earnsIncome(flow);
   const rows = [...generatePeriodFigures(scope, meter, unit)].map((figures) => ({
     cells: [
       describeRange(context, figures.period),
       describeReportRemarks(context, figures),
-      ...listFigureCells(context, meter, figures, flow),
+      ...listUseCells(context, meter, figures),
+      ...listMoneyCells(context, figures, (cost) => formatter.formatMoney(isIncome ? -cost : cost)),
     ],
   }));
   // A single period would repeat the summary.
@@ -78,7 +86,10 @@ export function listPeriodTableBlocks(context: ReportContext, meter: Meter): Pdf
     columns: [
       { title: t('report.columns.period'), flex: 5 },
       { title: hasRemarks ? t('report.columns.remarks') : '', flex: 5.6 },
-      ...listFigureColumns(context, flow),
+      ...listFigureColumns(context, {
+        use: describeFlow(t, flow) ?? t('report.columns.use'),
+        money: t(isIncome ? 'chartTexts.series.income' : 'report.columns.cost'),
+      }),
     ],
     rows,
   });

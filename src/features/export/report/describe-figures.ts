@@ -1,14 +1,13 @@
 import type { TFunction } from 'i18next';
 
+import type { Money } from '../../../domain/billing/money';
 import type { PeriodFigures, Remark } from '../../../domain/export/analysis';
 import { getReadingRange } from '../../../domain/export/export-scope';
 import { getSerial } from '../../../domain/household';
 import type { Meter } from '../../../domain/meters/meter';
 import { toMicros } from '../../../domain/numbers/micros';
-import { earnsIncome, type MeterFlow } from '../../../domain/solar/meter-flow';
 import { DAY_MS, SHORTEST_DAY_MS } from '../../../domain/time/time-range';
-import { describeFlow } from '../../../i18n/describe-flow';
-import type { TableColumn } from '../../../ui/pdf/pdf-content';
+import type { TableCell, TableColumn } from '../../../ui/pdf/pdf-content';
 import type { ReportContext } from './report-context';
 
 const NO_VALUE = '–';
@@ -36,37 +35,40 @@ export function describeCounter({ t, scope }: ReportContext, meter: Meter): stri
   return serial && t('meters.serial', { serial });
 }
 
-/** The columns that `listFigureCells` fills. A table of several meters takes the default `flow`. */
+/** The columns that `listUseCells` and `listMoneyCells` fill. */
 export function listFigureColumns(
   { t, options }: ReportContext,
-  flow: MeterFlow = 'consumption',
+  titles: Record<'use' | 'money', string>,
 ): TableColumn[] {
-  const titles = [describeFlow(t, flow) ?? t('report.columns.use'), t('report.columns.dailyUse')];
-  if (options.includesCosts)
-    titles.push(t(earnsIncome(flow) ? 'chartTexts.series.income' : 'report.columns.cost'));
-  return titles.map((title) => ({ title, flex: 3, anchor: 'end' }));
+  const useTitles = [titles.use, t('report.columns.dailyUse')];
+  const allTitles = options.includesCosts ? [...useTitles, titles.money] : useTitles;
+  return allTitles.map((title) => ({ title, flex: 3, anchor: 'end' }));
 }
 
-export function listFigureCells(
-  { t, formatter, options }: ReportContext,
+export function listUseCells(
+  { formatter }: ReportContext,
   meter: Meter,
-  { use, coveredMs, cost }: PeriodFigures,
-  flow: MeterFlow = 'consumption',
+  { use, coveredMs }: PeriodFigures,
 ): string[] {
-  if (use === null) return Array<string>(options.includesCosts ? 3 : 2).fill(NO_VALUE);
+  if (use === null) return [NO_VALUE, NO_VALUE];
+
   const formatUse = (amount: number, decimals: number): string =>
     formatter.formatReading(toMicros(amount.toFixed(decimals)), { unit: meter.unit, decimals });
-  const cells = [
+  return [
     formatUse(use, meter.decimals),
     coveredMs < SHORTEST_DAY_MS
       ? NO_VALUE
       : formatUse((use * DAY_MS) / coveredMs, Math.max(meter.decimals, MIN_DAILY_USE_DECIMALS)),
   ];
-  if (options.includesCosts)
-    cells.push(
-      cost === null
-        ? t('savings.noPrice')
-        : formatter.formatMoney(earnsIncome(flow) ? -cost : cost),
-    );
-  return cells;
+}
+
+/** Returns one cell, or none in a report without costs. */
+export function listMoneyCells(
+  { t, options }: ReportContext,
+  { use, cost }: PeriodFigures,
+  createCell: (cost: Money) => TableCell | string,
+): (TableCell | string)[] {
+  if (!options.includesCosts) return [];
+  if (use === null) return [NO_VALUE];
+  return [cost === null ? t('savings.noPrice') : createCell(cost)];
 }

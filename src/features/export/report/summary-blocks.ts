@@ -1,17 +1,19 @@
 import { measureTotalCost } from '../../../domain/billing/billed-cost';
+import type { Money } from '../../../domain/billing/money';
 import { measureFigures, type PeriodFigures } from '../../../domain/export/analysis';
 import { getUseRange } from '../../../domain/export/export-scope';
 import type { Meter } from '../../../domain/meters/meter';
 import { getMeterFlow } from '../../../domain/solar/meter-flow';
 import { describeFlow } from '../../../i18n/describe-flow';
 import { joinDetails } from '../../../i18n/join-details';
-import type { PdfBlock, TableRow } from '../../../ui/pdf/pdf-content';
+import type { PdfBlock, TableCell, TableRow } from '../../../ui/pdf/pdf-content';
 import { createTitledTable } from '../titled-table';
 import {
   describeCounter,
   describeReportRemarks,
-  listFigureCells,
   listFigureColumns,
+  listMoneyCells,
+  listUseCells,
 } from './describe-figures';
 import type { ReportContext } from './report-context';
 
@@ -20,7 +22,21 @@ interface MeterSummary {
   figures: PeriodFigures;
 }
 
-function createMeterRow(context: ReportContext, { meter, figures }: MeterSummary): TableRow {
+/** In a table with income, each amount is unsigned and labeled as cost or income. */
+function createMoneyCell(
+  { t, formatter }: ReportContext,
+  cost: Money,
+  hasIncome: boolean,
+): TableCell {
+  const label = t(cost < 0 ? 'chartTexts.series.income' : 'report.columns.cost');
+  return { text: formatter.formatMoney(Math.abs(cost)), details: hasIncome ? [label] : [] };
+}
+
+function createMeterRow(
+  context: ReportContext,
+  { meter, figures }: MeterSummary,
+  hasIncome: boolean,
+): TableRow {
   const flow = describeFlow(context.t, getMeterFlow(context.scope.household, meter));
   const counter = joinDetails([flow !== meter.name && flow, describeCounter(context, meter)]);
   const remarks = describeReportRemarks(context, figures);
@@ -33,7 +49,8 @@ function createMeterRow(context: ReportContext, { meter, figures }: MeterSummary
             text: context.formatter.formatDateRange(figures.period),
             details: remarks ? [remarks] : [],
           },
-      ...listFigureCells(context, meter, figures),
+      ...listUseCells(context, meter, figures),
+      ...listMoneyCells(context, figures, (cost) => createMoneyCell(context, cost, hasIncome)),
     ],
   };
 }
@@ -43,20 +60,21 @@ function joinNames(meters: readonly Meter[]): string {
 }
 
 export function listSummaryBlocks(context: ReportContext): PdfBlock[] {
-  const { t, formatter, scope, options } = context;
+  const { t, scope, options } = context;
   const { household, meters } = scope;
   const summaries = meters.map((meter) => ({
     meter,
     figures: measureFigures(household, meter, getUseRange(scope, meter) ?? scope.range),
   }));
-  const rows = summaries.map((summary) => createMeterRow(context, summary));
+  const hasIncome = summaries.some(({ figures }) => (figures.cost ?? 0) < 0);
+  const rows = summaries.map((summary) => createMeterRow(context, summary, hasIncome));
   const notes: string[] = [t('report.useNote')];
 
   const priced = summaries.filter(({ figures }) => options.includesCosts && figures.cost !== null);
   const pricedMeters = priced.map(({ meter }) => meter);
   if (priced.length > 0) notes.push(t('report.costNote'));
-  if (priced.some(({ figures }) => (figures.cost ?? 0) < 0)) notes.push(t('report.earningsNote'));
   if (priced.length > 1) {
+    if (hasIncome) notes.push(t('report.incomeNote'));
     const { total, omittedMeters, alternatingMeters } = measureTotalCost(
       household,
       pricedMeters,
@@ -64,7 +82,7 @@ export function listSummaryBlocks(context: ReportContext): PdfBlock[] {
     );
     rows.push({
       isTotal: true,
-      cells: [t('billing.total'), '', '', '', formatter.formatMoney(total)],
+      cells: [t('billing.total'), '', '', '', createMoneyCell(context, total, hasIncome)],
     });
     if (omittedMeters.length > 0)
       notes.push(t('report.totalNote', { names: joinNames(omittedMeters) }));
@@ -72,15 +90,16 @@ export function listSummaryBlocks(context: ReportContext): PdfBlock[] {
       notes.push(t('report.alternatingNote', { names: joinNames(alternatingMeters) }));
   }
 
-  const [useColumn, ...otherColumns] = listFigureColumns(context);
   const isAllConsumption = meters.every(
     (meter) => getMeterFlow(household, meter) === 'consumption',
   );
   const columns = [
     { title: t('report.columns.meter'), flex: 5 },
     { title: t('report.columns.period'), flex: 5.6 },
-    isAllConsumption ? useColumn : { ...useColumn, title: t('report.columns.quantity') },
-    ...otherColumns,
+    ...listFigureColumns(context, {
+      use: t(isAllConsumption ? 'report.columns.use' : 'report.columns.quantity'),
+      money: t(hasIncome ? 'report.columns.amount' : 'report.columns.cost'),
+    }),
   ];
   return [
     ...createTitledTable(t, { title: t('report.summary'), columns, rows }),

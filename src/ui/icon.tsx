@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getToneColor, type Tone } from './text';
@@ -17,7 +17,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   size = 22,
   tone = 'normal',
@@ -29,4 +29,4 @@ export function Icon({
       <Source size={size} color={color ?? getToneColor(theme, tone)} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 
 import { getArrangedChart } from '../../domain/charts/chart-arrangement';
 import type { Meter } from '../../domain/meters/meter';
@@ -10,7 +10,12 @@ import { createRecentSelection, useResolvedSelection } from './chart-selection';
 export function MeterChart({ meter }: { meter: Meter }): ReactElement | null {
   const household = useHousehold();
   const selection = useMemo(() => createRecentSelection(household, meter), [household, meter]);
-  const { context } = useResolvedSelection(selection);
-  const chart = getArrangedChart(household.chartConfigs, 'consumptionPerMonth');
+  // After a save, the list of readings updates first.
+  const context = useDeferredValue(useResolvedSelection(selection).context);
+  const { chartConfigs } = household;
+  const chart = useMemo(
+    () => getArrangedChart(chartConfigs, 'consumptionPerMonth'),
+    [chartConfigs],
+  );
   return context && <ChartCard chart={chart} context={context} meterId={meter.id} />;
 }

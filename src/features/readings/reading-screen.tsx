@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listReadingsAt } from '../../db/reading-queries';
@@ -15,12 +15,14 @@ import { FillUpForm } from '../vehicles/fill-up-screen';
 import { CounterReadingForm } from './counter-reading-form';
 import { UsageEntryForm } from './usage-entry-form';
 
+const NO_READINGS: Reading[] = [];
+
 export function ReadingScreen(): ReactElement {
   const meter = useRouteMeter();
   const { takenAt } = useLocalSearchParams<{ takenAt?: string }>();
   if (!meter) return <NotFoundScreen />;
   if (takenAt === undefined)
-    return <ReadingForm key={meter.id} meter={meter} storedReadings={[]} />;
+    return <ReadingForm key={meter.id} meter={meter} storedReadings={NO_READINGS} />;
   return <StoredReadingLoader meter={meter} takenAt={Number(takenAt)} />;
 }
 
@@ -42,7 +44,10 @@ function StoredReadingLoader({ meter, takenAt }: { meter: Meter; takenAt: Instan
   );
 }
 
-function ReadingForm(props: { meter: Meter; storedReadings: Reading[] }): ReactElement {
+const ReadingForm = memo(function ReadingForm(props: {
+  meter: Meter;
+  storedReadings: Reading[];
+}): ReactElement {
   switch (props.meter.mode) {
     case 'counter':
     case 'tank':
@@ -54,4 +59,4 @@ function ReadingForm(props: { meter: Meter; storedReadings: Reading[] }): ReactE
     case 'virtual':
       return <NotFoundScreen />;
   }
-}
+});

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,38 +44,56 @@ function DestinationList({
   style: ViewStyle;
   itemStyle: ViewStyle;
 }): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useAppTheme();
   const selectedPath = useSelectedPath();
   return (
     <View role="tablist" style={[style, { backgroundColor: colors.surface }]}>
-      {DESTINATIONS.map(({ path, labelKey, icon }) => {
-        const isSelected = path === selectedPath;
-        return (
-          <Touchable
-            key={path}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => openDestination(path)}
-            style={[styles.item, itemStyle]}
-          >
-            <View style={[styles.indicator, isSelected && { backgroundColor: colors.primary }]}>
-              <Icon source={icon} size={20} tone={isSelected ? 'inverse' : 'muted'} />
-            </View>
-            <Text
-              variant="labelMedium"
-              tone={isSelected ? 'normal' : 'muted'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {t(labelKey)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {DESTINATIONS.map((destination) => (
+        <DestinationTab
+          key={destination.path}
+          destination={destination}
+          isSelected={destination.path === selectedPath}
+          style={itemStyle}
+        />
+      ))}
     </View>
   );
 }
+
+interface DestinationTabProps {
+  destination: (typeof DESTINATIONS)[number];
+  isSelected: boolean;
+  style: ViewStyle;
+}
+
+const DestinationTab = memo(function DestinationTab({
+  destination: { path, labelKey, icon },
+  isSelected,
+  style,
+}: DestinationTabProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => openDestination(path)}
+      style={[styles.item, style]}
+    >
+      <View style={[styles.indicator, isSelected && { backgroundColor: colors.primary }]}>
+        <Icon source={icon} size={20} tone={isSelected ? 'inverse' : 'muted'} />
+      </View>
+      <Text
+        variant="labelMedium"
+        tone={isSelected ? 'normal' : 'muted'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {t(labelKey)}
+      </Text>
+    </Touchable>
+  );
+});
 
 const styles = StyleSheet.create({
   tabBar: { flexDirection: 'row' },

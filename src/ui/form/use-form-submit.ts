@@ -30,7 +30,9 @@ export function useFormSubmit<Values extends FieldValues>(
   const isLocked = useRef(false);
   const [failure, setFailure] = useState<unknown>(null);
   const [leaveForm, setLeaveForm] = useState<LeaveForm | null>(null);
-  const { isDirty, isSubmitting, errors } = form.formState;
+  // Subscribing to `formState.isSubmitting` would cost one more render of the whole form.
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const { isDirty, errors } = form.formState;
 
   // Leaving waits for a render, so that the guard is off by then.
   useDiscardGuard((isDirty || hasUnsavedDraft) && leaveForm === null);
@@ -41,7 +43,8 @@ export function useFormSubmit<Values extends FieldValues>(
     isLocked.current = false;
   };
   const saveValues = async (values: Values): Promise<void> => {
-    const navigate = await save(values);
+    setIsSubmitting(true);
+    const navigate = await save(values).finally(() => setIsSubmitting(false));
     if (navigate) closeForm(navigate);
     else releaseLock();
   };

@@ -1,12 +1,9 @@
 import fc from 'fast-check';
 
 import { parseRecoveryCode, RECOVERY_CODE_LENGTH } from '../../src/cloud/keys/recovery-code';
-import {
-  normalizeDateText,
-  parseDateFields,
-  parseTimeOfDay,
-} from '../../src/domain/import/cells/date-cell';
+import { normalizeDateText, parseDateFields } from '../../src/domain/import/cells/date-cell';
 import { parseNumberCell } from '../../src/domain/import/cells/number-cell';
+import { parseTimeOfDay } from '../../src/domain/import/cells/time-cell';
 import { parseTypedNumber } from '../../src/domain/numbers/parse-typed-number';
 import { listTextSequences } from '../../src/domain/scan/text-rows';
 import { parseColor } from '../../src/domain/styling/parse-color';

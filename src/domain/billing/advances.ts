@@ -1,4 +1,4 @@
-import { range as listIndexes } from 'd3-array';
+import { range as listIntegers } from 'd3-array';
 
 import type { DecimalString } from '../numbers/micros';
 import { findChangeInForce } from '../time/dated-changes';
@@ -33,7 +33,7 @@ export function getAdvanceAmount(contract: Contract, date: LocalDate): Money {
 
 export function listAdvances(contract: Contract, period: BillingPeriod): Advance[] {
   const firstMonthIndex = period.index * contract.billingMonths;
-  return listIndexes(firstMonthIndex, firstMonthIndex + contract.billingMonths)
+  return listIntegers(firstMonthIndex, firstMonthIndex + contract.billingMonths)
     .filter((monthIndex) => hasAdvance(contract, monthIndex))
     .map((monthIndex) => getDueDate(contract, monthIndex))
     .map((dueOn) => ({ dueOn, amount: getAdvanceAmount(contract, dueOn) }))

@@ -100,10 +100,12 @@ export function measureTotalCost(
     const spans = listBilledSpans(household, meter, meters);
     return new Set(spans.flatMap((span) => (intersectRanges(span.range, range) ? span.meter : [])));
   });
-  const getSetSize = (meter: Meter): number => billedSets.find((set) => set.has(meter))?.size ?? 0;
+  // The number of meters that pay for the use of `meter`, or 0 if it is not one of them.
+  const countBilledMeters = (meter: Meter): number =>
+    billedSets.find((set) => set.has(meter))?.size ?? 0;
   return {
     total: sumMoney(costs),
-    omittedMeters: meters.filter((meter) => getSetSize(meter) === 0),
-    alternatingMeters: meters.filter((meter) => getSetSize(meter) > 1),
+    omittedMeters: meters.filter((meter) => countBilledMeters(meter) === 0),
+    alternatingMeters: meters.filter((meter) => countBilledMeters(meter) > 1),
   };
 }

@@ -1,10 +1,10 @@
-import { range as listIndexes } from 'd3-array';
+import { range as listIntegers } from 'd3-array';
 
 import {
   addDays,
   addMonths,
   countDaysBetween,
-  getStartOfDate,
+  getDayRange,
   type LocalDate,
 } from '../time/local-date';
 import type { TimeRange } from '../time/time-range';
@@ -32,13 +32,7 @@ export function getBillingPeriod(
 ): BillingPeriod {
   const firstDay = addMonths(contract.startsOn, index * contract.billingMonths);
   const lastDay = getLastDay(contract, index);
-  return {
-    index,
-    firstDay,
-    lastDay,
-    start: getStartOfDate(firstDay, timeZone),
-    end: getStartOfDate(addDays(lastDay, 1), timeZone),
-  };
+  return { index, firstDay, lastDay, ...getDayRange(firstDay, lastDay, timeZone) };
 }
 
 /** Returns the period that contains `date`, or the nearest one if the contract does not. */
@@ -60,5 +54,5 @@ export function listBillingPeriods(
   timeZone: string,
 ): BillingPeriod[] {
   const periodCount = findBillingPeriod(contract, date, timeZone).index + 1;
-  return listIndexes(periodCount).map((index) => getBillingPeriod(contract, index, timeZone));
+  return listIntegers(periodCount).map((index) => getBillingPeriod(contract, index, timeZone));
 }

@@ -68,19 +68,22 @@ test('an edited contract invalidates the cached curve', () => {
   expect(getCostCurve(edited, meter).totalMicros.at(-1)).toBeCloseTo(1400e6, 2);
 });
 
-const decimal = (maxHundredths: number) =>
+const generateDecimal = (maxHundredths: number) =>
   fc.integer({ min: 1, max: maxHundredths }).map((value) => String(value / 100));
 
 const prices = fc.record({
-  unitPrice: decimal(100),
+  unitPrice: generateDecimal(100),
   lowPrice: fc.constant(null),
-  tiers: fc.array(fc.record({ threshold: decimal(200_000), unitPrice: decimal(100) }), {
-    maxLength: 3,
-  }),
-  charges: fc.array(fc.record({ name: fc.constant('Levy'), unitPrice: decimal(20) }), {
+  tiers: fc.array(
+    fc.record({ threshold: generateDecimal(200_000), unitPrice: generateDecimal(100) }),
+    {
+      maxLength: 3,
+    },
+  ),
+  charges: fc.array(fc.record({ name: fc.constant('Levy'), unitPrice: generateDecimal(20) }), {
     maxLength: 2,
   }),
-  basePrice: decimal(2000),
+  basePrice: generateDecimal(2000),
   basePriceUnit: fc.constantFrom(...BASE_PRICE_UNITS),
 });
 
@@ -92,10 +95,10 @@ const contractFields = fc.record({
     { maxLength: 2 },
   ),
   conversion: fc.option(
-    decimal(1200).map((value) => ({ unit: 'kWh', factors: [createFactor('', value)] })),
+    generateDecimal(1200).map((value) => ({ unit: 'kWh', factors: [createFactor('', value)] })),
   ),
-  taxPercent: fc.option(decimal(2500)),
-  bonus: fc.option(decimal(20_000)),
+  taxPercent: fc.option(generateDecimal(2500)),
+  bonus: fc.option(generateDecimal(20_000)),
   isFeedIn: fc.boolean(),
 });
 

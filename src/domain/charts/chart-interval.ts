@@ -2,7 +2,7 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
-  getStartOfDate,
+  getDayRange,
   toLocalDate,
   type LocalDate,
 } from '../time/local-date';
@@ -52,10 +52,7 @@ export function resolveInterval(
 ): TimeRange {
   if (interval.type === 'all') return dataRange;
   if (interval.type !== 'custom') return resolveCalendarInterval(interval, dataRange, timeZone);
-  return {
-    start: getStartOfDate(interval.firstDay, timeZone),
-    end: getStartOfDate(addDays(interval.lastDay, 1), timeZone),
-  };
+  return getDayRange(interval.firstDay, interval.lastDay, timeZone);
 }
 
 /** Shows everything until there is more than a year of data. */

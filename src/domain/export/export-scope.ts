@@ -9,7 +9,13 @@ import { listTariffs, type Meter } from '../meters/meter';
 import type { Purchase } from '../purchases/purchase';
 import type { Tariff } from '../readings/reading';
 import { sliceSeries, type ReadingSeries } from '../readings/reading-series';
-import { addDays, addMonths, getStartOfDate, type LocalDate } from '../time/local-date';
+import {
+  addDays,
+  addMonths,
+  getDayRange,
+  getStartOfDate,
+  type LocalDate,
+} from '../time/local-date';
 import { getPeriod } from '../time/periods';
 import {
   getEnclosingRange,
@@ -44,10 +50,6 @@ export function resolveRange(
   today: LocalDate,
   timeZone: string,
 ): TimeRange {
-  const createDayRange = (firstDay: LocalDate, lastDay: LocalDate): TimeRange => ({
-    start: getStartOfDate(firstDay, timeZone),
-    end: getStartOfDate(addDays(lastDay, 1), timeZone),
-  });
   switch (selection.rangePreset) {
     case 'all':
       return ALL_TIME;
@@ -56,9 +58,9 @@ export function resolveRange(
     case 'lastYear':
       return getPeriod(getStartOfDate(today, timeZone), 'year', timeZone, -1);
     case 'twelveMonths':
-      return createDayRange(addDays(addMonths(today, -12), 1), today);
+      return getDayRange(addDays(addMonths(today, -12), 1), today, timeZone);
     case 'custom':
-      return createDayRange(selection.firstDay, selection.lastDay);
+      return getDayRange(selection.firstDay, selection.lastDay, timeZone);
   }
 }
 

@@ -17,6 +17,7 @@ describe('a comma between digits in a comma-separated file without a header', ()
   test.each([
     ['in every row', ['1234,5', '1300,2', '1410,8'], 1],
     ['in one row', ['1234', '1300,25', '1410'], 2],
+    ['before four decimals', ['1234,5678', '1300,1234', '1410,9921'], 1],
     ['before a unit', ['1.234,5 kWh', '1.300,2 kWh'], 1],
     ['that may group thousands', ['12,345.6', '13,020.1'], 1],
   ])('%s is refused', async (_, rows, rowNumber) => {
@@ -40,6 +41,7 @@ describe('a comma between digits in a comma-separated file without a header', ()
 describe('a space between digits in free text', () => {
   test.each([
     ['in every row', ['12 345', '12 611']],
+    ['after a label', ['Gas 812 Power 12 345', 'Gas 900 Power 12 611']],
     ['in one row', ['870', '990', '1 120']],
   ])('%s is refused', async (_, rows) => {
     await expect(previewFile(writeRows(' ', rows))).rejects.toMatchObject({

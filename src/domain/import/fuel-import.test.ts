@@ -138,7 +138,7 @@ describe('a file of levels', () => {
     ]);
   });
 
-  test('keeps a refill and skips a stray level', async () => {
+  test('keeps a refill and skips an outlier', async () => {
     expect(describeSkippedRows((await previewFile(file)).plan)).toEqual(['7 doubtful']);
   });
 

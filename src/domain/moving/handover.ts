@@ -4,8 +4,7 @@ import { isReadable, listTariffs, type Meter } from '../meters/meter';
 import type { CounterPoint } from '../readings/check-reading';
 import type { Tariff } from '../readings/reading';
 import { sliceSeries } from '../readings/reading-series';
-import { getStartOfDate, type LocalDate } from '../time/local-date';
-import { getPeriod } from '../time/periods';
+import { getDayRange, type LocalDate } from '../time/local-date';
 import type { TimeRange } from '../time/time-range';
 
 /** Holds only values that somebody entered. Nothing is interpolated, because people sign it. */
@@ -42,7 +41,7 @@ export function listHandoverMeters(
   date: LocalDate,
 ): HandoverMeter[] {
   const { timeZone } = household.settings;
-  const day = getPeriod(getStartOfDate(date, timeZone), 'day', timeZone);
+  const day = getDayRange(date, date, timeZone);
   return meters.filter(isHandedOver).map((meter) => ({
     meter,
     serial: getSerial(household, meter, day.end),

@@ -81,7 +81,7 @@ describe('no value is offered', () => {
     expect(rankTexts({}, { previous: 4100 })).toEqual([]);
   });
 
-  test('for a stray digit, however confident', () => {
+  test('for an isolated digit, however confident', () => {
     expect(rankTexts({ '1': 1 }, { previous: 0, usualUse: 10 })).toEqual([]);
   });
 

@@ -1,4 +1,4 @@
-import { DAY_MS, type Instant } from './time-range';
+import { DAY_MS, type Instant, type TimeRange } from './time-range';
 import { toInstant, toWallClock, type WallClock } from './time-zone';
 
 /** A calendar day as `YYYY-MM-DD`. Such strings sort chronologically. */
@@ -42,6 +42,14 @@ export function getStartOfDate(date: LocalDate, timeZone: string): Instant {
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return getWallClockDate(createWallClock(date) + dayCount * DAY_MS);
+}
+
+/** Includes both days. */
+export function getDayRange(firstDay: LocalDate, lastDay: LocalDate, timeZone: string): TimeRange {
+  return {
+    start: getStartOfDate(firstDay, timeZone),
+    end: getStartOfDate(addDays(lastDay, 1), timeZone),
+  };
 }
 
 /** `month` is 1 to 12. */

@@ -67,7 +67,7 @@ export const importProblems = defineMessages({
         title: 'Doubtful value on {{date}}',
         message: '{{previous}} is higher than the {{next}} after it.',
       },
-      strayLevel: {
+      levelOutlier: {
         title: 'Doubtful level on {{date}}',
         message: '{{next}} fits neither the {{previous}} before it nor the level after it.',
       },
@@ -175,7 +175,7 @@ export const importProblems = defineMessages({
         title: 'Zweifelhafter Wert am {{date}}',
         message: '{{previous}} ist mehr als die {{next}} danach.',
       },
-      strayLevel: {
+      levelOutlier: {
         title: 'Zweifelhafter Füllstand am {{date}}',
         message: '{{next}} passt weder zu {{previous}} davor noch zum Füllstand danach.',
       },

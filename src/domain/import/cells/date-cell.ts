@@ -1,8 +1,8 @@
 import { countDaysInMonth } from '../../time/local-date';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/time-range';
 import type { WallClock } from '../../time/time-zone';
 import type { Cell } from './cell';
 import { parseMonthName } from './month-names';
+import { parseTimeOfDay } from './time-cell';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -18,62 +18,11 @@ export interface DateFields {
   text: string;
 }
 
-export interface TimeOfDay {
-  /** Whole minutes since midnight, in milliseconds. */
-  elapsedMs: number;
-  utcOffsetMs: number | null;
-}
-
 const MAX_DATE_LENGTH = 70;
 const CENTURY_PIVOT = 70;
 
 const TIME_START_PATTERN =
   /(?:T|_|,? +(?:(?:um|at|om|à|-) +)?)\d{1,2}(?::\d|h\d\d|\.\d\d(?: ?Uhr)?$| ?[ap]m\b| Uhr)/i;
-const TIME_PATTERN =
-  /^(?:T|_|,? *(?:(?:um|at|om|à|-) +)?)(\d{1,2})(?:[:h.](\d\d?))?(?::\d\d?(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?|uhr|h)?(?: ?[-–] \d\d?:\d\d)? ?(.*)$/i;
-const OFFSET_PATTERN = /^(?:UTC|GMT)? ?([+-])(\d\d?)(?::?(\d\d))?(?: [A-Z]{3,4}| \(.*\)|\[.*\])?$/;
-const OFFSET_HOURS_BY_ZONE = new Map(
-  Object.entries({
-    Z: 0,
-    UTC: 0,
-    GMT: 0,
-    BST: 1,
-    CET: 1,
-    MEZ: 1,
-    CEST: 2,
-    MESZ: 2,
-    EST: -5,
-    EDT: -4,
-    CST: -6,
-    CDT: -5,
-    MST: -7,
-    MDT: -6,
-    PST: -8,
-    PDT: -7,
-  }),
-);
-
-export function parseUtcOffset(text: string): number | null {
-  const zoneHours = OFFSET_HOURS_BY_ZONE.get(text.toUpperCase());
-  if (zoneHours !== undefined) return zoneHours * HOUR_MS;
-  const match = OFFSET_PATTERN.exec(text);
-  if (!match || Number(match[2]) > 14) return null;
-  const offsetMs = Number(match[2]) * HOUR_MS + Number(match[3] ?? 0) * MINUTE_MS;
-  return match[1] === '-' ? -offsetMs : offsetMs;
-}
-
-/** Accepts `24:00`, and ignores seconds and the end of a range such as `00:00 - 00:15`. */
-export function parseTimeOfDay(text: string): TimeOfDay | null {
-  const match = TIME_PATTERN.exec(text);
-  if (!match) return null;
-  const [, hourText, minuteText = '0', dayHalf, zoneText] = match;
-  const hour = dayHalf ? (Number(hourText) % 12) + (/p/i.test(dayHalf) ? 12 : 0) : Number(hourText);
-  const elapsedMs = hour * HOUR_MS + Number(minuteText) * MINUTE_MS;
-  const utcOffsetMs = zoneText ? parseUtcOffset(zoneText) : null;
-  const isValid =
-    Number(minuteText) < 60 && elapsedMs <= DAY_MS && (!zoneText || utcOffsetMs !== null);
-  return isValid ? { elapsedMs, utcOffsetMs } : null;
-}
 
 /** Returns the length of the part of `text` before the time of day. */
 export function findDateLength(text: string): number {
@@ -170,42 +119,4 @@ export function isDateCell(cell: Cell): boolean {
   const hasValidTime =
     dateLength === text.length || parseTimeOfDay(text.slice(dateLength)) !== null;
   return hasValidTime && parseDateFields(text.slice(0, dateLength)) !== null;
-}
-
-/** Matches `7.30` and `0730`, which only the column's header can confirm as times. */
-export const NUMERIC_TIME_PATTERN = /^([01]?\d|2[0-3])\.?([0-5]\d)$/;
-
-export function isTimeCell(cell: Cell): boolean {
-  const text = String(cell).trim();
-  return text.length < MAX_DATE_LENGTH && /^\d\d?(:\d\d|h\d\d| ?[ap]m$|(\.\d\d)? Uhr$)/i.test(text);
-}
-
-const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
-
-/** Returns ISO text, without a time for a whole day. */
-export function formatSerialDate(serial: number): string {
-  const seconds = Math.round((serial * DAY_MS) / 1000);
-  const text = new Date(SPREADSHEET_EPOCH + seconds * 1000).toISOString();
-  return text.slice(0, Number.isInteger(serial) ? 10 : 16);
-}
-
-/** Rewrites a spreadsheet serial, a Unix time or `YYYYMMDDhhmm` as ISO text. Null for other text. */
-export function convertNumericDate(text: string): string | null {
-  if (!/^\d{5,19}([.,]\d+)?$/.test(text)) return null;
-  const compact = /^(20\d\d)(\d\d)(\d\d)(\d\d)(\d\d)(\d\d)?$/.exec(text);
-  if (compact) return `${compact.slice(1, 4).join('-')}T${compact[4]}:${compact[5]}`;
-  // Microseconds and nanoseconds are cut to milliseconds.
-  const value = Number(text.replace(/^(\d{13})(\d{3})+$/, '$1').replace(',', '.'));
-  // Each range spans about the years 1980 to 2070.
-  if (value >= 29_000 && value < 62_000) return formatSerialDate(value);
-  if (value >= 3e8 && value < 3.2e9) return new Date(value * 1000).toISOString();
-  return value >= 3e11 && value < 3.2e12 ? new Date(value).toISOString() : null;
-}
-
-/** True for a number that can be a date, which only its column's header or position can confirm. */
-export function isNumericDateCell(cell: Cell): boolean {
-  const text = String(cell).trim();
-  return (
-    convertNumericDate(text) !== null || (/^\d{6,8}$/.test(text) && parseDateFields(text) !== null)
-  );
 }

@@ -7,9 +7,11 @@ import type { Table } from '../table/find-tables';
 import { listColumns, type Column } from './column';
 
 const BEFORE_COMMA_PATTERN = /^-?\d+([. ]\d{3})*$/;
-/** Up to three decimals, or the last group of thousands as in `12,345.6`. */
-const AFTER_COMMA_PATTERN = /^(\d{1,3}|\d{3}\.\d+)(?![\d.,])/;
+/** Up to six decimals, or the last group of thousands as in `12,345.6`. */
+const AFTER_COMMA_PATTERN = /^(\d{1,6}|\d{3}\.\d+)(?![\d.,])/;
 
+/** More than three decimals are rare, so such cells are a counter unless they change direction. */
+const LONG_NUMBER_PATTERN = /^\d{4}/;
 /** Fewer steps in one direction occur among decimals by chance. */
 const MIN_COUNTER_STEP_COUNT = 4;
 const MIN_CONSISTENT_SHARE = 0.9;
@@ -19,8 +21,9 @@ function isCounter(cells: readonly Cell[]): boolean {
   const values = cells.map((cell) => parseFloat(String(cell)));
   const steps = pairs(values, (previous, next) => next - previous).filter((step) => step !== 0);
   const risingShare = getShare(steps, (step) => step > 0);
+  const hasLongNumber = cells.some((cell) => LONG_NUMBER_PATTERN.test(String(cell)));
   return (
-    steps.length >= MIN_COUNTER_STEP_COUNT &&
+    (hasLongNumber || steps.length >= MIN_COUNTER_STEP_COUNT) &&
     Math.max(risingShare, 1 - risingShare) >= MIN_CONSISTENT_SHARE
   );
 }

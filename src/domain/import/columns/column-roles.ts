@@ -1,12 +1,9 @@
 import { getShare } from '../cells/cell';
-import {
-  isDateCell,
-  isNumericDateCell,
-  NUMERIC_TIME_PATTERN,
-  parseUtcOffset,
-} from '../cells/date-cell';
+import { isDateCell } from '../cells/date-cell';
 import { splitNumberText } from '../cells/number-cell';
+import { isNumericDateCell } from '../cells/numeric-date-cell';
 import { extractTariff } from '../cells/tariff-words';
+import { NUMERIC_TIME_PATTERN, parseUtcOffset } from '../cells/time-cell';
 import { findUnit, parseUnit } from '../cells/units';
 import { findMeterKind, hasWord } from '../cells/vocabulary';
 import type { Table } from '../table/find-tables';

@@ -1,8 +1,9 @@
 import { range as listIntegers } from 'd3-array';
 
 import { getShare, isFilledCell, takeSample, type Cell } from '../cells/cell';
-import { isDateCell, isTimeCell } from '../cells/date-cell';
+import { isDateCell } from '../cells/date-cell';
 import { isNumberCell } from '../cells/number-cell';
+import { isTimeCell } from '../cells/time-cell';
 import type { Table } from '../table/find-tables';
 
 /** The roles that the user can assign. */

@@ -3,17 +3,16 @@ import { greatest } from 'd3-array';
 import { DAY_MS, type Instant } from '../../time/time-range';
 import { getUtcOffsetMs, toInstant, toWallClock, type WallClock } from '../../time/time-zone';
 import {
-  convertNumericDate,
   findDateLength,
   normalizeDateText,
   parseDateFields,
-  parseTimeOfDay,
   resolveDate,
   type DateFields,
   type DateOrder,
   type DatePrecision,
-  type TimeOfDay,
 } from '../cells/date-cell';
+import { convertNumericDate } from '../cells/numeric-date-cell';
+import { parseTimeOfDay, type TimeOfDay } from '../cells/time-cell';
 import { processRows, type Checkpoint } from '../checkpoint';
 import { ImportRefusal } from '../refusal';
 import { listPlausibleOrders } from './date-order';

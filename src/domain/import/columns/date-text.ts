@@ -1,11 +1,8 @@
 import { getCellText, getShare, type Row } from '../cells/cell';
-import {
-  convertNumericDate,
-  findDateLength,
-  NUMERIC_TIME_PATTERN,
-  splitDateRange,
-} from '../cells/date-cell';
+import { findDateLength, splitDateRange } from '../cells/date-cell';
 import { parseMonthName } from '../cells/month-names';
+import { convertNumericDate } from '../cells/numeric-date-cell';
+import { NUMERIC_TIME_PATTERN } from '../cells/time-cell';
 import { hasWord } from '../cells/vocabulary';
 import type { Table } from '../table/find-tables';
 import { findColumn, type Column } from './column';

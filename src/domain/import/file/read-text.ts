@@ -2,8 +2,9 @@ import { greatest, sum } from 'd3-array';
 import Papa from 'papaparse';
 
 import { isFilledCell, takeSample, type Row, type Sheet } from '../cells/cell';
-import { isDateCell, isTimeCell } from '../cells/date-cell';
+import { isDateCell } from '../cells/date-cell';
 import { isNumberCell } from '../cells/number-cell';
+import { isTimeCell } from '../cells/time-cell';
 import type { Checkpoint } from '../checkpoint';
 import { ImportRefusal, MAX_SHEET_ROW_COUNT } from '../refusal';
 import { classifyNumberSpaces, createLineSplitter } from './split-free-text';

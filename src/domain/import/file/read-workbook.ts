@@ -2,7 +2,7 @@ import { read, SSF, type CellObject, type WorkBook } from '@e965/xlsx';
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 
 import { isFilledCell, type Cell, type Sheet } from '../cells/cell';
-import { formatSerialDate } from '../cells/date-cell';
+import { formatSerialDate } from '../cells/numeric-date-cell';
 import { processRows, type Checkpoint } from '../checkpoint';
 import { ImportRefusal, MAX_SHEET_ROW_COUNT, MAX_UNPACKED_BYTES } from '../refusal';
 

@@ -1,7 +1,8 @@
 import { mode } from 'd3-array';
 
-import { isDateCell, isNumericDateCell } from '../cells/date-cell';
+import { isDateCell } from '../cells/date-cell';
 import { isNumberCell } from '../cells/number-cell';
+import { isNumericDateCell } from '../cells/numeric-date-cell';
 import { extractTariff } from '../cells/tariff-words';
 import { parseUnit } from '../cells/units';
 import { findMeterKind } from '../cells/vocabulary';
@@ -59,15 +60,16 @@ function extractDate(
   };
 }
 
-/** Returns the length of the line's first run of numbers. */
+/** Returns the length of the line's longest run of numbers. */
 function countAdjacentNumbers(line: string, joinsThousands: boolean): number {
   const tokens = extractDate(line, joinsThousands)?.tokens ?? [];
-  let count = 0;
+  let runLength = 0;
+  let maxRunLength = 0;
   for (const token of tokens) {
-    if (isNumberCell(token)) count++;
-    else if (count > 0) break;
+    runLength = isNumberCell(token) ? runLength + 1 : 0;
+    maxRunLength = Math.max(maxRunLength, runLength);
   }
-  return count;
+  return maxRunLength;
 }
 
 /** Counts the meters and tariffs in a header such as `Date Gas Water`. */

@@ -6,7 +6,7 @@ export type Resolution = 'exchange' | 'rollover' | 'backwards' | 'keep' | 'skip'
 /** Something in a counter's values that the user should see, and may resolve otherwise. */
 export interface Finding {
   key: string;
-  type: DropExplanation['type'] | 'unusuallyHigh' | 'strayLevel';
+  type: DropExplanation['type'] | 'unusuallyHigh' | 'levelOutlier';
   /** The values on both sides of the drop or jump. */
   previous: Point;
   next: Point;

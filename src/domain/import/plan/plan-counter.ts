@@ -56,7 +56,7 @@ const EMPTY_OUTCOME: CounterOutcome = {
   hasNegativeUse: false,
 };
 
-/** A stray value causes one fall. Several in a row, more than once, are real. */
+/** An outlier causes one fall. Several in a row, more than once, are real. */
 function fallsRepeatedly(entries: readonly ImportEntry[]): boolean {
   const isFall = (index: number): boolean =>
     index > 0 && entries[index].valueMicros < entries[index - 1].valueMicros;

@@ -28,31 +28,31 @@ function separateRefills(entries: readonly ImportEntry[]): ImportEntry[] {
   });
 }
 
-/** A level is stray if it needs both a refill and implausible use, and its neighbors need neither. */
-function findStrayLevels(
+/** A level is an outlier if it needs both a refill and implausible use, and its neighbors need neither. */
+function findLevelOutliers(
   entries: readonly ImportEntry[],
   { seriesId, choices }: CounterInput,
 ): Finding[] {
   const rates = pairs(entries, getFallRate);
   const fallRates = sort(rates.filter((rate) => rate > 0));
   if (fallRates.length < MIN_COMPARED_STEP_COUNT) return [];
-  // An interpolated quantile would include a part of the stray level's own rate.
+  // An interpolated quantile would include a part of the outlier's own rate.
   const winterRate = fallRates[Math.floor(WINTER_QUANTILE * (fallRates.length - 1))];
   const maxRate = IMPLAUSIBLE_RATE_FACTOR * winterRate;
 
   return pairs(rates).flatMap((adjacentRates, index): Finding[] => {
     const [previous, level, next] = entries.slice(index, index + 3);
     const bridgingRate = getFallRate(previous, next);
-    const isStray =
+    const isOutlier =
       Math.min(...adjacentRates) < 0 &&
       Math.max(...adjacentRates) > maxRate &&
       bridgingRate >= 0 &&
       bridgingRate <= maxRate;
-    if (!isStray) return [];
+    if (!isOutlier) return [];
     const key = `${seriesId}/${level.rowNumber}`;
     const resolution = choices.resolutions[key] ?? 'skip';
     return [
-      { key, type: 'strayLevel', previous, next: level, choices: ['skip', 'keep'], resolution },
+      { key, type: 'levelOutlier', previous, next: level, choices: ['skip', 'keep'], resolution },
     ];
   });
 }
@@ -65,7 +65,7 @@ export function planLevels(input: CounterInput): Pick<CounterOutcome, 'entries' 
     [...stored.takenAt].map((time, index) => [time, stored.valueMicros[index]]),
   );
   const levels = separateRefills(input.entries);
-  const findings = (statesEvents ? [] : findStrayLevels(levels, input)).filter(
+  const findings = (statesEvents ? [] : findLevelOutliers(levels, input)).filter(
     ({ next }) => !levelByTime.has(next.takenAt),
   );
   const doubtfulLevels = new Set(

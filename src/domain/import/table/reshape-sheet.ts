@@ -8,9 +8,10 @@ import {
   type Row,
   type Sheet,
 } from '../cells/cell';
-import { isDateCell, isTimeCell } from '../cells/date-cell';
+import { isDateCell } from '../cells/date-cell';
 import { parseMonthName } from '../cells/month-names';
 import { isNumberCell } from '../cells/number-cell';
+import { isTimeCell } from '../cells/time-cell';
 import { parseUnit } from '../cells/units';
 import { ImportRefusal, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../refusal';
 

@@ -24,7 +24,7 @@ import { HouseholdBalanceCard } from '../billing/household-balance-card';
 import { UpdateNotice } from '../browser-app/update-notice';
 import { TutorialOffer } from '../help/tutorial-offer';
 import { openImport } from '../import/import-routes';
-import { DeadlineNotices } from '../offers/deadline-notices';
+import { DeadlineNotices, useHasApproachingDeadline } from '../offers/deadline-notices';
 import { DueRoundButton, GroupRoundButton } from '../round/round-buttons';
 import { useHousehold } from '../shell/store-context';
 import { HouseholdSolarLinks } from '../solar/solar-links';
@@ -36,6 +36,8 @@ import { openMeter, openNewMeterForm } from './meter-routes';
 export function MetersScreen(): ReactElement {
   const { t } = useTranslation();
   const household = useHousehold();
+  // A deadline displaces the recovery code's prompt, so that the meters stay in view.
+  const hasDeadline = useHasApproachingDeadline();
   if (household.meters.length === 0) {
     return (
       <Screen isTab width="wide" title={t('meters.title')}>
@@ -70,8 +72,7 @@ export function MetersScreen(): ReactElement {
       }
     >
       <SyncNotices />
-      <DeadlineNotices />
-      <RecoveryCodeNotice />
+      {hasDeadline ? <DeadlineNotices /> : <RecoveryCodeNotice />}
       <HouseholdBalanceCard onPress={() => router.navigate('/bills')} />
       <DueRoundButton />
       {sections.map((section) => (
@@ -86,6 +87,7 @@ export function MetersScreen(): ReactElement {
       )}
       <HouseholdSolarLinks />
       {archivedMeters.length > 0 && <ArchivedMeters meters={archivedMeters} />}
+      {hasDeadline && <RecoveryCodeNotice />}
       <UpdateNotice />
     </Screen>
   );

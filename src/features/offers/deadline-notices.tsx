@@ -13,6 +13,10 @@ import { useToday } from '../shell/use-today';
 import { useWrite } from '../shell/use-write';
 import { openOfferForm } from './offer-routes';
 
+export function useHasApproachingDeadline(): boolean {
+  return listApproachingDeadlines(useHousehold(), useToday()).length > 0;
+}
+
 /** Shows the approaching notice deadline of the contract with `contractId`, or of all contracts. */
 export function DeadlineNotices({ contractId }: { contractId?: string }): ReactElement[] {
   const { t } = useTranslation();
@@ -38,7 +42,7 @@ export function DeadlineNotices({ contractId }: { contractId?: string }): ReactE
         tone="warning"
         title={t('offers.notice.approachingTitle', {
           name: meter.name,
-          date: formatLocalDate(lastDay),
+          date: formatLocalDate(lastDay, 'dayMonth'),
         })}
         description={t('offers.notice.remainingDays', { count: countDaysBetween(today, lastDay) })}
         onPress={() => openOfferForm(contract.id)}

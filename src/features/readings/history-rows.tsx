@@ -10,6 +10,9 @@ import {
   type ReadingsEntry,
 } from '../../domain/readings/history';
 import type { Tariff } from '../../domain/readings/reading';
+import { getPeriodStart } from '../../domain/time/periods';
+import type { Instant } from '../../domain/time/time-range';
+import type { Formatter } from '../../i18n/formatter';
 import { useFormatter } from '../../i18n/formatter-context';
 import { joinDetails } from '../../i18n/join-details';
 import { Icon } from '../../ui/icon';
@@ -19,6 +22,12 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { openExchangeForm, openReadingForm } from '../meters/meter-routes';
+
+/** Omits the time at midnight, where the rows of a file without times are stored. */
+function formatEntryTime(formatter: Formatter, instant: Instant): string {
+  const isMidnight = instant === getPeriodStart(instant, 'day', formatter.timeZone);
+  return isMidnight ? formatter.formatDate(instant) : formatter.formatDateTime(instant);
+}
 
 export function ReadingRow({ meter, entry }: { meter: Meter; entry: ReadingsEntry }): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +40,7 @@ export function ReadingRow({ meter, entry }: { meter: Meter; entry: ReadingsEntr
   const dailyUse = calculateDailyUse(entry);
   const details = [
     endsAt === null
-      ? formatter.formatDateTime(takenAt)
+      ? formatEntryTime(formatter, takenAt)
       : formatter.formatTimeRange({ start: takenAt, end: endsAt }),
     temperature !== null && `${formatter.formatNumber(temperature, 1)} °C`,
   ];
@@ -83,7 +92,7 @@ export function ExchangeRow({
         <Icon source={Repeat} size={18} />
         <Text variant="titleMedium">{t('readings.exchange.title')}</Text>
       </Row>
-      <Text tone="muted">{formatter.formatDateTime(exchange.exchangedAt)}</Text>
+      <Text tone="muted">{formatEntryTime(formatter, exchange.exchangedAt)}</Text>
       {exchange.counters.map(({ tariff, oldFinalMicros, newStartMicros }) => (
         <Text key={tariff}>
           <TariffPrefix tariff={tariff} />

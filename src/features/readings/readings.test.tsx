@@ -85,6 +85,18 @@ test('the form shows how it read the number, and the Δ, while typing', async ()
   expect(screen.getByText('Δ 34.5 kWh in 10 days')).toBeVisible();
 });
 
+test('the form does not repeat a number in plain notation', async () => {
+  await renderMeter({ '2025-07-15 12:00': 1200 });
+  await pressControl('Add reading');
+  await fillField('Meter reading', '1234.5');
+  expect(screen.queryByText(/Read as/)).toBeNull();
+});
+
+test('a reading at midnight is listed without its time', async () => {
+  await renderMeter({ '2025-07-15': 1200 });
+  expect(await screen.findByText('15 Jul 2025')).toBeVisible();
+});
+
 test('ambiguous input before the first reading is read as the value near that reading', async () => {
   await renderApp({
     url: `/meters/Power/reading?backdatedTo=${parseLocal('2025-01-01')}`,

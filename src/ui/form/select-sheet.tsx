@@ -44,11 +44,6 @@ export function SelectSheet<Value>({
   );
   return (
     <Sheet title={title} onDismiss={onDismiss}>
-      {hint ? (
-        <Text tone="muted" style={styles.aboveList}>
-          {hint}
-        </Text>
-      ) : null}
       {options.length > MAX_OPTIONS_WITHOUT_SEARCH && (
         <View style={styles.aboveList}>
           <OverlayTextField
@@ -66,6 +61,13 @@ export function SelectSheet<Value>({
         initialNumToRender={16}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          hint && query === '' ? (
+            <Text tone="muted" style={styles.aboveList}>
+              {hint}
+            </Text>
+          ) : null
+        }
         ListEmptyComponent={<ListRow title={t('common.noMatches')} tone="muted" />}
         renderItem={({ item }) => (
           <ListRow

@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { nodeCryptography } from '../../dev/node/node-cryptography';
 import { seedBrowserDatabase } from '../../dev/node/seed-browser';
 import { CloudBackups } from '../../src/cloud/backup/cloud-backups';
@@ -7,6 +5,7 @@ import type { CloudServices } from '../../src/cloud/cloud-services';
 import { HouseholdKeys } from '../../src/cloud/keys/household-keys';
 import { parseRecoveryCode } from '../../src/cloud/keys/recovery-code';
 import { TWO_METERS } from '../support/backup-fixtures';
+import { expectAccessible } from './support/accessibility';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/backend-fixtures';
 
@@ -37,13 +36,6 @@ async function expectBothMeters(app: AppDriver) {
   await expect(app.getControl(/^Water.*84\.125/)).toBeVisible();
 }
 
-async function expectAccessible({ page }: AppDriver) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
-}
-
 test('check 11: a restore brings back a deleted meter and its readings', async ({ app }) => {
   await createBackup(app);
   await app.open('/meters/Water');
@@ -55,7 +47,7 @@ test('check 11: a restore brings back a deleted meter and its readings', async (
 
   await app.pressControl('Settings', 'tab');
   await app.pressControl(/^Restore/);
-  await expectAccessible(app);
+  await expectAccessible(app.page);
   await restoreManualBackup(app);
 
   await expectBothMeters(app);
@@ -93,7 +85,6 @@ test('a saved backup file restores in a fresh profile', async ({ app, openProfil
   const download = app.page.waitForEvent('download');
   await app.pressControl(/^Save a backup file/);
   expect((await download).suggestedFilename()).toMatch(/^backup-\d{8}-\d{4}\.json$/);
-  await expectAccessible(app);
 
   const freshApp = await openProfile();
   await freshApp.open('/backup/restore');

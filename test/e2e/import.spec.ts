@@ -1,15 +1,13 @@
-import AxeBuilder from '@axe-core/playwright';
 import { utils, write } from '@e965/xlsx';
 import { readFile } from 'node:fs/promises';
 
 import { CSV_WITH_TWO_BAD_ROWS } from '../support/import-fixture';
+import { expectAccessible } from './support/accessibility';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 
 async function chooseFile(app: AppDriver, buffer: Buffer, name = 'readings.csv') {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.pressControl('Choose a file');
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  await app.chooseFile('Choose a file', buffer, name);
 }
 
 test('check 5: three valid rows are imported, and two are skipped with reasons', async ({
@@ -41,10 +39,7 @@ test('a workbook opens in a preview without accessibility violations', async ({ 
   await expect(
     app.getControl('Chart of the values, from 3,195.125 m³ to 3,402.87 m³', 'img'),
   ).toBeVisible();
-  const { violations } = await new AxeBuilder({ page: app.page })
-    .withTags(['wcag2a', 'wcag2aa'])
-    .analyze();
-  expect(violations).toEqual([]);
+  await expectAccessible(app.page);
 });
 
 test('the downloaded sample CSV imports once, and adds nothing a second time', async ({ app }) => {

@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { seedBrowserDatabase } from '../../dev/node/seed-browser';
 import { buildMeter } from '../support/household-fixture';
+import { expectAccessible } from './support/accessibility';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
 
@@ -44,7 +43,7 @@ test('check 9: reopening locks, and five wrong PINs start a wait that survives a
   await app.page.reload();
 
   await expect(app.getText('Try again in 30 s')).toBeVisible();
-  expect((await new AxeBuilder({ page: app.page }).analyze()).violations).toEqual([]);
+  await expectAccessible(app.page);
 });
 
 test('locking hides a form and its dialog, and unlocking restores both', async ({ app }) => {
@@ -86,6 +85,16 @@ test('changing the PIN asks for the current one and replaces it', async ({ app }
   await typePin(app, 'Enter your PIN', '13579135');
 
   await expect(app.getControl('Settings', 'heading')).toBeVisible();
+});
+
+test('removing the PIN asks for the current one', async ({ app }) => {
+  await openAppWithPin(app);
+  await app.pressControl('Remove PIN');
+  await expect(app.getControl('Remove PIN', 'heading')).toBeVisible();
+  await expectAccessible(app.page);
+  await typePin(app, 'Enter your current PIN', PIN);
+
+  await expect(app.getText('PIN removed')).toBeVisible();
 });
 
 test('the database that replaces a damaged one is locked too', async ({ app }) => {

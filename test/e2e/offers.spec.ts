@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { buildBillingFixture } from '../support/billing-fixture';
 import { buildMeter, parseLocal } from '../support/household-fixture';
+import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app, page }) => {
@@ -17,7 +16,6 @@ test.beforeEach(async ({ app, page }) => {
 
 test('an offer is priced beside the contract while it is typed, and can be kept', async ({
   app,
-  page,
 }) => {
   await app.pressControl(/^Compare an offer/);
   await app.fillFields({ 'Unit price': '25', 'Base price': '15', Name: 'Green 24' });
@@ -25,7 +23,7 @@ test('an offer is priced beside the contract while it is typed, and can be kept'
   await expect(app.getControl('About €90 cheaper than your contract', 'heading')).toBeVisible();
   await expect(app.getText('€1,020')).toBeVisible();
   await expect(app.getText('€930')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(app.page);
 
   await app.pressControl('Save');
   await expect(app.getControl(/^Green 24 About €90 cheaper/)).toBeVisible();

@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { DECLINE_MESSAGE } from '../stripe/stripe-account';
 import { startBackendWithStripe } from '../stripe/stripe-stand-in';
+import { expectAccessible } from './support/accessibility';
 import { expect, test as backendTest } from './support/backend-fixtures';
 import { test as staticHostTest } from './support/fixtures';
 
@@ -35,9 +34,7 @@ test("a declined card sets no tier and shows the store's message", async ({ app,
 
   await expect(page.getByRole('alert')).toContainText(DECLINE_MESSAGE);
   await expect(app.getControl(/Supporter XS/)).toBeEnabled();
-  expect(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
-  ).toEqual([]);
+  await expectAccessible(page);
 });
 
 staticHostTest('on a static host the same build has no backend', async ({ app }) => {

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { mkdir } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import sharp from 'sharp';
@@ -6,6 +5,7 @@ import sharp from 'sharp';
 import { findChromium } from '../../dev/node/find-chromium';
 import { TWO_METERS } from '../support/backup-fixtures';
 import { buildMeter, buildReadings } from '../support/household-fixture';
+import { expectAccessible } from './support/accessibility';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/backend-fixtures';
 
@@ -36,11 +36,6 @@ async function addReading(app: AppDriver, meterName: string, value: string) {
   await app.pressControl(`Add reading for ${meterName}`);
   await app.submitForm({ 'Meter reading': value });
   await expect(app.getControl(`Add reading for ${meterName}`)).toBeVisible();
-}
-
-async function expectAccessible({ page }: AppDriver) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations).toEqual([]);
 }
 
 test('two paired profiles agree after both were edited offline', async ({ app, openProfile }) => {
@@ -77,7 +72,6 @@ test('a browser joins by scanning the QR code that another one shows', async ({
   openProfile,
 }) => {
   await showPairingCode(app);
-  await expectAccessible(app);
   const picture = await app.getControl('QR code of your recovery code', 'img').screenshot();
   await mkdir(dirname(VIDEO_PATH), { recursive: true });
   await sharp(picture).rotate(10).resize(640, 480, { fit: 'contain' }).jpeg().toFile(VIDEO_PATH);
@@ -108,7 +102,7 @@ test('a merged profile’s differing reading can be chosen on the other profile'
   await app.open();
   await app.pressControl('Review');
   await expect(app.getControl(/Use instead/)).toBeVisible();
-  await expectAccessible(app);
+  await expectAccessible(app.page);
   await app.pressControl(/Use instead/);
   await app.pressControl('Close');
 

@@ -27,7 +27,12 @@ function JobProgressBar({ ref, label }: { ref: Ref<ProgressHandle>; label: strin
   useImperativeHandle(ref, () => ({ setFraction }), []);
   return (
     <View>
-      <ProgressBar aria-label={label} progress={fraction} />
+      <ProgressBar
+        aria-label={label}
+        progress={fraction}
+        // Paper sets accessibilityValue, which a browser does not receive.
+        aria-valuenow={Math.round(fraction * 100)}
+      />
     </View>
   );
 }

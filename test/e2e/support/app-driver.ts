@@ -47,6 +47,13 @@ export class AppDriver {
     await this.pressControl('Save');
   }
 
+  async chooseFile(controlName: string | RegExp, content: string | Buffer, name: string) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressControl(controlName);
+    const buffer = Buffer.from(content);
+    await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+  }
+
   /** Drags a row of a reorder list by its handle to the position of another row. */
   async dragRow(name: string, targetName: string) {
     const row = this.getControl(name, 'group');

@@ -6,15 +6,19 @@ import { TANK_AND_CAR } from '../../support/fuel-fixture';
 import { writeFixture } from '../../support/household-fixture';
 import { SOLAR_YEAR } from '../../support/solar-fixture';
 
+export const NOT_FOUND_PATH = '/no-such-screen';
+
 /** The paths that show a route with parameters, for the household of `writeCompleteHousehold`. */
 const PATHS_BY_ROUTE: Record<string, string[]> = {
-  '/+not-found': ['/no-such-screen'],
+  '/+not-found': [NOT_FOUND_PATH],
   '/charts/[chartId]': ['/charts/consumptionPerMonth?meterId=power'],
   '/contracts/[contractId]': ['/contracts/power-current'],
   '/contracts/[contractId]/edit': ['/contracts/gas-current/edit'],
   '/contracts/[contractId]/notice': ['/contracts/power-current/notice'],
   '/contracts/[contractId]/offer': ['/contracts/power-current/offer'],
   '/contracts/new': ['/contracts/new?meterId=garden'],
+  // Needs a PIN, so lock.spec.ts checks it.
+  '/lock/remove': [],
   '/meters/[meterId]': ['/meters/water', '/meters/Oil', '/meters/Golf'],
   '/meters/[meterId]/delivery': ['/meters/Oil/delivery'],
   '/meters/[meterId]/edit': ['/meters/gas-kwh/edit'],
@@ -25,7 +29,7 @@ const PATHS_BY_ROUTE: Record<string, string[]> = {
   '/meters/[meterId]/reminders': ['/meters/power/reminders'],
   '/meters/[meterId]/scan': ['/meters/power/scan'],
   '/round': ['/round?scope=group&groupId=energy'],
-  '/solar/[meterId]': ['/solar/Panels'],
+  '/solar/[meterId]': ['/solar/House'],
   '/styles/[meterId]': ['/styles/power'],
 };
 
@@ -42,7 +46,7 @@ function listRoutes() {
     .sort();
 }
 
-/** Returns at least one path for each route in src/app. */
+/** Returns the paths of all routes in src/app. Throws if one with parameters has none. */
 export function listScreenPaths() {
   return listRoutes().flatMap((route) => {
     if (route in PATHS_BY_ROUTE) return PATHS_BY_ROUTE[route];

@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'text' | 'destructive' | 'floating';
 
-export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: IconSource;
   variant?: ButtonVariant;

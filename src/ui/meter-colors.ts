@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { ensureContrast, GRAPHIC_CONTRAST, mixColors, TEXT_CONTRAST } from './color-contrast';
 import { useAppTheme, type AppTheme } from './theme';
 
-export interface MeterColors {
+interface MeterColors {
   /** For chart marks on a surface. */
   mark: string;
   /** A tinted background. */

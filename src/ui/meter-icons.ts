@@ -101,7 +101,7 @@ export const METER_ICONS = {
   star: Star,
 };
 
-export type MeterIconName = keyof typeof METER_ICONS;
+type MeterIconName = keyof typeof METER_ICONS;
 
 export function isMeterIconName(name: string): name is MeterIconName {
   return Object.hasOwn(METER_ICONS, name);

@@ -3,7 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import type { Size } from '../../domain/scan/crop-geometry';
 import type { Photo } from '../photos/photo-tools';
 
-export interface Capture {
+interface Capture {
   photo: Photo;
   /** True if `photo` is rotated by 90° against the preview, in either direction. */
   isSideways: boolean;

@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** Known before reading, so that an oversized file can be refused at once. */
   byteCount: number;

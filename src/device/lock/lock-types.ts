@@ -1,4 +1,4 @@
-export interface BiometricPromptTexts {
+interface BiometricPromptTexts {
   promptMessage: string;
   cancelLabel: string;
 }

@@ -28,7 +28,7 @@ export const BIOMETRIC_UNLOCK_SETTING: DeviceSetting<boolean> = {
   defaultValue: false,
 };
 
-export type PinAttemptResult = 'correct' | 'incorrect' | 'lockedOut';
+type PinAttemptResult = 'correct' | 'incorrect' | 'lockedOut';
 
 export function resetAttempts(store: Store): Promise<void> {
   return store.write((writer) => writer.setDeviceSetting(PIN_ATTEMPTS_SETTING, NO_ATTEMPTS));

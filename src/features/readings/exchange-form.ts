@@ -23,7 +23,7 @@ import {
   type TariffValue,
 } from './tariff-inputs';
 
-export interface ExchangeFormValues {
+interface ExchangeFormValues {
   time: InstantInput;
   oldFinal: TariffInputs;
   newStart: TariffInputs;

@@ -18,7 +18,7 @@ import { getDeliveryRoute } from '../purchases/purchase-routes';
 import { useStore } from '../shell/store-context';
 import type { ExchangeDraft } from './exchange-draft';
 
-export type ReadingReview =
+type ReadingReview =
   /** `nextRoute` is a form that the user chose to fill in after saving. */
   | { decision: 'save'; readings: Reading[]; nextRoute?: Href }
   | { decision: 'exchange'; draft: Omit<ExchangeDraft, 'replacedTakenAt'> }

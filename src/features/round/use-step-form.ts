@@ -54,9 +54,8 @@ export function useStepForm({ step, startedAt, onComplete }: StepFormOptions): S
   const saveExchangeDraft = useSaveExchangeDraft();
   const isExchangeOpen = useRef(false);
 
-  const sign = getAllowedSign(meter);
   const form = useValidatedForm(
-    object({ input: createNumberSchema(t, { isRequired: true, sign }) }),
+    object({ input: createNumberSchema(t, { isRequired: true, sign: getAllowedSign(meter) }) }),
     EMPTY_VALUES,
   );
   const stepKey = getStepKey(step);

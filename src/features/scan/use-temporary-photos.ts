@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Photo, PhotoTools } from '../../device/photos/photo-tools';
 import { useDevice } from '../shell/services';
 
-export interface TemporaryPhotos {
+interface TemporaryPhotos {
   /** Like the device's, and tracks its result. */
   cropPhoto: PhotoTools['cropPhoto'];
   trackPhoto: (photo: Photo) => void;

@@ -7,7 +7,7 @@ import { useDevice } from '../shell/services';
 import { SUPPORTER_STATUS_QUERY_KEY } from './use-supporter-status';
 
 /** A tier stands for its purchase. */
-export type StoreAction = SupporterTier | 'claimFreeOffer' | 'manage';
+type StoreAction = SupporterTier | 'claimFreeOffer' | 'manage';
 
 export interface StoreActions {
   runAction: (action: StoreAction) => void;

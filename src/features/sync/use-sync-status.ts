@@ -23,7 +23,7 @@ const TONE_BY_STATE = {
   stopped: 'error',
 } as const;
 
-export type SyncState = keyof typeof TONE_BY_STATE;
+type SyncState = keyof typeof TONE_BY_STATE;
 
 interface SyncStatus {
   state: SyncState;

@@ -23,7 +23,7 @@ const MIN_BAR_HEIGHT = 1.5;
 const GROUPED_BAR_SPACING = 1;
 const TINT_OPACITY = 0.2;
 
-export interface Bar extends Rectangle {
+interface Bar extends Rectangle {
   color: string;
   quality: number;
   /** The end that points away from the baseline, if it is the stack's outer end. */
@@ -149,9 +149,9 @@ export function createBarMarks(
         ),
       );
     }
-    const troughLayers =
+    const negativeLayers =
       minIndex === maxIndex ? [] : listLayers(minIndex).filter(({ value }) => value < 0);
-    return [layers, troughLayers].flatMap((stack) =>
+    return [layers, negativeLayers].flatMap((stack) =>
       stackLayers(plot, { x, width }, stack, isSpaced),
     );
   });

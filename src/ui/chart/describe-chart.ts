@@ -16,7 +16,7 @@ import {
 import { getDefaultChartTitle } from './flow-titles';
 import { TEMPERATURE_UNIT } from './value-axis';
 
-export interface ValueCell {
+interface ValueCell {
   label: string;
   /** Null where there is no data. */
   text: string | null;

@@ -1,4 +1,4 @@
-export type HistoryGuard = (isEnabled: boolean, confirmLeaving: () => Promise<boolean>) => void;
+type HistoryGuard = (isEnabled: boolean, confirmLeaving: () => Promise<boolean>) => void;
 
 /** A phone has no browser history. */
 export const useHistoryGuard: HistoryGuard = () => undefined;

@@ -7,7 +7,7 @@ import { useRequiredContext } from '../use-required-context';
 import { Dialog } from './dialog';
 import { PromptContext } from './overlay-contexts';
 
-export interface PromptChoice<Value extends string> {
+interface PromptChoice<Value extends string> {
   value: Value;
   label: string;
   variant?: ButtonVariant;

@@ -13,7 +13,7 @@ import { describeBalance } from '../../billing/describe-billing';
 import { createTitledTable } from '../titled-table';
 import type { ReportContext } from './report-context';
 
-export interface ReportedBill {
+interface ReportedBill {
   subject: BillingSubject;
   period: BillingPeriod;
 }

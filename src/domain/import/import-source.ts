@@ -3,7 +3,7 @@ import type { Checkpoint } from './checkpoint';
 import { checkAmbiguousCommas } from './columns/ambiguous-comma';
 import { profileColumns, type Column } from './columns/column';
 import { detectColumnRoles } from './columns/column-roles';
-import { readSheets, type ImportFile } from './file/read-sheets';
+import { readSheets, type ImportFile, type WorkbookReader } from './file/read-sheets';
 import { findTables, type Table } from './table/find-tables';
 
 export interface SourceTable {
@@ -39,6 +39,11 @@ export async function createImportSource(
 export async function readImportSource(
   file: ImportFile,
   checkpoint: Checkpoint,
+  readWorkbook?: WorkbookReader,
 ): Promise<ImportSource> {
-  return createImportSource(file.name, await readSheets(file, checkpoint), checkpoint);
+  return createImportSource(
+    file.name,
+    await readSheets(file, checkpoint, { readWorkbook }),
+    checkpoint,
+  );
 }

@@ -81,7 +81,7 @@ function listStyleRows({ rows, rowNumbers }: Sheet): StyleRow[] {
 /** Reads the first sheet that holds styles. Throws a `StyleFileRefusal` or an `ImportRefusal`. */
 export async function readStyleFile(file: ImportFile, checkpoint: Checkpoint): Promise<StyleRow[]> {
   if (file.byteCount > MAX_STYLE_FILE_BYTES) throw new StyleFileRefusal('tooLarge');
-  const sheets = await readSheets(file, checkpoint, detectDelimiter);
+  const sheets = await readSheets(file, checkpoint, { chooseDelimiter: detectDelimiter });
   const rows = sheets.map(listStyleRows).find((sheetRows) => sheetRows.length > 0);
   if (!rows) throw new StyleFileRefusal('noStyles');
   if (rows.length > MAX_STYLE_ROW_COUNT) throw new StyleFileRefusal('tooLarge');

@@ -4,6 +4,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { createWorkbookReader } from '../../device/workbook/workbook-reader';
 import { findMeter } from '../../domain/household';
 import { analyzeImport } from '../../domain/import/analyze-import';
 import { createCheckpoint } from '../../domain/import/checkpoint';
@@ -48,7 +49,7 @@ export function ChooseFileStep({
       setProblem(null);
       const opened = await runJob(t('import.reading'), async (control) => {
         const checkpoint = createCheckpoint(control);
-        const source = await readImportSource(file, checkpoint);
+        const source = await readImportSource(file, checkpoint, createWorkbookReader(control));
         return {
           source,
           analysis: await analyzeImport(source, formatter.timeZone, {}, checkpoint),

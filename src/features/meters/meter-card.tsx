@@ -1,10 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { getMeterCurve } from '../../domain/curve/meter-curve';
+import type { Household } from '../../domain/household';
 import type { Meter } from '../../domain/meters/meter';
+import { isMeterAffected } from '../../domain/meters/meter-changes';
 import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
@@ -13,7 +15,7 @@ import { Text } from '../../ui/text';
 import { spacing, TOUCH_TARGET, useAppTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { DueBadge } from '../reminders/due-badge';
-import { useHousehold } from '../shell/store-context';
+import { ScreenHouseholdContext, useHousehold } from '../shell/store-context';
 import { RecentUnusualUseNotice } from '../unusual-use/unusual-use-notice';
 import { LastReadingAge, LatestValue } from './latest-value';
 import { openMeter, openReadingForm } from './meter-routes';
@@ -22,6 +24,30 @@ import { Sparkline } from './sparkline';
 import { TrendLabel } from './trend-label';
 
 export function MeterCard({ meter }: { meter: Meter }): ReactElement {
+  return <MemoizedCard household={useHousehold()} meter={meter} />;
+}
+
+/** Keeps its snapshot while only unrelated meters change, so that a new reading renders one card. */
+const MemoizedCard = memo(
+  function MemoizedCard({
+    household,
+    meter,
+  }: {
+    household: Household;
+    meter: Meter;
+  }): ReactElement {
+    return (
+      <ScreenHouseholdContext value={household}>
+        <CardContent meter={meter} />
+      </ScreenHouseholdContext>
+    );
+  },
+  (previous, next) =>
+    previous.meter === next.meter &&
+    !isMeterAffected(previous.household, next.household, next.meter),
+);
+
+function CardContent({ meter }: { meter: Meter }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const curve = getMeterCurve(useHousehold(), meter);

@@ -38,6 +38,7 @@ import {
   getAllowedSign,
   listEnteredValues,
 } from './tariff-inputs';
+import { useHistoryRefresh } from './use-meter-history-query';
 import { useReadingReview } from './use-reading-review';
 
 interface CounterReadingFormProps {
@@ -57,6 +58,7 @@ export function CounterReadingForm({
   const formatter = useFormatter();
   const saveExchangeDraft = useSaveExchangeDraft();
   const reviewReadings = useReadingReview(meter);
+  const refreshHistory = useHistoryRefresh(meter);
   const tariffs = listTariffs(meter);
   const [tariff, setTariff] = useState(tariffs[0]);
   const [scannedPictures, setScannedPictures] = useState<Partial<Record<Tariff, Photo>>>({});
@@ -103,6 +105,7 @@ export function CounterReadingForm({
         await store.write((writer) =>
           replaceReadings(writer, meter.id, replacedTakenAt, review.readings),
         );
+        await refreshHistory();
         const { nextRoute } = review;
         return nextRoute ? () => router.replace(nextRoute) : navigateBack;
       }

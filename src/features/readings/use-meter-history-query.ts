@@ -1,4 +1,4 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listLatestReadings } from '../../db/reading-queries';
@@ -14,11 +14,22 @@ interface MeterHistoryQuery {
   loadMore: () => void;
 }
 
+function getQueryKey(meter: Meter): QueryKey {
+  return [HOUSEHOLD_QUERY_KEY, 'readings', meter.id];
+}
+
+/** Returns a function that resolves once an open list of `meter` holds the last write. */
+export function useHistoryRefresh(meter: Meter): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () =>
+    queryClient.invalidateQueries({ queryKey: getQueryKey(meter) }, { cancelRefetch: false });
+}
+
 export function useMeterHistoryQuery(meter: Meter): MeterHistoryQuery {
   const store = useStore();
   const household = useHousehold();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: [HOUSEHOLD_QUERY_KEY, 'readings', meter.id],
+    queryKey: getQueryKey(meter),
     queryFn: ({ pageParam: offset }) =>
       store.read((database) =>
         listLatestReadings(database, meter.id, { offset, limit: PAGE_SIZE }),

@@ -5,11 +5,19 @@ import type { Sheet } from '../cells/cell';
 import type { Checkpoint } from '../checkpoint';
 import { ImportRefusal, MAX_FILE_BYTES } from '../refusal';
 import { readText, type DelimiterDetector } from './read-text';
+import type { WorkbookFile } from './read-workbook';
 
 export interface ImportFile {
   name: string;
   byteCount: number;
   readBytes: () => Promise<Uint8Array>;
+}
+
+export type WorkbookReader = (file: WorkbookFile, checkpoint: Checkpoint) => Promise<Sheet[]>;
+
+interface SheetOptions {
+  chooseDelimiter?: DelimiterDetector;
+  readWorkbook?: WorkbookReader;
 }
 
 /** chardet needs seconds for each megabyte on Hermes, so it gets a sample. */
@@ -44,11 +52,14 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
+export const readWorkbookInThread: WorkbookReader = async (file, checkpoint) =>
+  (await import('./read-workbook')).readWorkbook(file, checkpoint);
+
 /** The first stage: bytes to rows of cells. The content decides the format, not the file name. */
 export async function readSheets(
   file: ImportFile,
   checkpoint: Checkpoint,
-  chooseDelimiter?: DelimiterDetector,
+  { chooseDelimiter, readWorkbook = readWorkbookInThread }: SheetOptions = {},
 ): Promise<Sheet[]> {
   if (file.byteCount > MAX_FILE_BYTES) throw new ImportRefusal('fileTooLarge');
   const bytes = await file.readBytes();
@@ -60,7 +71,5 @@ export async function readSheets(
   if (!isZip && !signature.startsWith(XLS_SIGNATURE)) {
     return [await readText(decodeText(bytes), checkpoint, chooseDelimiter)];
   }
-  const { checkUnpackedSize, readWorkbook } = await import('./read-workbook');
-  if (isZip) await checkUnpackedSize(bytes, checkpoint);
-  return readWorkbook(bytes, checkpoint);
+  return readWorkbook({ bytes, isZip }, checkpoint);
 }

@@ -8,6 +8,11 @@ import { ImportRefusal, MAX_SHEET_ROW_COUNT, MAX_UNPACKED_BYTES } from '../refus
 
 // This module is loaded on use, because SheetJS is large.
 
+export interface WorkbookFile {
+  bytes: Uint8Array;
+  isZip: boolean;
+}
+
 /** Deflate expands by at most 1032 times, so a chunk yields at most about 4 MB. */
 const PACKED_CHUNK_BYTES = 4096;
 const DAYS_FROM_1900_TO_1904 = 1462;
@@ -26,7 +31,7 @@ function runOrRefuse<Result>(operation: () => Result): Result {
 }
 
 /** Checks the sizes that a ZIP archive declares and then, since those can be false, the real ones. */
-export async function checkUnpackedSize(bytes: Uint8Array, checkpoint: Checkpoint): Promise<void> {
+async function checkUnpackedSize(bytes: Uint8Array, checkpoint: Checkpoint): Promise<void> {
   let declaredByteCount = 0;
   const countDeclaredSize = ({ originalSize }: { originalSize: number }): boolean => {
     declaredByteCount += originalSize;
@@ -85,7 +90,11 @@ function parseWorkbook(bytes: Uint8Array): WorkBook {
 }
 
 /** Reads xlsx, xls and ods files. A formula gives the result that was saved with it. */
-export async function readWorkbook(bytes: Uint8Array, checkpoint: Checkpoint): Promise<Sheet[]> {
+export async function readWorkbook(
+  { bytes, isZip }: WorkbookFile,
+  checkpoint: Checkpoint,
+): Promise<Sheet[]> {
+  if (isZip) await checkUnpackedSize(bytes, checkpoint);
   const workbook = parseWorkbook(bytes);
   const epochDays = workbook.Workbook?.WBProps?.date1904 ? DAYS_FROM_1900_TO_1904 : 0;
   const sheets: Sheet[] = [];

@@ -1,7 +1,11 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Bundles only the Paper components that are imported.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Bundles only the Paper components that are imported.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Each test file loads only the modules that its screens use, instead of the whole app.
+    test: { presets: [['babel-preset-expo', { lazyImports: () => true }]] },
+  },
   overrides: [
     {
       test: (fileName) => Boolean(fileName?.includes('onnxruntime-web')),

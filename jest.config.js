@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = ['d3-', 'internmap', '@noble', '@scure', '@exodus', 'qr/'];
 const NATIVE_PACKAGES = [
   'react-native',
@@ -31,10 +33,14 @@ function createPhoneProject(platform) {
 module.exports = {
   // Generous, because a screen test's first run also compiles the app.
   testTimeout: 180_000,
+  // Jest's default leaves one core idle, which is half of a small machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Looking up a global in Jest's sandbox is slow, and numeric loops do it for each value.
+      sandboxInjectedGlobals: ['Math', 'Number'],
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
       modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
       transform: { [SOURCE_PATTERN]: ['@swc/jest', { jsc: { target: 'es2022' } }] },

@@ -103,6 +103,21 @@ describe('one reading a minute', () => {
   });
 });
 
+describe('a reading one minute after an exchange', () => {
+  const fixture = {
+    readings: buildReadings(meter, { '2025-01-01': 1120 }),
+    exchanges: [buildExchange(meter, '2025-02-01 12:00', { single: [1150, 0] })],
+  };
+
+  test('check 4: is accepted if the Δ across the exchange is plausible', () => {
+    expect(findProblem(fixture, '2025-02-01 12:01', 30)).toBeNull();
+  });
+
+  test('asks for confirmation of an extra digit', () => {
+    expect(findProblem(fixture, '2025-02-01 12:01', 300)?.type).toBe('unusuallyHigh');
+  });
+});
+
 describe('a high reading', () => {
   const readings = buildReadings(meter, {
     '2025-01-01': 24000,

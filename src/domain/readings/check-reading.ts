@@ -6,7 +6,7 @@ import { getSeries, listExchanges, type Household } from '../household';
 import type { Meter } from '../meters/meter';
 import { countWholeDigits, toMicros, toUnits, type Micros } from '../numbers/micros';
 import { checkLevel } from '../tanks/check-level';
-import type { Instant } from '../time/time-range';
+import { HOUR_MS, type Instant } from '../time/time-range';
 import {
   buildCounterLog,
   findReadingIndex,
@@ -134,8 +134,12 @@ function findRateProblem(log: CounterLog, index: number, curve: Curve): ReadingP
   // A reading in the minute of an exchange has no rate to compare.
   if (!start || !end || start.takenAt === end.takenAt) return null;
 
-  const useMicros = getStepMicros(log, endIndex);
-  const elapsedMs = end.takenAt - start.takenAt;
+  const step = { useMicros: getStepMicros(log, endIndex), elapsedMs: end.takenAt - start.takenAt };
+  // An exchange minutes earlier has the form's default time, so the Δ across it is rated instead.
+  const followsExchange =
+    !isFirstPoint && isExchangePoint(log, index - 1) && step.elapsedMs < HOUR_MS;
+  const deltaAcrossExchange = followsExchange ? getReadingDelta(log, end.takenAt) : null;
+  const { useMicros, elapsedMs } = deltaAcrossExchange ?? step;
   const limit = getPlausibleUseLimit(curve, isFirstPoint ? Infinity : start.takenAt, elapsedMs);
   const isUnusual =
     limit === null

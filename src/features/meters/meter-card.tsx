@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -23,8 +23,16 @@ import { LABELS_BY_MODE } from './mode-labels';
 import { Sparkline } from './sparkline';
 import { TrendLabel } from './trend-label';
 
-export function MeterCard({ meter }: { meter: Meter }): ReactElement {
-  return <MemoizedCard household={useHousehold()} meter={meter} />;
+interface MeterCardProps {
+  meter: Meter;
+  /** If false, the card mounts in the background after the screen's first frame. */
+  isInFirstFrame: boolean;
+}
+
+export function MeterCard({ meter, isInFirstFrame }: MeterCardProps): ReactElement | null {
+  const household = useHousehold();
+  const isMounted = useDeferredValue(true, isInFirstFrame);
+  return isMounted ? <MemoizedCard household={household} meter={meter} /> : null;
 }
 
 /** Keeps its snapshot while only unrelated meters change, so that a new reading renders one card. */

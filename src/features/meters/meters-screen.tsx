@@ -5,6 +5,7 @@ import FileInput from 'lucide-react-native/icons/file-input';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { listMeterSections, type MeterSection } from '../../domain/meters/arrangement';
 import { KIND_DEFAULTS, type Meter } from '../../domain/meters/meter';
@@ -18,6 +19,7 @@ import { Column, ResponsiveGrid } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { MeterAvatar } from '../../ui/meter-avatar';
 import { Screen } from '../../ui/screen';
+import { useIsWide } from '../../ui/use-is-wide';
 import { RestoreButton } from '../backup/backup-rows';
 import { RecoveryCodeNotice } from '../backup/recovery-code-notice';
 import { HouseholdBalanceCard } from '../billing/household-balance-card';
@@ -33,9 +35,17 @@ import { SyncNotices } from '../sync/sync-notices';
 import { MeterCard } from './meter-card';
 import { openMeter, openNewMeterForm } from './meter-routes';
 
+const ESTIMATED_CARD_HEIGHT = 200;
+
+function useVisibleCardCount(): number {
+  const rowCount = Math.round(useWindowDimensions().height / ESTIMATED_CARD_HEIGHT);
+  return rowCount * (useIsWide() ? 2 : 1);
+}
+
 export function MetersScreen(): ReactElement {
   const { t } = useTranslation();
   const household = useHousehold();
+  const visibleCardCount = useVisibleCardCount();
   // A deadline displaces the recovery code's prompt, so that the meters stay in view.
   const hasDeadline = useHasApproachingDeadline();
   if (household.meters.length === 0) {
@@ -49,6 +59,7 @@ export function MetersScreen(): ReactElement {
   }
 
   const sections = listMeterSections(household).filter(({ meters }) => meters.length > 0);
+  const firstMeters = sections.flatMap(({ meters }) => meters).slice(0, visibleCardCount);
   const archivedMeters = sortRecords(household.meters.filter((meter) => meter.archived));
   return (
     <Screen
@@ -76,7 +87,7 @@ export function MetersScreen(): ReactElement {
       <HouseholdBalanceCard onPress={() => router.navigate('/bills')} />
       <DueRoundButton />
       {sections.map((section) => (
-        <GroupSection key={section.group?.id ?? ''} {...section} />
+        <GroupSection key={section.group?.id ?? ''} {...section} firstMeters={firstMeters} />
       ))}
       {sections.length === 0 && (
         <EmptyState
@@ -120,11 +131,15 @@ function NoMeters(): ReactElement {
   );
 }
 
-function GroupSection({ group, meters }: MeterSection): ReactElement {
+function GroupSection({
+  group,
+  meters,
+  firstMeters,
+}: MeterSection & { firstMeters: Meter[] }): ReactElement {
   const cards = (
     <ResponsiveGrid>
       {meters.map((meter) => (
-        <MeterCard key={meter.id} meter={meter} />
+        <MeterCard key={meter.id} meter={meter} isInFirstFrame={firstMeters.includes(meter)} />
       ))}
     </ResponsiveGrid>
   );

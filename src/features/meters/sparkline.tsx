@@ -1,8 +1,8 @@
-import { range as listIntegers } from 'd3-array';
+import { range as listIntegers, rollups } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { measureUse, type Curve } from '../../domain/curve/curve';
 import { getPeriod } from '../../domain/time/periods';
@@ -14,7 +14,9 @@ const MONTH_COUNT = 12;
 const HEIGHT = 36;
 const BAR_WIDTH = 6;
 const BAR_STEP = 8;
-const MIN_BAR_HEIGHT = 2;
+
+/** A bar's outline rounds its corners and is its minimum height. */
+const STROKE_WIDTH = 2;
 
 /** Draws the twelve months up to the end of `curve`, which must not be empty. */
 export const Sparkline = memo(function Sparkline({
@@ -34,24 +36,37 @@ export const Sparkline = memo(function Sparkline({
   const amounts = months.map((month) => month.amount);
   const scaleY = scaleLinear(
     [Math.min(0, ...amounts), Math.max(Number.EPSILON, ...amounts)],
-    [HEIGHT - MIN_BAR_HEIGHT, 0],
+    [HEIGHT - STROKE_WIDTH / 2, STROKE_WIDTH / 2],
+  );
+  const bars = months.map(({ amount, coverage }, index) => {
+    const left = index * BAR_STEP + STROKE_WIDTH / 2;
+    const path = `M${left},${scaleY(0)}h${BAR_WIDTH - STROKE_WIDTH}V${scaleY(amount)}H${left}Z`;
+    return { coverage, path };
+  });
+  // Each SVG element is a native view, so bars that look alike share one.
+  const pathsByCoverage = rollups(
+    bars,
+    (group) => group.map(({ path }) => path).join(''),
+    ({ coverage }) => coverage,
   );
 
   return (
     <View aria-hidden>
       <Svg width={(MONTH_COUNT - 1) * BAR_STEP + BAR_WIDTH} height={HEIGHT}>
-        {months.map(({ amount, coverage }, index) => (
-          <Rect
-            key={index}
-            x={index * BAR_STEP}
-            y={scaleY(Math.max(0, amount))}
-            width={BAR_WIDTH}
-            height={Math.abs(scaleY(amount) - scaleY(0)) + MIN_BAR_HEIGHT}
-            rx={1.5}
-            fill={coverage === 'none' ? colors.outlineVariant : mark}
-            opacity={coverage === 'partial' ? 0.4 : 1}
-          />
-        ))}
+        {pathsByCoverage.map(([coverage, path]) => {
+          const paint = coverage === 'none' ? colors.outlineVariant : mark;
+          return (
+            <Path
+              key={coverage}
+              d={path}
+              fill={paint}
+              stroke={paint}
+              strokeWidth={STROKE_WIDTH}
+              strokeLinejoin="round"
+              opacity={coverage === 'partial' ? 0.4 : 1}
+            />
+          );
+        })}
       </Svg>
     </View>
   );

@@ -35,6 +35,11 @@
       #root {
         display: flex;
       }
+      /* Two colors, so that the ring shows on a filled button as well as on a card. */
+      [role][tabindex='0']:focus-visible {
+        outline: 2px solid CanvasText;
+        box-shadow: inset 0 0 0 4px Canvas;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0f1114;

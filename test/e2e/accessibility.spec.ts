@@ -19,7 +19,9 @@ async function navigateInApp(page: Page, path: string) {
 }
 
 async function waitUntilIdle(page: Page) {
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 })),
+  );
 }
 
 async function toggleTheme(page: Page) {

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +19,7 @@ import { openExport } from '../export/export-routes';
 import { getDeliveryRoute } from '../purchases/purchase-routes';
 import { openExchangeForm, openScan } from './meter-routes';
 
-export function MeterActions({ meter }: { meter: Meter }): ReactElement {
+export const MeterActions = memo(function MeterActions({ meter }: { meter: Meter }): ReactElement {
   const { t } = useTranslation();
   const openMeterCharts = useOpenMeterCharts();
   const hasActiveCounter = meter.mode === 'counter' && !meter.archived;
@@ -50,7 +50,7 @@ export function MeterActions({ meter }: { meter: Meter }): ReactElement {
       <Action label={t('export.title')} icon={Share} onPress={() => openExport(meter.id)} />
     </Card>
   );
-}
+});
 
 interface ActionProps {
   label: string;

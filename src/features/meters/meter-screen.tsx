@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -21,12 +21,20 @@ import { LABELS_BY_MODE } from './mode-labels';
 import { VirtualFormula } from './virtual-formula';
 
 export function MeterScreen(): ReactElement {
-  const { t } = useTranslation();
   const household = useHousehold();
   const meter = useRouteMeter();
   if (!meter) return <NotFoundScreen />;
+  return <MeterPage meter={meter} serial={getSerial(household, meter)} />;
+}
 
-  const serial = getSerial(household, meter);
+const MeterPage = memo(function MeterPage({
+  meter,
+  serial,
+}: {
+  meter: Meter;
+  serial: string | null;
+}): ReactElement {
+  const { t } = useTranslation();
   const isVirtual = meter.mode === 'virtual';
   return (
     <Screen
@@ -66,7 +74,7 @@ export function MeterScreen(): ReactElement {
       )}
     </Screen>
   );
-}
+});
 
 function OverviewWithReadings({ meter }: { meter: Meter }): ReactElement {
   const isWide = useIsWide();

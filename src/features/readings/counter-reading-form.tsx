@@ -128,13 +128,11 @@ export function CounterReadingForm({
   };
 
   const scannedPicture = scannedPictures[tariff];
-  const tariffOptions = tariffs.map((value) => ({
-    value,
-    label: t(`readings.tariff.${value}`),
-    description: form.formState.errors.values?.[value]
+  // Called only with tariffs, since reading `errors` renders the whole form at each validation.
+  const describeInput = (inputTariff: Tariff): string =>
+    form.formState.errors.values?.[inputTariff]
       ? t('readings.checkValue')
-      : inputs[value].text || '–',
-  }));
+      : inputs[inputTariff].text || '–';
   return (
     <FormScreen
       title={t(LABELS_BY_MODE[meter.mode][replacedTakenAt === null ? 'add' : 'edit'])}
@@ -149,7 +147,11 @@ export function CounterReadingForm({
       {meter.hasTariffs && (
         <SegmentedControl
           label={t('readings.tariffLabel')}
-          options={tariffOptions}
+          options={tariffs.map((value) => ({
+            value,
+            label: t(`readings.tariff.${value}`),
+            description: describeInput(value),
+          }))}
           value={tariff}
           onChange={setTariff}
         />

@@ -39,6 +39,7 @@ export function ReadingList({ meter, header }: ReadingListProps): ReactElement {
       data={entries}
       keyExtractor={getEntryKey}
       windowSize={3}
+      maxToRenderPerBatch={5}
       CellRendererComponent={ListCell}
       onEndReached={loadMore}
       onEndReachedThreshold={2}

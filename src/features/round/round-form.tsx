@@ -50,7 +50,8 @@ export function RoundForm({ meters, ...options }: RoundFormProps): ReactElement 
 
   // Reopens the keypad after anything that closed it: a dialog, the scanner, a screen or the lock.
   const stepKey = getStepKey(step);
-  const acceptsInput = isFocused && !isLocked && !isScanning && !submission.isSubmitting;
+  const { isSubmitting } = form.formState;
+  const acceptsInput = isFocused && !isLocked && !isScanning && !isSubmitting;
   useEffect(() => {
     if (acceptsInput) inputRef.current?.focus();
   }, [acceptsInput, stepKey]);

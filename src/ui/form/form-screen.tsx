@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../button';
@@ -12,14 +13,18 @@ interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
 }
 
 export function FormScreen({ submission, ...screen }: FormScreenProps): ReactElement {
+  return <Screen {...screen} footer={<FormFooter {...submission} />} />;
+}
+
+function FormFooter({ control, failure, submitForm }: FormSubmission): ReactElement {
   const { t } = useTranslation();
-  const { failure, hasInvalidFields, isSubmitting, submitForm } = submission;
-  const footer = (
+  const { errors, isSubmitting } = useFormState({ control });
+  const hasInvalidFields = Object.keys(errors).length > 0;
+  return (
     <>
       <SaveFailureNotice failure={failure} />
       {hasInvalidFields && <Text tone="error">{t('form.checkFields')}</Text>}
       <Button label={t('common.save')} isBusy={isSubmitting} onPress={submitForm} />
     </>
   );
-  return <Screen {...screen} footer={footer} />;
 }

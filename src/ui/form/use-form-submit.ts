@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { Control, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useDiscardGuard } from './use-discard-guard';
 
@@ -10,8 +10,8 @@ export interface FormSubmission {
   submitForm: () => void;
   /** Leaves without saving and without asking, as after a delete. */
   closeForm: (leaveForm: LeaveForm) => void;
-  isSubmitting: boolean;
-  hasInvalidFields: boolean;
+  /** For `useFormState`, which renders its own component instead of the whole form. */
+  control: Control;
   /** What the last save threw, or null. */
   failure: unknown;
 }
@@ -30,9 +30,7 @@ export function useFormSubmit<Values extends FieldValues>(
   const isLocked = useRef(false);
   const [failure, setFailure] = useState<unknown>(null);
   const [leaveForm, setLeaveForm] = useState<LeaveForm | null>(null);
-  // Subscribing to `formState.isSubmitting` would cost one more render of the whole form.
-  const [isSubmitting, setIsSubmitting] = useState(false);
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
 
   // Leaving waits for a render, so that the guard is off by then.
   useDiscardGuard((isDirty || hasUnsavedDraft) && leaveForm === null);
@@ -43,8 +41,7 @@ export function useFormSubmit<Values extends FieldValues>(
     isLocked.current = false;
   };
   const saveValues = async (values: Values): Promise<void> => {
-    setIsSubmitting(true);
-    const navigate = await save(values).finally(() => setIsSubmitting(false));
+    const navigate = await save(values);
     if (navigate) closeForm(navigate);
     else releaseLock();
   };
@@ -61,8 +58,7 @@ export function useFormSubmit<Values extends FieldValues>(
   return {
     submitForm,
     closeForm,
-    isSubmitting,
-    hasInvalidFields: Object.keys(errors).length > 0,
+    control: form.control as Control,
     failure,
   };
 }

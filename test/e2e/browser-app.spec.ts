@@ -11,6 +11,9 @@ import { chooseStyleFile } from './support/style-import';
 
 test.use({ serviceWorkers: 'allow' });
 
+/** A request that reaches the old worker postpones the update by Chromium's 30 s idle timeout. */
+const ACTIVATION_OPTIONS = { timeout: 70_000 };
+
 async function openWithMeter(app: AppDriver) {
   await app.open();
   await app.pressControl('Add your first meter');
@@ -142,7 +145,7 @@ test('a new version leaves a half-filled form alone, and starts on request', asy
   await expect(page.locator(NEXT_VERSION_SELECTOR)).not.toBeAttached();
   await app.pressControl('Update now');
 
-  await expect(page.locator(NEXT_VERSION_SELECTOR)).toBeAttached();
+  await expect(page.locator(NEXT_VERSION_SELECTOR)).toBeAttached(ACTIVATION_OPTIONS);
   await expect(app.getControl(/^Electricity.*1,234/)).toBeVisible();
   await expect(app.getControl('Update now')).toBeHidden();
 });
@@ -158,7 +161,7 @@ test('after an update in one tab, a tab on the old version still loads its bundl
   await expect(oldTab.getControl('Open in another tab', 'heading')).toBeVisible();
   await deployNextVersion(backend, app.page);
   await app.pressControl('Update now');
-  await expect(app.page.locator(NEXT_VERSION_SELECTOR)).toBeAttached();
+  await expect(app.page.locator(NEXT_VERSION_SELECTOR)).toBeAttached(ACTIVATION_OPTIONS);
   await clearHttpCache(oldTab.page);
 
   await expectWorkbookToOpen(oldTab);

@@ -13,6 +13,8 @@ declare const CACHE_MANIFEST: CacheManifest;
 /** TypeScript's WebWorker library conflicts with the DOM library that the rest of the app uses. */
 interface WorkerEvent {
   data?: { type?: string };
+  /** The Static Routing API, which only some browsers implement. */
+  addRoutes?: (rules: { condition: { urlPattern: string }; source: 'network' }[]) => Promise<void>;
   waitUntil: (promise: Promise<unknown>) => void;
 }
 declare const self: {
@@ -44,7 +46,13 @@ async function moveOutdatedFiles(): Promise<void> {
   }
 }
 
-self.addEventListener('install', (event) => void precache.install(event));
+self.addEventListener('install', (event) => {
+  // Otherwise each sync request wakes this worker, which delays the activation of an update.
+  void event.addRoutes?.(
+    serverPaths.map((path) => ({ condition: { urlPattern: `${path}/*` }, source: 'network' })),
+  );
+  void precache.install(event);
+});
 self.addEventListener('activate', (event) => {
   event.waitUntil(moveOutdatedFiles().then(() => precache.activate(event)));
 });

@@ -1,14 +1,17 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axeCore from 'axe-core';
+
+/** The page's global, once axe is injected. */
+declare const axe: typeof axeCore;
 
 /** Describes each violation of the axe rules in `ruleIds`, or of all its default rules. */
 export async function listViolations(page: Page, ruleIds?: string[]) {
-  // Legacy mode saves opening a second page, which only cross-origin frames need.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], runOnly: ruleIds })
-    .analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  // Injecting axe takes longer than running it, so it is done once for each page load.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axeCore.source);
+  return page.evaluate(async (runOnly) => {
+    const { violations } = await axe.run({ resultTypes: ['violations'], runOnly });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  }, ruleIds);
 }
 
 /** For a state that accessibility.spec.ts does not reach by a route alone. */

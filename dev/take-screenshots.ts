@@ -1,7 +1,7 @@
 import { chromium, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
-import { findChromium } from './node/find-chromium';
+import { createLaunchOptions } from './node/find-chromium';
 import { createDatabaseFile } from './node/node-store';
 import { seedBrowserDatabase } from './node/seed-browser';
 import { serveWebApp } from './node/serve-web-app';
@@ -35,7 +35,7 @@ async function takeScreenshot(
 
 async function takeScreenshots(): Promise<void> {
   const server = await serveWebApp();
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(createLaunchOptions());
   try {
     const page = await browser.newPage({
       locale: 'en-GB',

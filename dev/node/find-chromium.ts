@@ -1,3 +1,4 @@
+import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import which from 'which';
 
@@ -16,4 +17,30 @@ export function findChromium(): string {
       'Chromium was not found: put it on PATH or set CHROMIUM_PATH to its executable.',
     );
   return executablePath;
+}
+
+// This list replaces Playwright's own, so it repeats the entries that matter here.
+const DISABLED_FEATURES = [
+  // The address bar's hidden pages cost two seconds of CPU time for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  // These open network connections in the background.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  'Translate',
+  // These interfere with automation.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
+export function createLaunchOptions(extraArguments: string[] = []): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [`--disable-features=${DISABLED_FEATURES.join(',')}`, ...extraArguments],
+  };
 }

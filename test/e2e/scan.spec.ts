@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 
 import { drawCounter } from '../../dev/node/draw-counter';
-import { findChromium } from '../../dev/node/find-chromium';
+import { createLaunchOptions } from '../../dev/node/find-chromium';
 import { buildMeter, buildReadings } from '../support/household-fixture';
 import type { AppDriver } from './support/app-driver';
 import { expect, test } from './support/fixtures';
@@ -18,14 +18,11 @@ const at4100 = { meters: [power], readings: buildReadings(power, { '2025-01-22':
 
 test.use({
   permissions: ['camera'],
-  launchOptions: {
-    executablePath: findChromium(),
-    args: [
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
-      '--deny-permission-prompts',
-    ],
-  },
+  launchOptions: createLaunchOptions([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
+    '--deny-permission-prompts',
+  ]),
 });
 
 test.beforeAll(async () => {

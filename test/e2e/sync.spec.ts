@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import sharp from 'sharp';
 
-import { findChromium } from '../../dev/node/find-chromium';
+import { createLaunchOptions } from '../../dev/node/find-chromium';
 import { TWO_METERS } from '../support/backup-fixtures';
 import { buildMeter, buildReadings } from '../support/household-fixture';
 import { expectAccessible } from './support/accessibility';
@@ -14,10 +14,10 @@ const VIDEO_PATH = resolve('test-results', `qr-code-${process.pid}.mjpeg`);
 
 test.use({
   permissions: ['camera'],
-  launchOptions: {
-    executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${VIDEO_PATH}`],
-  },
+  launchOptions: createLaunchOptions([
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${VIDEO_PATH}`,
+  ]),
 });
 
 async function showPairingCode(app: AppDriver) {

@@ -138,3 +138,11 @@ export function hasPurchases({ mode }: Pick<Meter, 'mode'>): boolean {
 export function isReadable({ mode }: Pick<Meter, 'mode'>): boolean {
   return mode === 'counter' || mode === 'tank';
 }
+
+/** Appends a number to `baseName` if one of `meters` has that name. */
+export function getUnusedName(baseName: string, meters: readonly Pick<Meter, 'name'>[]): string {
+  const usedNames = new Set(meters.map((meter) => meter.name));
+  let name = baseName;
+  for (let number = 2; usedNames.has(name); number++) name = `${baseName} ${number}`;
+  return name;
+}

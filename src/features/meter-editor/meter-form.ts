@@ -4,6 +4,7 @@ import { lazy, mixed, object, type AnyObjectSchema } from 'yup';
 
 import { listPurchases, type Household } from '../../domain/household';
 import {
+  getUnusedName,
   getDefaultIcon,
   hasPurchases,
   KIND_DEFAULTS,
@@ -110,10 +111,7 @@ export function suggestMeterName(
   const kindName = t(
     mode === 'tank' || mode === 'vehicle' ? `purchases.modes.${mode}` : `meterEditor.kinds.${kind}`,
   );
-  const takenNames = new Set(otherMeters.map((meter) => meter.name));
-  let name = kindName;
-  for (let number = 2; takenNames.has(name); number++) name = `${kindName} ${number}`;
-  return name;
+  return getUnusedName(kindName, otherMeters);
 }
 
 export function toMeter(

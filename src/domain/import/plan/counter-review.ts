@@ -12,7 +12,7 @@ import {
 } from './counter-points';
 import { explainDrop, type DropExplanation } from './explain-drop';
 import { listChoices, type Finding, type Resolution } from './finding';
-import { isPlausibleUse } from './plausible-use';
+import { findBoundaryJump, isPlausibleUse } from './plausible-use';
 
 export interface PlannedExchange extends Omit<ExchangedCounter, 'tariff'> {
   exchangedAt: Instant;
@@ -65,6 +65,7 @@ export class CounterReview {
 
   /** Commits the accepted values, which no later drop can then call into doubt. */
   private startSegment(points: Point[]): void {
+    if (this.settings.checksRate) this.checkBoundaries();
     for (const point of this.accepted) {
       if (isImported(point) && !isExchangeValue(point)) this.entries.push(point);
     }
@@ -203,6 +204,13 @@ export class CounterReview {
       this.settings.skipEntry(point, count === 0 ? reason : 'doubtful');
     }
     return count;
+  }
+
+  /** A jump between stored and imported values suggests that the file is of another meter. */
+  private checkBoundaries(): void {
+    const jump = findBoundaryJump(this.accepted);
+    const isReported = this.findings.at(-1)?.next === jump?.[1];
+    if (jump && !isReported) this.addFinding('unusuallyHigh', ...jump, ['keep']);
   }
 
   /** No later value can expose a typo in the last one, and it would make every new reading "lower". */

@@ -181,3 +181,25 @@ describe('for any two files', () => {
       PROPERTY_OPTIONS,
     ));
 });
+
+describe('a file whose values do not connect to the stored ones', () => {
+  const household = buildHousehold({
+    meters: [meter],
+    readings: buildReadings(meter, {
+      '2024-10-01': 14_000,
+      '2024-11-01': 14_300,
+      '2024-12-01': 14_600,
+    }),
+  });
+  const csv = writeWeeklyCsv([29_000, 29_070, 29_140]);
+
+  test('goes to a new meter instead of the one with the same name', async () => {
+    const { plan } = await previewFile(csv, {}, household);
+    expect(plan.meters.map(({ name }) => name)).toEqual(['Power 2']);
+  });
+
+  test('shows the jump if the user chose that meter', async () => {
+    const { plan } = await previewFile(csv, { preferredMeterId: meter.id }, household);
+    expect(plan.counters[0].findings).toMatchObject([{ type: 'unusuallyHigh' }]);
+  });
+});

@@ -5,7 +5,7 @@ import { toUnits, type Micros } from '../../numbers/micros';
 import { getPlausibleUseLimit } from '../../readings/usual-rate';
 import type { Instant } from '../../time/time-range';
 import { takeSample } from '../cells/cell';
-import type { Point } from './counter-points';
+import { isImported, type Point } from './counter-points';
 
 const SAMPLE_SIZE = 300;
 
@@ -24,4 +24,19 @@ export function isPlausibleUse(
   const start = history[history.length - 1].takenAt;
   const limit = getPlausibleUseLimit(builder.toCurve(), start, end - start);
   return limit === null ? null : toUnits(useMicros) <= limit;
+}
+
+/**
+ * Checks the step into the first imported point and the step out of the last one, and returns the
+ * first that is far above the usual rate. `points` are in time order.
+ */
+export function findBoundaryJump(points: readonly Point[]): [Point, Point] | null {
+  for (const index of [points.findIndex(isImported), points.findLastIndex(isImported) + 1]) {
+    if (index < 1 || index === points.length) continue;
+    const [previous, next] = [points[index - 1], points[index]];
+    const useMicros = next.valueMicros - previous.valueMicros;
+    if (isPlausibleUse(points.slice(0, index), useMicros, next.takenAt) === false)
+      return [previous, next];
+  }
+  return null;
 }

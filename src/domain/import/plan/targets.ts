@@ -2,6 +2,7 @@ import { bisectLeft, sort } from 'd3-array';
 
 import { getSeries, listPurchases, type Household } from '../../household';
 import {
+  getUnusedName,
   KIND_DEFAULTS,
   listTariffs,
   type Meter,
@@ -25,6 +26,8 @@ import {
   type ImportSeries,
   type SeriesKind,
 } from '../series/import-series';
+import type { Point } from './counter-points';
+import { findBoundaryJump } from './plausible-use';
 
 /** The counter that a series goes to. */
 export interface ImportTarget {
@@ -107,6 +110,42 @@ function containsEntries(
   return sample.length > 0 ? getShare(sample, isStored) > 0.5 : series.entries.every(isStored);
 }
 
+/** Tells whether a counter of the same name is another one, because the values do not connect. */
+function hasBoundaryJump(
+  household: Household,
+  meter: Meter,
+  tariff: Tariff,
+  series: ImportSeries,
+): boolean {
+  if (series.kind !== 'cumulative' || series.statesEvents || series.entries.length < 2)
+    return false;
+  const stored = getSeries(household, meter.id, tariff);
+  const factor = getValueFactor(series, meter) ?? 1;
+  const { entries } = series;
+  // Where the two overlap in time, the review shows each value that disagrees.
+  const isOverlapping =
+    entries[0].takenAt <= stored.takenAt[stored.takenAt.length - 1] &&
+    entries[entries.length - 1].takenAt >= stored.takenAt[0];
+  if (isOverlapping) return false;
+
+  const sample = [
+    entries[0],
+    ...takeSample(entries.slice(1, -1), SAMPLE_SIZE),
+    entries[entries.length - 1],
+  ];
+  const points: Point[] = [
+    ...Array.from(stored.takenAt, (takenAt, index) => ({
+      takenAt,
+      valueMicros: stored.valueMicros[index],
+      rolloverDigits: null,
+      event: null,
+      rowNumber: null,
+    })),
+    ...sample.map((entry) => ({ ...entry, valueMicros: entry.valueMicros * factor })),
+  ];
+  return findBoundaryJump(points.sort((first, second) => first.takenAt - second.takenAt)) !== null;
+}
+
 type StoredCounter = Pick<ImportTarget, 'meterId' | 'tariff'>;
 type MatchRule = (meter: Meter, tariff: Tariff, series: ImportSeries) => boolean;
 
@@ -159,7 +198,9 @@ export function proposeTargets(
       containsEntries(household, meter, tariff, series),
     (meter, tariff, series) => containsEntries(household, meter, tariff, series),
     (meter, tariff, series) =>
-      tariff === series.tariff && meter.name.toLowerCase() === getName(series).toLowerCase(),
+      tariff === series.tariff &&
+      meter.name.toLowerCase() === getName(series).toLowerCase() &&
+      !hasBoundaryJump(household, meter, tariff, series),
   ];
 
   const counters = new Map<ImportSeries, StoredCounter>();
@@ -189,6 +230,12 @@ export function proposeTargets(
     meterId: null,
     tariff: series.tariff,
     ...counters.get(series),
-    newMeter: newMeters[index],
+    newMeter: {
+      ...newMeters[index],
+      name: getUnusedName(newMeters[index].name, [
+        ...household.meters,
+        ...newMeters.filter(({ name }) => name !== newMeters[index].name),
+      ]),
+    },
   }));
 }

@@ -146,6 +146,12 @@ function hasBoundaryJump(
   return findBoundaryJump(points.sort((first, second) => first.takenAt - second.takenAt)) !== null;
 }
 
+/** Also matches the numbered name that an earlier import chose because `name` was in use. */
+function isNamedAfter({ meters }: Household, meter: Meter, name: string): boolean {
+  if (meter.name.toLowerCase() === name.toLowerCase()) return true;
+  return meter.name.replace(/ \d+$/, '') === name && meters.some((other) => other.name === name);
+}
+
 type StoredCounter = Pick<ImportTarget, 'meterId' | 'tariff'>;
 type MatchRule = (meter: Meter, tariff: Tariff, series: ImportSeries) => boolean;
 
@@ -199,7 +205,7 @@ export function proposeTargets(
     (meter, tariff, series) => containsEntries(household, meter, tariff, series),
     (meter, tariff, series) =>
       tariff === series.tariff &&
-      meter.name.toLowerCase() === getName(series).toLowerCase() &&
+      isNamedAfter(household, meter, getName(series)) &&
       !hasBoundaryJump(household, meter, tariff, series),
   ];
 
@@ -212,7 +218,10 @@ export function proposeTargets(
         meterId === candidate.meterId &&
         tariff === candidate.tariff,
     );
-  const compatibleMeters = allSeries.map((series) => listCompatibleMeters(household, series));
+  // Sorted, so that "Gas" is tried before "Gas 2".
+  const compatibleMeters = allSeries.map((series) =>
+    sort(listCompatibleMeters(household, series), (meter) => meter.name),
+  );
   for (const matches of rules) {
     for (const [index, series] of allSeries.entries()) {
       if (counters.has(series)) continue;

@@ -1,5 +1,4 @@
-import { bisectRight } from 'd3-array';
-
+import { findUpperBound } from '../numbers/binary-search';
 import { toUnits } from '../numbers/micros';
 import type { Instant, TimeRange } from '../time/time-range';
 
@@ -42,7 +41,7 @@ export function isGap({ coveredMs }: Curve, index: number): boolean {
 
 function sampleCurve(curve: Curve, instant: Instant): { totalMicros: number; coveredMs: number } {
   const { times, totalMicros, coveredMs } = curve;
-  const index = bisectRight(times, instant) - 1;
+  const index = findUpperBound(times, instant) - 1;
   if (index < 0) return { totalMicros: 0, coveredMs: 0 };
   if (index === times.length - 1 || isGap(curve, index)) {
     return { totalMicros: totalMicros[index], coveredMs: coveredMs[index] };

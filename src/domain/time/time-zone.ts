@@ -1,6 +1,6 @@
-import { bisectRight } from 'd3-array';
 import moment, { type MomentZone } from 'moment-timezone';
 
+import { findUpperBound } from '../numbers/binary-search';
 import { DAY_MS, MINUTE_MS, type Instant } from './time-range';
 
 // Offsets come from bundled IANA data, because Hermes's Intl differs between iOS and Android.
@@ -32,7 +32,7 @@ export function listTimeZones(): string[] {
 /** Positive east of Greenwich. */
 export function getUtcOffsetMs(instant: Instant, timeZone: string): number {
   const { untils, offsets } = getZone(timeZone);
-  return 0 - Math.round(offsets[bisectRight(untils, instant)] * MINUTE_MS);
+  return 0 - Math.round(offsets[findUpperBound(untils, instant)] * MINUTE_MS);
 }
 
 export function toWallClock(instant: Instant, timeZone: string): WallClock {

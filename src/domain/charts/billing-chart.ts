@@ -2,7 +2,7 @@ import { sort, sum } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
 import { listAdvances } from '../billing/advances';
-import { findBilledMeter } from '../billing/cost-meters';
+import { findBilledMeterOn } from '../billing/billed-cost';
 import { findCurrentBilling, type CurrentBilling } from '../billing/household-balance';
 import { getPaymentSign } from '../billing/price-spans';
 import { projectBill } from '../billing/projected-cost';
@@ -42,11 +42,8 @@ function createRunningAdvances({ household, contract, statement }: CurrentBillin
 export function computeBillingChart(context: ChartContext): ChartData | null {
   const { household, subject, now, timeZone } = context;
   const [meter] = subject.meters;
-  const billing = findCurrentBilling(
-    household,
-    findBilledMeter(household, meter),
-    toLocalDate(now, timeZone),
-  );
+  const today = toLocalDate(now, timeZone);
+  const billing = findCurrentBilling(household, findBilledMeterOn(household, meter, today), today);
   if (!billing) return null;
   const { period, toDate, projection, missingStart } = billing.statement;
   const settlement = projection ?? toDate;

@@ -1,10 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBillingFixture, buildYearFixture } from '../../../test/support/billing-fixture';
-import { buildMeter, buildReadings } from '../../../test/support/household-fixture';
+import {
+  buildBillingFixture,
+  buildContract,
+  buildYearFixture,
+} from '../../../test/support/billing-fixture';
+import {
+  buildMeter,
+  buildReadings,
+  buildVirtualMeter,
+} from '../../../test/support/household-fixture';
 import { fillField, pressControl, renderApp } from '../../../test/support/render-app';
 import { createPrices } from '../../domain/billing/contract';
-import { createFactor } from '../../domain/meters/virtual-source';
+import { createFactor, createVirtualSource } from '../../domain/meters/virtual-source';
 
 const BILLING_URL = '/contracts/Power-contract';
 const power = buildMeter('Power', { kind: 'other', unit: 'kWh' });
@@ -155,4 +163,17 @@ test('the refund of a contract that has just ended stays on the Meters screen', 
   );
   await renderApp({ fixture });
   expect(await screen.findByText('About €60 refund due')).toBeVisible();
+});
+
+test("a gas meter shows its conversion's contract once its own has ended", async () => {
+  const gas = buildMeter('Gas', { kind: 'gas' });
+  const energy = buildVirtualMeter('Energy', [
+    createVirtualSource(gas.id, { factors: [createFactor('', '10')] }),
+  ]);
+  const contracts = [
+    buildContract(gas, { name: 'Old supplier', endsOn: '2025-01-31' }),
+    buildContract(energy, { name: 'New supplier', startsOn: '2025-02-01' }),
+  ];
+  await renderApp({ url: '/meters/Gas', fixture: { meters: [gas, energy], contracts } });
+  expect(await screen.findByText('New supplier')).toBeVisible();
 });

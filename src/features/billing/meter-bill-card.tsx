@@ -2,7 +2,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findBilledMeter } from '../../domain/billing/cost-meters';
+import { findBilledMeterOn } from '../../domain/billing/billed-cost';
 import { findCurrentBilling } from '../../domain/billing/household-balance';
 import type { Meter } from '../../domain/meters/meter';
 import { earnsIncome, getMeterFlow } from '../../domain/solar/meter-flow';
@@ -20,7 +20,8 @@ export function MeterBillCard({ meter }: { meter: Meter }): ReactElement | null 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const household = useHousehold();
-  const billing = findCurrentBilling(household, findBilledMeter(household, meter), useToday());
+  const today = useToday();
+  const billing = findCurrentBilling(household, findBilledMeterOn(household, meter, today), today);
   if (!billing) {
     // No supplier bills own use or house use.
     if (meter.mode === 'virtual' && findSolarSystem(household, meter.id)) return null;

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { object, string, type AnyObjectSchema, type StringSchema } from 'yup';
 
-import { findBilledMeter } from '../../domain/billing/cost-meters';
+import { findBilledMeterOn } from '../../domain/billing/billed-cost';
 import { DEFAULT_EXPORT_OPTIONS, type ExportOptions } from '../../domain/export/export-options';
 import {
   listExportableMeters,
@@ -26,7 +26,7 @@ export function createExportForm(
 ): ExportForm {
   // A gas meter's bill may belong to its conversion to kWh.
   const meters = preselectedMeter
-    ? [preselectedMeter, findBilledMeter(household, preselectedMeter)]
+    ? [preselectedMeter, findBilledMeterOn(household, preselectedMeter, today)]
     : listActiveMeters(household);
   return {
     ...DEFAULT_EXPORT_OPTIONS,

@@ -30,11 +30,11 @@ test.each(['utf8', 'latin1', 'utf16le'] as const)(
 test.each(['xlsx', 'ods'])('a workbook in %s is read without Buffer', async (bookType) => {
   // SheetJS looks for Buffer when it loads.
   const { utils, write } = jest.requireActual('@e965/xlsx');
-  const { checkUnpackedSize, readWorkbook } = jest.requireActual('./read-workbook');
+  const { readWorkbook } = jest.requireActual('./read-workbook');
   const bytes = new Uint8Array(
     write(utils.book_new(utils.aoa_to_sheet(ROWS)), { type: 'array', bookType, compression: true }),
   );
 
-  await checkUnpackedSize(bytes, createCheckpoint());
-  expect(await readWorkbook(bytes, createCheckpoint())).toMatchObject([{ rows: ROWS }]);
+  const sheets = await readWorkbook({ bytes, isZip: true }, createCheckpoint());
+  expect(sheets).toMatchObject([{ rows: ROWS }]);
 });

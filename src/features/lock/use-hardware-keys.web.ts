@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, type RefObject } from 'react';
 
 import type { PinKeyHandlers } from './use-hardware-keys';
 
@@ -20,7 +20,8 @@ export function useHardwareKeys(
       handlers.submitPin();
     }
   });
-  useEffect(() => {
+  // A passive effect runs after the pad is painted, and would miss a key pressed in between.
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent): void => handleKeyDown(event);
     document.addEventListener('keydown', listener);
     return () => document.removeEventListener('keydown', listener);
